@@ -1,3 +1,4 @@
+CREATE TYPE "public"."assistant_tone" AS ENUM('friendly', 'formal', 'concise');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('owner', 'staff');--> statement-breakpoint
 CREATE TYPE "public"."visit_source" AS ENUM('ai', 'staff', 'provider');--> statement-breakpoint
 CREATE TYPE "public"."visit_status" AS ENUM('pending', 'booked', 'confirmed', 'completed', 'cancelled', 'no_show');--> statement-breakpoint
@@ -15,6 +16,43 @@ CREATE TYPE "public"."message_sender" AS ENUM('customer', 'ai', 'staff', 'system
 CREATE TYPE "public"."message_status" AS ENUM('pending', 'sent', 'delivered', 'failed', 'deleted');--> statement-breakpoint
 CREATE TYPE "public"."send_failure_code" AS ENUM('channel_error', 'recipient_unreachable', 'window_closed', 'transient', 'unknown_outcome', 'rejected', 'expired');--> statement-breakpoint
 CREATE TYPE "public"."device_platform" AS ENUM('ios', 'android');--> statement-breakpoint
+CREATE TABLE "assistant_configs" (
+	"business_id" uuid PRIMARY KEY NOT NULL,
+	"is_enabled" boolean DEFAULT true NOT NULL,
+	"tone" "assistant_tone" DEFAULT 'friendly' NOT NULL,
+	"greeting" text DEFAULT '' NOT NULL,
+	"instructions" text DEFAULT '' NOT NULL,
+	"allowed_languages" text[] DEFAULT '{"en","es","pt","fr","de","it","tr","pl","ru","uk","kk","ar","he","id"}' NOT NULL,
+	"may_book" boolean DEFAULT true NOT NULL,
+	"handoff_keywords" text[],
+	"is_tested" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "faq_daily_uses" (
+	"faq_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"use_count" integer NOT NULL,
+	CONSTRAINT "faq_daily_uses_key" PRIMARY KEY("faq_id","day")
+);
+--> statement-breakpoint
+CREATE TABLE "faq_suggestions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"source_message_id" uuid NOT NULL,
+	"question" text NOT NULL,
+	"answer" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "faqs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"question" text NOT NULL,
+	"answer" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -272,6 +310,10 @@ CREATE TABLE "notification_preferences" (
 	"message_previews" boolean NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "assistant_configs" ADD CONSTRAINT "assistant_configs_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "faq_daily_uses" ADD CONSTRAINT "faq_daily_uses_faq_id_faqs_id_fk" FOREIGN KEY ("faq_id") REFERENCES "public"."faqs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "faq_suggestions" ADD CONSTRAINT "faq_suggestions_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "faqs" ADD CONSTRAINT "faqs_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "booking_policies" ADD CONSTRAINT "booking_policies_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -305,6 +347,8 @@ ALTER TABLE "messages" ADD CONSTRAINT "messages_staff_user_id_users_id_fk" FOREI
 ALTER TABLE "messages" ADD CONSTRAINT "messages_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "faq_suggestions_source_index" ON "faq_suggestions" USING btree ("business_id","source_message_id");--> statement-breakpoint
+CREATE INDEX "faqs_business_index" ON "faqs" USING btree ("business_id","created_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_business_index" ON "users" USING btree ("business_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "services_external_id_unique" ON "services" USING btree ("integration_id","external_id");--> statement-breakpoint
