@@ -6,7 +6,10 @@ CREATE TYPE "public"."business_type" AS ENUM('salon', 'clinic', 'fitness', 'othe
 CREATE TYPE "public"."onboarding_step" AS ENUM('business', 'channel', 'tone', 'done');--> statement-breakpoint
 CREATE TYPE "public"."channel_kind" AS ENUM('telegram_bot', 'telegram_business', 'whatsapp', 'instagram');--> statement-breakpoint
 CREATE TYPE "public"."connection_status" AS ENUM('disconnected', 'connecting', 'connected', 'error');--> statement-breakpoint
-CREATE TYPE "public"."handoff_reason" AS ENUM('keyword', 'uncertain', 'unverified_reply', 'reply_limit', 'timeout', 'model_error', 'send_failed', 'channel_error', 'attachment', 'booking_unavailable', 'booking_cutoff', 'visit_not_found');--> statement-breakpoint
+CREATE TYPE "public"."handoff_reason" AS ENUM('keyword', 'uncertain', 'unverified_content', 'reply_limit', 'timeout', 'model_error', 'send_failed', 'channel_error', 'attachment', 'booking_unavailable', 'booking_cutoff', 'visit_not_found', 'staff_request');--> statement-breakpoint
+CREATE TYPE "public"."follow_up_reason" AS ENUM('customer_replied', 'upcoming_visit', 'needs_human', 'opted_out', 'rule_disabled', 'rule_changed', 'rule_deleted', 'visit_cancelled', 'visit_started', 'visit_not_completed', 'calendar_disconnected', 'booked_too_late', 'quiet_hours', 'overdue', 'already_sent', 'no_chat', 'channel_error', 'recipient_unreachable', 'window_closed', 'transient', 'unknown_outcome', 'rejected', 'expired');--> statement-breakpoint
+CREATE TYPE "public"."follow_up_state" AS ENUM('scheduled', 'sent', 'cancelled', 'failed');--> statement-breakpoint
+CREATE TYPE "public"."follow_up_trigger" AS ENUM('no_reply', 'reminder', 'post_visit');--> statement-breakpoint
 CREATE TYPE "public"."integration_kind" AS ENUM('booking', 'crm');--> statement-breakpoint
 CREATE TYPE "public"."integration_provider" AS ENUM('built_in_calendar', 'easy_appointments', 'espocrm');--> statement-breakpoint
 CREATE TYPE "public"."media_status" AS ENUM('downloading', 'failed');--> statement-breakpoint
@@ -245,6 +248,38 @@ CREATE TABLE "files" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "follow_up_jobs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"rule_id" uuid,
+	"trigger" "follow_up_trigger" NOT NULL,
+	"chat_id" uuid,
+	"visit_id" uuid,
+	"triggered_at" timestamp (3) with time zone NOT NULL,
+	"visit_starts_at" timestamp (3) with time zone,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"state" "follow_up_state" NOT NULL,
+	"reason" "follow_up_reason",
+	"message_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "follow_up_quiet_hours" (
+	"business_id" uuid PRIMARY KEY NOT NULL,
+	"start_time" text NOT NULL,
+	"end_time" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "follow_up_rules" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"trigger" "follow_up_trigger" NOT NULL,
+	"hours" integer NOT NULL,
+	"template" text NOT NULL,
+	"translations" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"enabled" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "integrations" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"business_id" uuid NOT NULL,
@@ -339,6 +374,13 @@ ALTER TABLE "chats" ADD CONSTRAINT "chats_customer_id_customers_id_fk" FOREIGN K
 ALTER TABLE "customers" ADD CONSTRAINT "customers_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_avatar_file_id_files_id_fk" FOREIGN KEY ("avatar_file_id") REFERENCES "public"."files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follow_up_jobs" ADD CONSTRAINT "follow_up_jobs_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follow_up_jobs" ADD CONSTRAINT "follow_up_jobs_rule_id_follow_up_rules_id_fk" FOREIGN KEY ("rule_id") REFERENCES "public"."follow_up_rules"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follow_up_jobs" ADD CONSTRAINT "follow_up_jobs_chat_id_chats_id_fk" FOREIGN KEY ("chat_id") REFERENCES "public"."chats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follow_up_jobs" ADD CONSTRAINT "follow_up_jobs_visit_id_visits_id_fk" FOREIGN KEY ("visit_id") REFERENCES "public"."visits"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follow_up_jobs" ADD CONSTRAINT "follow_up_jobs_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follow_up_quiet_hours" ADD CONSTRAINT "follow_up_quiet_hours_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follow_up_rules" ADD CONSTRAINT "follow_up_rules_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "integrations" ADD CONSTRAINT "integrations_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "integrations" ADD CONSTRAINT "integrations_secret_id_secrets_id_fk" FOREIGN KEY ("secret_id") REFERENCES "public"."secrets"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -384,6 +426,14 @@ CREATE INDEX "customers_phone_index" ON "customers" USING btree ("business_id","
 CREATE INDEX "customers_booking_client_index" ON "customers" USING btree ("business_id","booking_client_id") WHERE "customers"."booking_client_id" is not null;--> statement-breakpoint
 CREATE INDEX "customers_avatar_index" ON "customers" USING btree ("avatar_file_id") WHERE "customers"."avatar_file_id" is not null;--> statement-breakpoint
 CREATE INDEX "files_business_index" ON "files" USING btree ("business_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "follow_up_jobs_no_reply_unique" ON "follow_up_jobs" USING btree ("chat_id","rule_id") WHERE "follow_up_jobs"."state" = 'scheduled';--> statement-breakpoint
+CREATE INDEX "follow_up_jobs_due_index" ON "follow_up_jobs" USING btree ("due_at") WHERE "follow_up_jobs"."state" = 'scheduled';--> statement-breakpoint
+CREATE INDEX "follow_up_jobs_list_index" ON "follow_up_jobs" USING btree ("business_id","due_at","id");--> statement-breakpoint
+CREATE INDEX "follow_up_jobs_rule_index" ON "follow_up_jobs" USING btree ("rule_id","state");--> statement-breakpoint
+CREATE INDEX "follow_up_jobs_chat_index" ON "follow_up_jobs" USING btree ("chat_id");--> statement-breakpoint
+CREATE INDEX "follow_up_jobs_visit_index" ON "follow_up_jobs" USING btree ("visit_id") WHERE "follow_up_jobs"."visit_id" is not null;--> statement-breakpoint
+CREATE INDEX "follow_up_jobs_message_index" ON "follow_up_jobs" USING btree ("message_id") WHERE "follow_up_jobs"."message_id" is not null;--> statement-breakpoint
+CREATE INDEX "follow_up_rules_business_index" ON "follow_up_rules" USING btree ("business_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "integrations_business_provider_unique" ON "integrations" USING btree ("business_id","provider");--> statement-breakpoint
 CREATE UNIQUE INDEX "integrations_active_kind_unique" ON "integrations" USING btree ("business_id","kind") WHERE "integrations"."status" <> 'disconnected';--> statement-breakpoint
 CREATE INDEX "integrations_next_sync_at_index" ON "integrations" USING btree ("next_sync_at");--> statement-breakpoint
@@ -391,6 +441,7 @@ CREATE INDEX "messages_thread_index" ON "messages" USING btree ("chat_id","seque
 CREATE UNIQUE INDEX "messages_external_id_index" ON "messages" USING btree ("chat_id","external_message_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_idempotency_key_index" ON "messages" USING btree ("chat_id","idempotency_key") WHERE "messages"."idempotency_key" is not null;--> statement-breakpoint
 CREATE INDEX "messages_pending_index" ON "messages" USING btree ("chat_id","sequence") WHERE "messages"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "messages_send_deadline_index" ON "messages" USING btree ("send_deadline") WHERE "messages"."send_deadline" is not null;--> statement-breakpoint
 CREATE INDEX "messages_statistics_index" ON "messages" USING btree ("business_id","created_at","chat_id","sender","reply_duration_ms") WHERE "messages"."sender" in ('ai', 'staff');--> statement-breakpoint
 CREATE INDEX "messages_file_index" ON "messages" USING btree ("file_id") WHERE "messages"."file_id" is not null;--> statement-breakpoint
 CREATE INDEX "messages_staff_user_index" ON "messages" USING btree ("staff_user_id") WHERE "messages"."staff_user_id" is not null;--> statement-breakpoint
