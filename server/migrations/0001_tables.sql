@@ -146,6 +146,8 @@ CREATE TABLE "visits" (
 	"seat_index" integer,
 	"moved_visit_id" uuid,
 	"notifies_customer" boolean DEFAULT true NOT NULL,
+	"unannounced_change" text,
+	"unannounced_since" timestamp (3) with time zone,
 	"idempotency_key" uuid,
 	"revision" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
@@ -405,6 +407,7 @@ CREATE INDEX "visits_specialist_id_index" ON "visits" USING btree ("specialist_i
 CREATE INDEX "visits_period_index" ON "visits" USING gist ("business_id",tstzrange("starts_at", "ends_at"));--> statement-breakpoint
 CREATE INDEX "visits_active_ends_at_index" ON "visits" USING btree ("business_id","ends_at") WHERE "visits"."status" in ('booked', 'confirmed');--> statement-breakpoint
 CREATE INDEX "visits_pending_index" ON "visits" USING btree ("updated_at") WHERE "visits"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "visits_unannounced_index" ON "visits" USING btree ("unannounced_since") WHERE "visits"."unannounced_since" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "visits_external_id_unique" ON "visits" USING btree ("integration_id","external_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "visits_idempotency_key_unique" ON "visits" USING btree ("business_id","idempotency_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "visits_moved_visit_id_unique" ON "visits" USING btree ("moved_visit_id");--> statement-breakpoint
