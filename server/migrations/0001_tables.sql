@@ -220,6 +220,21 @@ CREATE TABLE "chats" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "crm_contact_syncs" (
+	"customer_id" uuid PRIMARY KEY NOT NULL,
+	"integration_id" uuid NOT NULL,
+	"pending_change_count" integer DEFAULT 1 NOT NULL,
+	"synced_name" text,
+	"synced_phone" text
+);
+--> statement-breakpoint
+CREATE TABLE "crm_visit_logs" (
+	"visit_id" uuid PRIMARY KEY NOT NULL,
+	"contact_id" text NOT NULL,
+	"status" "visit_status" NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "customers" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"business_id" uuid NOT NULL,
@@ -373,6 +388,9 @@ ALTER TABLE "secrets" ADD CONSTRAINT "secrets_business_id_businesses_id_fk" FORE
 ALTER TABLE "chats" ADD CONSTRAINT "chats_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chats" ADD CONSTRAINT "chats_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chats" ADD CONSTRAINT "chats_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "crm_contact_syncs" ADD CONSTRAINT "crm_contact_syncs_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "crm_contact_syncs" ADD CONSTRAINT "crm_contact_syncs_integration_id_integrations_id_fk" FOREIGN KEY ("integration_id") REFERENCES "public"."integrations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "crm_visit_logs" ADD CONSTRAINT "crm_visit_logs_visit_id_visits_id_fk" FOREIGN KEY ("visit_id") REFERENCES "public"."visits"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_avatar_file_id_files_id_fk" FOREIGN KEY ("avatar_file_id") REFERENCES "public"."files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -423,6 +441,7 @@ CREATE INDEX "chats_paused_index" ON "chats" USING btree ("business_id","ai_paus
 CREATE INDEX "chats_hidden_index" ON "chats" USING btree ("business_id","last_message_at","id") WHERE "chats"."is_hidden";--> statement-breakpoint
 CREATE INDEX "chats_unread_index" ON "chats" USING btree ("business_id","last_message_at","id") WHERE "chats"."unread_count" > 0;--> statement-breakpoint
 CREATE INDEX "chats_needs_human_index" ON "chats" USING btree ("business_id","last_message_at","id") WHERE "chats"."needs_human";--> statement-breakpoint
+CREATE INDEX "crm_contact_syncs_pending_index" ON "crm_contact_syncs" USING btree ("integration_id") WHERE "crm_contact_syncs"."pending_change_count" > 0;--> statement-breakpoint
 CREATE INDEX "customers_list_index" ON "customers" USING btree ("business_id","search_text","id");--> statement-breakpoint
 CREATE INDEX "customers_search_index" ON "customers" USING gin ("business_id","search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "customers_phone_index" ON "customers" USING btree ("business_id","phone") WHERE "customers"."phone" is not null;--> statement-breakpoint
