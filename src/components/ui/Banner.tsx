@@ -1,0 +1,94 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { mergeClassNames } from '../../utils/mergeClassNames';
+import { Button, type ButtonProps } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { TINTS, type Tint } from './tints';
+
+interface BannerProps {
+  title: string;
+  message?: string;
+  icon?: IconName;
+  variant?: Tint;
+  action?: ButtonProps;
+  className?: string;
+  testID?: string;
+}
+
+/** A full-width strip under a header, with its action at the end. */
+export function Banner({
+  title,
+  message,
+  icon,
+  variant = 'accent',
+  action,
+  className,
+  testID,
+}: BannerProps): ReactElement {
+  const { tone } = TINTS[variant];
+  return (
+    <View
+      aria-live="polite"
+      testID={testID}
+      className={mergeClassNames(
+        'min-h-11 flex-row items-center gap-3 px-4 py-2.5',
+        TINTS[variant].className,
+        className,
+      )}
+    >
+      {icon && <Icon name={icon} size={20} tone={tone} />}
+      <View className="flex-1 gap-0.5">
+        <Text variant="label" tone={tone}>
+          {title}
+        </Text>
+        {message !== undefined && <Text variant="caption">{message}</Text>}
+      </View>
+      {action && (
+        <Button
+          variant="link"
+          size="small"
+          tone={variant === 'neutral' ? 'accent' : tone}
+          className="max-w-[32%]"
+          {...action}
+        />
+      )}
+    </View>
+  );
+}
+
+/** A tinted card within a screen's content, with its action underneath. */
+export function Notice({
+  title,
+  message,
+  icon,
+  variant = 'accent',
+  action,
+  className,
+  testID,
+  children,
+}: PropsWithChildren<BannerProps>): ReactElement {
+  const titleTone = variant === 'danger' ? 'danger' : 'default';
+  return (
+    <View
+      aria-live="polite"
+      testID={testID}
+      className={mergeClassNames(
+        'gap-2 rounded-xl px-4 py-3.5',
+        TINTS[variant].className,
+        className,
+      )}
+    >
+      <View className="flex-row gap-2">
+        {icon && <Icon name={icon} size={19} tone={titleTone} />}
+        <Text variant="label" tone={titleTone} className="flex-1">
+          {title}
+        </Text>
+      </View>
+      {message !== undefined && <Text variant="secondary">{message}</Text>}
+      {children}
+      {action && <Button variant="link" size="small" className="-my-1.5 self-start" {...action} />}
+    </View>
+  );
+}

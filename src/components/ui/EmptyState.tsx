@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Button, type ButtonProps } from './Button';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Illustration } from './Illustration';
+import { Text } from './Text';
+import type { Tint } from './tints';
+
+interface EmptyStateProps {
+  title: string;
+  message?: string;
+  icon?: IconName;
+  variant?: Tint;
+  /** Replaces the illustration that is drawn from `icon`. */
+  illustration?: ReactElement;
+  action?: ButtonProps;
+  secondaryAction?: ButtonProps;
+  /** A smaller form that does not fill or scroll, for a sheet or one section of a screen. */
+  isCompact?: boolean;
+}
+
+export function EmptyState({
+  title,
+  message,
+  icon = 'sparkles',
+  variant = 'accent',
+  illustration,
+  action,
+  secondaryAction,
+  isCompact = false,
+}: EmptyStateProps): ReactElement {
+  const buttonSize = isCompact ? 'small' : 'large';
+  const content = (
+    <>
+      <View className="max-w-full gap-2">
+        <Text
+          accessibilityRole="header"
+          variant={isCompact ? 'bodyStrong' : 'heading'}
+          className="text-center"
+        >
+          {title}
+        </Text>
+        {message !== undefined && (
+          <Text variant={isCompact ? 'secondary' : 'body'} tone="muted" className="text-center">
+            {message}
+          </Text>
+        )}
+      </View>
+      {(action ?? secondaryAction) && (
+        <View className={isCompact ? 'gap-2' : 'w-full max-w-sm gap-2.5'}>
+          {action && <Button size={buttonSize} {...action} />}
+          {secondaryAction && <Button size={buttonSize} variant="secondary" {...secondaryAction} />}
+        </View>
+      )}
+    </>
+  );
+
+  if (isCompact) {
+    return (
+      <View className="items-center gap-3 px-6 py-6">
+        {illustration ?? <IconTile icon={icon} variant={variant} size={56} />}
+        {content}
+      </View>
+    );
+  }
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="grow items-center justify-center gap-6 px-10 py-6"
+    >
+      {illustration ?? <Illustration icon={icon} variant={variant} />}
+      {content}
+    </ScrollView>
+  );
+}

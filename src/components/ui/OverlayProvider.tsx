@@ -1,0 +1,39 @@
+import { ActionSheetProvider } from '@expo/react-native-action-sheet';
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Toaster } from 'sonner-native';
+
+import { FONT_FAMILIES, useTheme } from '../../theme';
+import { ConfirmProvider } from './ConfirmDialog';
+import { Icon } from './Icon';
+
+/** Hosts sheets, action menus, dialogs and toasts. A sheet's content sees only the contexts above this. */
+export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
+  const { colors, colorScheme } = useTheme();
+  return (
+    <ConfirmProvider>
+      <ActionSheetProvider>
+        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      </ActionSheetProvider>
+      <Toaster
+        theme={colorScheme}
+        position="top-center"
+        visibleToasts={2}
+        icons={{
+          success: <Icon name="checkmark-circle" size={20} tone="onInverse" />,
+          error: <Icon name="alert-circle" size={20} tone="onInverse" />,
+        }}
+        toastOptions={{
+          style: { borderRadius: 16 },
+          success: { backgroundColor: colors.inverse },
+          error: { backgroundColor: colors.danger },
+          titleStyle: {
+            color: colors.onInverse,
+            fontFamily: FONT_FAMILIES.normal,
+            fontWeight: 'normal',
+          },
+        }}
+      />
+    </ConfirmProvider>
+  );
+}

@@ -1,0 +1,114 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, KeyboardAvoidingView, Modal } from 'react-native';
+
+import { ThemeScope } from '../../theme';
+import { normalizeSearchText } from '../../utils/normalizeSearchText';
+import { EmptyState } from './EmptyState';
+import type { IconName } from './Icon';
+import { Divider } from './ListGroup';
+import { ListRow } from './ListRow';
+import { Screen } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
+import { SearchField } from './SearchField';
+
+export interface PickerOption<Value extends string = string> {
+  value: Value;
+  label: string;
+  description?: string;
+  icon?: IconName;
+  /** Further text that the search matches. */
+  keywords?: string;
+}
+
+export interface PickerProps<Value extends string> {
+  isOpen: boolean;
+  onClose: () => void;
+  title: string;
+  options: readonly PickerOption<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+}
+
+/** A full-screen searchable list, for one choice among many. */
+export function PickerModal<Value extends string>({
+  isOpen,
+  onClose,
+  title,
+  options,
+  value,
+  onChange,
+}: PickerProps<Value>): ReactElement {
+  const { t } = useTranslation('ui');
+  const [searchText, setSearchText] = useState('');
+  const searchTerm = normalizeSearchText(searchText);
+  const visibleOptions =
+    searchTerm === ''
+      ? [
+          ...options.filter((option) => option.value === value),
+          ...options.filter((option) => option.value !== value),
+        ]
+      : options.filter(({ label, description, keywords }) =>
+          normalizeSearchText([label, description, keywords].join(' ')).includes(searchTerm),
+        );
+
+  function closePicker(): void {
+    setSearchText('');
+    onClose();
+  }
+
+  return (
+    <Modal
+      visible={isOpen}
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="slide"
+      aria-label={title}
+      onRequestClose={closePicker}
+    >
+      <ThemeScope>
+        <KeyboardAvoidingView behavior="padding" className="flex-1 bg-background">
+          <Screen
+            header={<ScreenHeader leading="close" title={title} onLeadingPress={closePicker} />}
+          >
+            <SearchField
+              value={searchText}
+              onChangeText={setSearchText}
+              placeholder={t('search')}
+              className="mx-4 mb-2"
+            />
+            <FlatList
+              data={visibleOptions}
+              keyExtractor={(option) => option.value}
+              keyboardDismissMode="on-drag"
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="px-5 pb-10"
+              initialNumToRender={16}
+              ItemSeparatorComponent={Divider}
+              ListEmptyComponent={
+                <EmptyState
+                  isCompact
+                  icon="search"
+                  variant="neutral"
+                  title={t('noResults.title')}
+                  message={t('noResults.message')}
+                />
+              }
+              renderItem={({ item: option }) => (
+                <ListRow
+                  title={option.label}
+                  subtitle={option.description}
+                  isSelected={option.value === value}
+                  onPress={() => {
+                    closePicker();
+                    onChange(option.value);
+                  }}
+                />
+              )}
+            />
+          </Screen>
+        </KeyboardAvoidingView>
+      </ThemeScope>
+    </Modal>
+  );
+}

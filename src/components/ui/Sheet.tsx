@@ -1,0 +1,153 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '../../theme';
+import { mergeClassNames } from '../../utils/mergeClassNames';
+import { Text } from './Text';
+
+/** The part of the backdrop that stays visible above the tallest sheet. */
+const MIN_BACKDROP_HEIGHT = 48;
+
+function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  const { t } = useTranslation('ui');
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.45}
+      accessibilityLabel={t('close')}
+      accessibilityHint={t('closeSheetHint')}
+    />
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={style} className="rounded-t-3xl bg-elevated" />;
+}
+
+function SheetHandle(): ReactElement {
+  return <View className="my-2.5 h-1 w-9 self-center rounded-full bg-border" />;
+}
+
+interface OpenSheetProps extends PropsWithChildren {
+  /** Called when the user dismisses the sheet. It must set `isOpen` to false. */
+  onClose: () => void;
+  title?: string;
+  description?: string;
+  /** Stays at the bottom while the content scrolls. */
+  footer?: ReactNode;
+  className?: string;
+}
+
+function OpenSheet({
+  onClose,
+  title,
+  description,
+  footer,
+  className,
+  children,
+}: OpenSheetProps): ReactElement {
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isMountedRef = useRef(false);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+
+  useHardwareBack(onClose);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    Keyboard.dismiss();
+    modalRef.current?.present();
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
+  // An unmounted BottomSheetModal animates out and then calls onDismiss, by which time the
+  // parent may have opened another sheet.
+  function handleDismiss(): void {
+    if (isMountedRef.current) onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // The default groups the whole sheet into one element, which hides its controls from VoiceOver.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      maxDynamicContentSize={height - insets.top - MIN_BACKDROP_HEIGHT}
+      onDismiss={handleDismiss}
+      stackBehavior="push"
+      style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
+    >
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        className="flex-1"
+      >
+        <BottomSheetScrollView
+          contentContainerStyle={{ paddingBottom: footer ? footerHeight : insets.bottom }}
+        >
+          <View className={mergeClassNames('gap-3 px-5 pb-4 pt-1.5', className)}>
+            {title !== undefined && (
+              <View className="gap-1">
+                <Text accessibilityRole="header" variant="subheading">
+                  {title}
+                </Text>
+                {description !== undefined && (
+                  <Text variant="secondary" tone="muted">
+                    {description}
+                  </Text>
+                )}
+              </View>
+            )}
+            {children}
+          </View>
+        </BottomSheetScrollView>
+        {footer ? (
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            className="absolute bottom-0 w-full gap-2.5 bg-elevated px-5 pt-2"
+            style={{ paddingBottom: insets.bottom + SCREEN_MARGIN }}
+          >
+            {footer}
+          </View>
+        ) : null}
+      </View>
+    </BottomSheetModal>
+  );
+}
+
+export interface SheetProps extends OpenSheetProps {
+  isOpen: boolean;
+}
+
+/** A bottom sheet as tall as its content, which scrolls when it exceeds the screen. */
+export function Sheet({ isOpen, ...sheetProps }: SheetProps): ReactElement | null {
+  return isOpen ? <OpenSheet {...sheetProps} /> : null;
+}
