@@ -12,6 +12,7 @@ CREATE TYPE "public"."follow_up_state" AS ENUM('scheduled', 'sent', 'cancelled',
 CREATE TYPE "public"."follow_up_trigger" AS ENUM('no_reply', 'reminder', 'post_visit');--> statement-breakpoint
 CREATE TYPE "public"."integration_kind" AS ENUM('booking', 'crm');--> statement-breakpoint
 CREATE TYPE "public"."integration_provider" AS ENUM('built_in_calendar', 'easy_appointments', 'espocrm');--> statement-breakpoint
+CREATE TYPE "public"."issue_category" AS ENUM('bug', 'channel', 'ai', 'other');--> statement-breakpoint
 CREATE TYPE "public"."media_status" AS ENUM('downloading', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."message_kind" AS ENUM('text', 'image', 'document', 'audio', 'voice', 'video', 'sticker', 'location', 'contact', 'story_mention', 'unsupported');--> statement-breakpoint
 CREATE TYPE "public"."message_purpose" AS ENUM('start_command', 'handoff_notice', 'visit_notice', 'follow_up');--> statement-breakpoint
@@ -28,7 +29,8 @@ CREATE TABLE "assistant_configs" (
 	"allowed_languages" text[] DEFAULT '{"en","es","pt","fr","de","it","tr","pl","ru","uk","kk","ar","he","id"}' NOT NULL,
 	"may_book" boolean DEFAULT true NOT NULL,
 	"handoff_keywords" text[],
-	"is_tested" boolean DEFAULT false NOT NULL
+	"is_tested" boolean DEFAULT false NOT NULL,
+	"is_checklist_hidden" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "faq_daily_uses" (
@@ -311,6 +313,32 @@ CREATE TABLE "integrations" (
 	"next_sync_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "invitations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"role" "role" NOT NULL,
+	"code_hash" text NOT NULL,
+	"code_ciphertext" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "invitations_code_hash_unique" UNIQUE("code_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "issue_reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"user_id" uuid,
+	"category" "issue_category" NOT NULL,
+	"text" text NOT NULL,
+	"screenshot_file_id" uuid,
+	"app_version" text,
+	"device" text,
+	"logs" text,
+	"mailed_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "worker_pools" (
 	"id" text PRIMARY KEY NOT NULL,
 	"heartbeat_at" timestamp (3) with time zone DEFAULT now() NOT NULL
@@ -362,6 +390,13 @@ CREATE TABLE "notification_preferences" (
 	"message_previews" boolean NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "password_resets" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"code_ciphertext" text NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "assistant_configs" ADD CONSTRAINT "assistant_configs_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "faq_daily_uses" ADD CONSTRAINT "faq_daily_uses_faq_id_faqs_id_fk" FOREIGN KEY ("faq_id") REFERENCES "public"."faqs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "faq_suggestions" ADD CONSTRAINT "faq_suggestions_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -403,12 +438,17 @@ ALTER TABLE "follow_up_quiet_hours" ADD CONSTRAINT "follow_up_quiet_hours_busine
 ALTER TABLE "follow_up_rules" ADD CONSTRAINT "follow_up_rules_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "integrations" ADD CONSTRAINT "integrations_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "integrations" ADD CONSTRAINT "integrations_secret_id_secrets_id_fk" FOREIGN KEY ("secret_id") REFERENCES "public"."secrets"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "issue_reports" ADD CONSTRAINT "issue_reports_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "issue_reports" ADD CONSTRAINT "issue_reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "issue_reports" ADD CONSTRAINT "issue_reports_screenshot_file_id_files_id_fk" FOREIGN KEY ("screenshot_file_id") REFERENCES "public"."files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_chat_id_chats_id_fk" FOREIGN KEY ("chat_id") REFERENCES "public"."chats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_staff_user_id_users_id_fk" FOREIGN KEY ("staff_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "faq_suggestions_source_index" ON "faq_suggestions" USING btree ("business_id","source_message_id");--> statement-breakpoint
 CREATE INDEX "faqs_business_index" ON "faqs" USING btree ("business_id","created_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -459,6 +499,9 @@ CREATE INDEX "follow_up_rules_business_index" ON "follow_up_rules" USING btree (
 CREATE UNIQUE INDEX "integrations_business_provider_unique" ON "integrations" USING btree ("business_id","provider");--> statement-breakpoint
 CREATE UNIQUE INDEX "integrations_active_kind_unique" ON "integrations" USING btree ("business_id","kind") WHERE "integrations"."status" <> 'disconnected';--> statement-breakpoint
 CREATE INDEX "integrations_next_sync_at_index" ON "integrations" USING btree ("next_sync_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "invitations_business_email_index" ON "invitations" USING btree ("business_id","email");--> statement-breakpoint
+CREATE INDEX "issue_reports_business_index" ON "issue_reports" USING btree ("business_id");--> statement-breakpoint
+CREATE INDEX "issue_reports_screenshot_index" ON "issue_reports" USING btree ("screenshot_file_id");--> statement-breakpoint
 CREATE INDEX "messages_thread_index" ON "messages" USING btree ("chat_id","sequence");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_external_id_index" ON "messages" USING btree ("chat_id","external_message_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_idempotency_key_index" ON "messages" USING btree ("chat_id","idempotency_key") WHERE "messages"."idempotency_key" is not null;--> statement-breakpoint
