@@ -188,6 +188,7 @@ CREATE TABLE "channels" (
 	"status" "connection_status" NOT NULL,
 	"supports_delete" boolean NOT NULL,
 	"last_error" text,
+	"last_error_at" timestamp (3) with time zone,
 	"next_check_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
@@ -469,9 +470,10 @@ CREATE INDEX "visits_unannounced_index" ON "visits" USING btree ("unannounced_si
 CREATE UNIQUE INDEX "visits_external_id_unique" ON "visits" USING btree ("integration_id","external_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "visits_idempotency_key_unique" ON "visits" USING btree ("business_id","idempotency_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "visits_moved_visit_id_unique" ON "visits" USING btree ("moved_visit_id");--> statement-breakpoint
-CREATE UNIQUE INDEX "channels_business_account_unique" ON "channels" USING btree ("business_id","kind","external_account_id");--> statement-breakpoint
-CREATE UNIQUE INDEX "channels_active_account_unique" ON "channels" USING btree ("platform","external_account_id") WHERE "channels"."status" <> 'disconnected';--> statement-breakpoint
-CREATE INDEX "secrets_business_id_index" ON "secrets" USING btree ("business_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "channels_business_account_index" ON "channels" USING btree ("business_id","kind","external_account_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "channels_active_account_index" ON "channels" USING btree ("platform","external_account_id") WHERE "channels"."status" <> 'disconnected';--> statement-breakpoint
+CREATE INDEX "channels_next_check_index" ON "channels" USING btree ("next_check_at");--> statement-breakpoint
+CREATE INDEX "secrets_business_index" ON "secrets" USING btree ("business_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "chats_external_id_index" ON "chats" USING btree ("channel_id","external_chat_id");--> statement-breakpoint
 CREATE INDEX "chats_list_index" ON "chats" USING btree ("business_id","last_message_at","id");--> statement-breakpoint
 CREATE INDEX "chats_channel_index" ON "chats" USING btree ("channel_id","last_message_at","id");--> statement-breakpoint
