@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { sanitizeText } from '../../text.ts';
 import type { InboundMessage } from './messenger.ts';
 
 /** Above every platform's own limit, so that only a malformed payload is truncated. */
@@ -18,9 +19,9 @@ export function parseJson(text: string): unknown {
   }
 }
 
-/** PostgreSQL refuses NUL in text, and lone surrogates in JSON. */
-export function sanitizeText(text: string, maxLength = MAX_TEXT_LENGTH): string {
-  return text.slice(0, maxLength).replaceAll('\0', '').toWellFormed();
+/** Truncates first, because that can leave a lone surrogate. */
+export function toStorableText(text: string, maxLength = MAX_TEXT_LENGTH): string {
+  return sanitizeText(text.slice(0, maxLength));
 }
 
 /** A field that reads as undefined when it is absent or malformed, so that its message survives. */
@@ -41,9 +42,9 @@ export function toLenientArray<Output>(itemSchema: z.ZodType<Output>): z.ZodType
 
 export const idSchema = z.union([z.string().regex(/^[!-~]{1,512}$/), z.int().transform(String)]);
 export const optionalIdSchema = toLenient(idSchema);
-export const optionalTextSchema = toLenient(z.string().transform((text) => sanitizeText(text)));
+export const optionalTextSchema = toLenient(z.string().transform((text) => toStorableText(text)));
 export const optionalNameSchema = toLenient(
-  z.string().transform((name) => sanitizeText(name, MAX_NAME_LENGTH).trim() || undefined),
+  z.string().transform((name) => toStorableText(name, MAX_NAME_LENGTH).trim() || undefined),
 );
 export const optionalFlagSchema = toLenient(z.boolean());
 export const optionalNumberSchema = toLenient(z.union([z.number(), z.string().transform(Number)]));

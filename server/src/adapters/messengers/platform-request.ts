@@ -85,6 +85,10 @@ export function createUploadRequest(
 ): HttpRequest {
   const body = new FormData();
   for (const [name, value] of Object.entries(fields)) body.append(name, value);
-  body.append(fileField, new Blob([file.content], { type: file.mimeType }), file.name);
+  body.append(
+    fileField,
+    new Blob([new Uint8Array(file.content)], { type: file.mimeType }),
+    file.name,
+  );
   return { method: 'POST', body, timeoutMs: UPLOAD_TIMEOUT_MS };
 }

@@ -10,7 +10,7 @@ import {
   optionalNameSchema,
   optionalNumberSchema,
   optionalTextSchema,
-  sanitizeText,
+  toStorableText,
   toE164,
   toLenient,
   toLenientArray,
@@ -128,7 +128,9 @@ function flattenRichText(node: unknown, separator: string, depth: number): strin
 
 function readContent(message: TelegramMessage): MessageContent {
   const text =
-    message.text ?? message.caption ?? sanitizeText(flattenRichText(message.rich_message, '\n', 0));
+    message.text ??
+    message.caption ??
+    toStorableText(flattenRichText(message.rich_message, '\n', 0));
   // A GIF is used like a sticker. Telegram also sets `document` for it.
   if (message.sticker || message.animation)
     return { kind: 'sticker', text: message.sticker?.emoji ?? text };

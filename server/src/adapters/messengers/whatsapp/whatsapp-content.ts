@@ -7,7 +7,7 @@ import {
   optionalFlagSchema,
   optionalNameSchema,
   optionalTextSchema,
-  sanitizeText,
+  toStorableText,
   toE164,
   toLenient,
   toLenientArray,
@@ -76,7 +76,7 @@ export function readContent(content: WhatsAppContent): MessageContent {
     card.name?.formatted_name,
     ...card.phones.map(({ phone }) => phone),
   ]);
-  return { kind: 'contact', text: sanitizeText(joinPresent(lines, '\n')) };
+  return { kind: 'contact', text: toStorableText(joinPresent(lines, '\n')) };
 }
 
 /** WhatsApp itself fills a card whose origin is `contact_request` with the sender's number. */

@@ -1,0 +1,5 @@
+import type { Module } from '../module.ts';
+import { resolveEchoJob } from './echoes.ts';
+import { createWebhookRouter } from './router.ts';
+
+export const webhooksModule: Module = { createRouter: createWebhookRouter, jobs: [resolveEchoJob] };
