@@ -1,4 +1,5 @@
 import { authModule } from './auth/index.ts';
+import { bookingModule } from './booking/index.ts';
 import { businessesModule } from './businesses/index.ts';
 import { calendarModule } from './calendar/index.ts';
 import { channelsModule } from './channels/index.ts';
@@ -10,6 +11,7 @@ import { filesModule } from './files/index.ts';
 import { followUpDispatchModule } from './follow-up-dispatch/index.ts';
 import { followUpsModule } from './follow-ups/index.ts';
 import { healthModule } from './health/index.ts';
+import { integrationsModule } from './integrations/index.ts';
 import { issuesModule } from './issues/index.ts';
 import { messagesModule } from './messages/index.ts';
 import type { Module } from './module.ts';
@@ -22,6 +24,7 @@ import { webhooksModule } from './webhooks/index.ts';
 
 export const modules: Module[] = [
   authModule,
+  bookingModule,
   businessesModule,
   calendarModule,
   channelsModule,
@@ -33,6 +36,7 @@ export const modules: Module[] = [
   followUpDispatchModule,
   followUpsModule,
   healthModule,
+  integrationsModule,
   issuesModule,
   messagesModule,
   notificationsModule,
