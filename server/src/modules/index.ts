@@ -1,3 +1,5 @@
+import { accountModule } from './account/index.ts';
+import { assistantModule } from './assistant/index.ts';
 import { authModule } from './auth/index.ts';
 import { bookingModule } from './booking/index.ts';
 import { businessesModule } from './businesses/index.ts';
@@ -23,6 +25,8 @@ import { teamModule } from './team/index.ts';
 import { webhooksModule } from './webhooks/index.ts';
 
 export const modules: Module[] = [
+  accountModule,
+  assistantModule,
   authModule,
   bookingModule,
   businessesModule,
