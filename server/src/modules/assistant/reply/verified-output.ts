@@ -1,0 +1,81 @@
+import type { LanguageModel } from '../../../adapters/model/language-model.ts';
+import { findUnverifiedContent } from '../guards/unverified-content.ts';
+import { requestStructuredOutput } from '../structured-output.ts';
+import {
+  BOOKING_REPLY_FORMAT,
+  replyOutputSchema,
+  TEXT_REPLY_FORMAT,
+  type ReplyOutput,
+} from './reply-output.ts';
+import type { ReplyContext } from './reply-types.ts';
+import { buildSystemPrompt } from './system-prompt.ts';
+import { appendCorrection, buildUserPrompt } from './user-prompt.ts';
+
+/** The texts that the business wrote. Customer messages and earlier AI replies are not sources. */
+function listSourceTexts({
+  knowledge: { business, config, faqs },
+  history,
+  booking,
+}: ReplyContext): string[] {
+  const servicePrices = (booking?.services ?? []).flatMap(({ price }) => price ?? []);
+  return [
+    business.name,
+    business.address ?? '',
+    config.greeting,
+    config.instructions,
+    ...faqs.flatMap(({ question, answer }) => [question, answer]),
+    ...history.filter(({ sender }) => sender === 'staff').map(({ body }) => body),
+    ...servicePrices.map((price) => `${price} ${business.currency ?? ''}`),
+  ];
+}
+
+/** Staff review a draft, so an uncertain one is kept. It may look up slots, but changes no visit. */
+function toDraftOutput(output: ReplyOutput): ReplyOutput {
+  return {
+    ...output,
+    isUncertain: false,
+    action: output.action?.type === 'find_slots' ? output.action : null,
+  };
+}
+
+async function requestOutput(
+  languageModel: LanguageModel,
+  context: ReplyContext,
+  userPrompt: string,
+): Promise<{ output: ReplyOutput; unverifiedContent: string[] }> {
+  const request = {
+    systemPrompt: buildSystemPrompt(context),
+    userPrompt,
+    outputFormat: context.booking ? BOOKING_REPLY_FORMAT : TEXT_REPLY_FORMAT,
+    signal: context.signal,
+  };
+  const modelOutput = await requestStructuredOutput(languageModel, request, replyOutputSchema);
+  const output = context.task === 'draft' ? toDraftOutput(modelOutput) : modelOutput;
+  // The text of an uncertain output is discarded, so it needs no check.
+  return {
+    output,
+    unverifiedContent: output.isUncertain
+      ? []
+      : findUnverifiedContent(output.reply, listSourceTexts(context)),
+  };
+}
+
+/**
+ * Requests a reply whose money amounts and links all come from the business. It regenerates once,
+ * and returns null if the second reply fails that check too.
+ */
+export async function requestVerifiedOutput(
+  languageModel: LanguageModel,
+  context: ReplyContext,
+): Promise<ReplyOutput | null> {
+  const userPrompt = buildUserPrompt(context);
+  const firstAttempt = await requestOutput(languageModel, context, userPrompt);
+  if (firstAttempt.unverifiedContent.length === 0) return firstAttempt.output;
+
+  const secondAttempt = await requestOutput(
+    languageModel,
+    context,
+    appendCorrection(userPrompt, firstAttempt.unverifiedContent),
+  );
+  return secondAttempt.unverifiedContent.length === 0 ? secondAttempt.output : null;
+}
