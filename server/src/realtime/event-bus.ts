@@ -1,0 +1,80 @@
+import { sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Database } from '../db/database.ts';
+import type { BackgroundTasks } from '../jobs/background-tasks.ts';
+
+export const EVENT_CHANNEL = 'foyer_events';
+
+// A NOTIFY payload must stay under 8,000 bytes, and an event takes at most 130.
+const MAX_BATCH_SIZE = 60;
+
+export const resourceSchema = z
+  .enum([
+    'assistant',
+    'business',
+    'calendar',
+    'chats',
+    'customers',
+    'faqs',
+    'followUps',
+    'integrations',
+    'team',
+    'templates',
+    'visits',
+  ])
+  .meta({ id: 'Resource' });
+
+/** Events carry ids only. The process that holds a socket loads the current data. */
+export const busEventSchema = z.union([
+  z.object({
+    type: z.enum(['message.created', 'message.updated', 'chat.updated', 'channel.status']),
+    businessId: z.string(),
+    id: z.string(),
+  }),
+  z.object({
+    type: z.literal('resource.changed'),
+    businessId: z.string(),
+    resource: resourceSchema,
+  }),
+  z.object({ type: z.literal('session.ended'), businessId: z.string(), id: z.string() }),
+]);
+
+export type BusEvent = z.infer<typeof busEventSchema>;
+export type ChangeEvent = Exclude<BusEvent, { type: 'session.ended' }>;
+
+export interface EventPublisher {
+  /** Call after the change is committed. It returns at once; a failure is logged. */
+  publish(event: BusEvent): void;
+}
+
+/** Publishes to every server process, in order. Events raised during a NOTIFY share the next. */
+export function createEventPublisher(
+  database: Database,
+  backgroundTasks: BackgroundTasks,
+): EventPublisher {
+  const queuedEvents: BusEvent[] = [];
+  let isFlushing = false;
+
+  async function flushEvents(): Promise<void> {
+    try {
+      while (queuedEvents.length > 0) {
+        const payload = JSON.stringify(queuedEvents.splice(0, MAX_BATCH_SIZE));
+        // NOTIFY holds a global lock until its commit, so that commit must not wait for the disk.
+        await database.execute(
+          sql`select pg_notify(${EVENT_CHANNEL}, ${payload}), set_config('synchronous_commit', 'off', true)`,
+        );
+      }
+    } finally {
+      isFlushing = false;
+    }
+  }
+
+  return {
+    publish(event) {
+      queuedEvents.push(event);
+      if (isFlushing) return;
+      isFlushing = true;
+      backgroundTasks.start('publish-events', flushEvents);
+    },
+  };
+}

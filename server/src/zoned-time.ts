@@ -1,0 +1,43 @@
+import { tzOffset } from '@date-fns/tz';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+
+// A `date` is yyyy-MM-dd and a `time` is HH:mm. No result depends on the process's time zone.
+
+function getOffsetMs(timezone: string, epochMs: number): number {
+  return tzOffset(timezone, new Date(epochMs)) * millisecondsInMinute;
+}
+
+function toLocalIsoString(instant: Date, timezone: string): string {
+  return new Date(instant.getTime() + getOffsetMs(timezone, instant.getTime())).toISOString();
+}
+
+export function toLocalDate(instant: Date, timezone: string): string {
+  return toLocalIsoString(instant, timezone).slice(0, 10);
+}
+
+export function toLocalTime(instant: Date, timezone: string): string {
+  return toLocalIsoString(instant, timezone).slice(11, 16);
+}
+
+/**
+ * Around a daylight-saving change, a repeated time resolves to its first occurrence and a skipped
+ * time moves forward by the length of the gap.
+ */
+export function toInstant(date: string, time: string, timezone: string): Date {
+  const wallClockMs = Date.parse(`${date}T${time}Z`);
+  const offsetBeforeMs = getOffsetMs(timezone, wallClockMs - millisecondsInDay);
+  const offsetAfterMs = getOffsetMs(timezone, wallClockMs + millisecondsInDay);
+  const offsetMs = [offsetBeforeMs, offsetAfterMs].find(
+    (candidateMs) => getOffsetMs(timezone, wallClockMs - candidateMs) === candidateMs,
+  );
+  return new Date(wallClockMs - (offsetMs ?? offsetBeforeMs));
+}
+
+export function addDaysToDate(date: string, dayCount: number): string {
+  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
+}
+
+/** Returns 0 for Sunday. */
+export function getWeekday(date: string): number {
+  return new Date(date).getUTCDay();
+}
