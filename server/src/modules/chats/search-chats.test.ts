@@ -1,0 +1,137 @@
+import { subDays } from 'date-fns';
+import { describe, expect } from 'vitest';
+import { insertCustomerMessage, listAllIds } from '../../../test/chat-list.ts';
+import { createChat, type TestChat } from '../../../test/chats.ts';
+import { it } from '../../../test/fixtures.ts';
+import { TEST_START_TIME, type TestServer } from '../../../test/test-server.ts';
+import { chats } from '../../db/schema/chats.ts';
+import { RECENT_CHAT_COUNT } from './search-chats.ts';
+
+const OLD_CHAT = { lastMessageAt: subDays(TEST_START_TIME, 400) };
+
+/** Adds enough recent chats that only the trigram indexes can reach an older one. */
+async function fillRecentChats(
+  { database }: TestServer,
+  { businessId, customerId, channel }: TestChat,
+): Promise<void> {
+  await database
+    .insert(chats)
+    .values(
+      Array.from({ length: RECENT_CHAT_COUNT }, (_, index) => ({
+        businessId,
+        customerId,
+        channelId: channel.id,
+        externalChatId: String(index),
+        lastMessageAt: subDays(TEST_START_TIME, 1),
+      })),
+    );
+}
+
+describe('chat search', () => {
+  it.for([
+    ['Lucía Moreno', 'lucia'],
+    ['Lucia Moreno', '  LUCÍA '],
+    ['Lucía Moreno', 'moreno luc'],
+    ['Jörg Weiß', 'jorg weiss'],
+    ['İpek Işık', 'ipek isik'],
+    ['Алёна Коваль', 'АЛЕНА'],
+    ['Νίκος', 'ΝΙΚΟΣ'],
+    ['لَيْلَى', 'ليلى'],
+    ['陈美玲', '美玲'],
+  ])('finds the name %s by "%s"', async ([name, search], { server, owner, channel }) => {
+    await createChat(server, channel);
+    const expectedChat = await createChat(server, channel, { customer: { name } });
+
+    expect(await listAllIds(owner, '/chats', { search })).toEqual([expectedChat.id]);
+  });
+
+  it.for([
+    '+49 151 2345 0789',
+    '(0151) 2345-0789',
+    '0049 151 23',
+    '0789',
+    '٠٧٨٩',
+    '\u202a+49 151 23450789\u202c',
+  ])('finds a phone number typed as %s', async (search, { server, owner, channel }) => {
+    await createChat(server, channel, { customer: { phone: '+14155551789' } });
+    const expectedChat = await createChat(server, channel, {
+      customer: { phone: '+4915123450789' },
+    });
+
+    expect(await listAllIds(owner, '/chats', { search })).toEqual([expectedChat.id]);
+  });
+
+  it.for(['%', '_', '\\', '％'])(
+    'treats %s as text',
+    async (search, { server, owner, channel, chat }) => {
+      await insertCustomerMessage(server, chat, 'Is SPRING_20 still 20% off? \\o/');
+      await insertCustomerMessage(server, await createChat(server, channel), 'Are you open today?');
+
+      expect(await listAllIds(owner, '/chats', { search })).toEqual([chat.id]);
+    },
+  );
+
+  it('returns the excerpt of a matching message as it was written', async ({
+    server,
+    owner,
+    chat,
+  }) => {
+    await insertCustomerMessage(server, chat, '¿Abren el Sábado por la tarde?');
+    await insertCustomerMessage(server, chat, 'Gracias');
+
+    const response = await owner.api.get('/chats').query({ search: 'sabado' });
+
+    expect(response.body).toMatchObject({
+      items: [
+        { searchExcerpt: { before: '¿Abren el ', match: 'Sábado', after: ' por la tarde?' } },
+      ],
+    });
+  });
+
+  it('lists a name match once, before more recent message matches', async ({
+    server,
+    owner,
+    channel,
+    chat,
+  }) => {
+    const namedChat = await createChat(server, channel, {
+      customer: { name: 'Nora Lee' },
+      chat: OLD_CHAT,
+    });
+    await insertCustomerMessage(server, namedChat, 'This is Nora');
+    await insertCustomerMessage(server, chat, 'Is Nora in today?');
+
+    expect(await listAllIds(owner, '/chats', { search: 'nora', limit: 1 })).toEqual([
+      namedChat.id,
+      chat.id,
+    ]);
+  });
+
+  it('finds a message beyond the recent chats', async ({ server, owner, channel, chat }) => {
+    await fillRecentChats(server, chat);
+    const oldChat = await createChat(server, channel, { chat: OLD_CHAT });
+    await insertCustomerMessage(server, oldChat, 'I left my umbrella');
+    await insertCustomerMessage(server, chat, 'Bring an umbrella');
+
+    expect(await listAllIds(owner, '/chats', { search: 'umbrella' })).toEqual([
+      chat.id,
+      oldChat.id,
+    ]);
+  });
+
+  it('finds a two-letter name beyond the recent chats', async ({
+    server,
+    owner,
+    channel,
+    chat,
+  }) => {
+    await fillRecentChats(server, chat);
+    const oldChat = await createChat(server, channel, { customer: { name: 'Wu' }, chat: OLD_CHAT });
+
+    expect(await listAllIds(owner, '/chats', { search: 'wu' })).toEqual([oldChat.id]);
+  });
+
+  it('lists every chat for a blank search', async ({ owner, chat }) => {
+    expect(await listAllIds(owner, '/chats', { search: '  ' })).toEqual([chat.id]);
+  });
+});

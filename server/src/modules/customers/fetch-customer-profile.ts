@@ -1,0 +1,69 @@
+import { and, eq, isNull } from 'drizzle-orm';
+import { z } from 'zod';
+import { MessengerError } from '../../adapters/messengers/messenger.ts';
+import { chats, type Chat } from '../../db/schema/chats.ts';
+import { customers } from '../../db/schema/customers.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { defineJob } from '../../jobs/job.ts';
+import { findActiveChannel, type ActiveChannel } from '../channels/connections.ts';
+import { storeFile } from '../files/store-file.ts';
+import { announceCustomer } from './customers.ts';
+
+async function copyProfile(
+  dependencies: Dependencies,
+  chat: Chat,
+  { adapter, connection }: ActiveChannel,
+): Promise<void> {
+  const { database } = dependencies;
+  const { businessId, customerId, externalChatId } = chat;
+  const { name, handle, photo } = await adapter.fetchProfile(connection, externalChatId);
+
+  if (handle && handle !== chat.handle)
+    await database.update(chats).set({ handle }).where(eq(chats.id, chat.id));
+
+  const displayName = name ?? handle;
+  if (displayName) {
+    // A customer whose first message carried no name is named by her platform id until now.
+    const { rowCount } = await database
+      .update(customers)
+      .set({ name: displayName })
+      .where(and(eq(customers.id, customerId), eq(customers.name, externalChatId)));
+    if (rowCount) await announceCustomer(dependencies, businessId, customerId);
+  }
+
+  if (photo) {
+    const { stream } = await adapter.downloadMedia(connection, photo);
+    const file = await storeFile(dependencies, { businessId, name: 'avatar', content: stream });
+    await database
+      .update(customers)
+      .set({ avatarFileId: file.id })
+      .where(and(eq(customers.id, customerId), isNull(customers.avatarFileId)));
+    await announceCustomer(dependencies, businessId, customerId);
+  }
+}
+
+/** Copies the name, handle and photo that the messenger has for a new chat's customer. */
+export const fetchCustomerProfileJob = defineJob({
+  name: 'fetch-customer-profile',
+  payloadSchema: z.object({ chatId: z.string() }),
+  maxAttempts: 5,
+  async run(dependencies, { chatId }) {
+    const [chat] = await dependencies.database.select().from(chats).where(eq(chats.id, chatId));
+    const channel = chat && (await findActiveChannel(dependencies, chat.channelId));
+    if (!chat || !channel) return;
+
+    try {
+      await copyProfile(dependencies, chat, channel);
+    } catch (error) {
+      const isRefusal =
+        error instanceof MessengerError &&
+        error.kind !== 'transient' &&
+        error.kind !== 'unknown_outcome';
+      if (!isRefusal) throw error;
+      dependencies.logger.info(
+        { chatId, kind: error.kind },
+        'messenger refused the profile request',
+      );
+    }
+  },
+});

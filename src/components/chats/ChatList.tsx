@@ -1,0 +1,67 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { RefreshControl } from 'react-native';
+
+import type { Chat } from '../../api/generated';
+import type { ChatListState } from '../../hooks/chats/useChatList';
+import { useTheme } from '../../theme';
+import { Spinner } from '../ui';
+import { ChatRow } from './ChatRow';
+
+// With the default, a chat that moves to the top would be inserted above the visible area.
+const CONTENT_POSITION = { disabled: true };
+
+function getChatKey({ id }: Chat): string {
+  return id;
+}
+
+export function ChatList({ list }: { list: ChatListState }): ReactElement {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const listRef = useRef<FlashListRef<Chat>>(null);
+  useScrollToTop(listRef);
+
+  const openChat = useCallback(
+    (chatId: string) => navigation.navigate('ChatThread', { chatId }),
+    [navigation],
+  );
+  const renderChat = useCallback<ListRenderItem<Chat>>(
+    ({ item }) => <ChatRow chat={item} onPress={openChat} />,
+    [openChat],
+  );
+
+  async function refreshList(): Promise<void> {
+    setIsRefreshing(true);
+    list.trimPages();
+    await list.refetch();
+    setIsRefreshing(false);
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID="chat-list"
+      data={list.chats}
+      keyExtractor={getChatKey}
+      renderItem={renderChat}
+      maintainVisibleContentPosition={CONTENT_POSITION}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      onStartReached={list.trimPages}
+      onEndReached={list.loadMore}
+      onEndReachedThreshold={1}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={() => void refreshList()}
+          tintColor={colors.textMuted}
+          colors={[colors.accentText]}
+          progressBackgroundColor={colors.elevated}
+        />
+      }
+      ListFooterComponent={list.isLoadingMore ? <Spinner className="py-4" /> : null}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import { hashKey } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ChatFilters } from '../../api/chatCache';
+import { getErrorMessage } from '../../api/errors';
+import { hasActiveFilter, type ChatListState } from '../../hooks/chats/useChatList';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { Banner, EmptyState, ErrorState, SkeletonList } from '../ui';
+import { ChatList } from './ChatList';
+import { NoChatsState } from './NoChatsState';
+
+interface ChatListContentProps {
+  list: ChatListState;
+  filters: ChatFilters;
+  onClearFilters: () => void;
+}
+
+/** The list, or its loading, error or empty state. */
+export function ChatListContent({
+  list,
+  filters,
+  onClearFilters,
+}: ChatListContentProps): ReactElement {
+  const { t } = useTranslation(['chats', 'common']);
+  const isOnline = useIsOnline();
+
+  if (list.chats.length > 0) {
+    return (
+      <>
+        {list.error && isOnline && (
+          <Banner
+            variant="neutral"
+            icon="cloud-offline-outline"
+            title={t('outdated')}
+            message={getErrorMessage(list.error)}
+            action={{ label: t('common:actions.retry'), onPress: list.refetch }}
+          />
+        )}
+        {/* The key returns the list to its top when the filters change. */}
+        <ChatList key={hashKey([filters])} list={list} />
+      </>
+    );
+  }
+  if (list.error) return <ErrorState error={list.error} onRetry={list.refetch} />;
+  if (list.isLoading) return <SkeletonList variant="row" rowCount={8} className="pt-1" />;
+  if (!hasActiveFilter(filters)) return <NoChatsState />;
+
+  return (
+    <EmptyState
+      icon={filters.search ? 'search' : 'checkmark-done'}
+      variant={filters.search ? 'neutral' : 'success'}
+      title={t('noResults.title')}
+      message={
+        filters.search ? t('noResults.search', { search: filters.search }) : t('noResults.filters')
+      }
+      secondaryAction={{ label: t('noResults.showAll'), onPress: onClearFilters }}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useUpdateChat } from '../../hooks/chats/useUpdateChat';
+import { Banner, showErrorToast } from '../ui';
+
+/** Explains "Not a customer" and undoes it. */
+export function HiddenChatBanner({ chatId }: { chatId: string }): ReactElement {
+  const { t } = useTranslation('chats');
+  const updateChat = useUpdateChat(chatId);
+  return (
+    <Banner
+      variant="neutral"
+      icon="eye-off"
+      title={t('hidden.title')}
+      message={t('hidden.message')}
+      action={{
+        label: t('hidden.restore'),
+        isLoading: updateChat.isPending,
+        onPress: () => updateChat.mutate({ isHidden: false }, { onError: showErrorToast }),
+      }}
+    />
+  );
+}

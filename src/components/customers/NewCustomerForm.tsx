@@ -1,0 +1,57 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { Customer } from '../../api/generated';
+import { zNewCustomer } from '../../api/generated/zod.gen';
+import { useCreateCustomer } from '../../hooks/customers/useCustomerMutations';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { Button, FormBody, FormError, SectionLabel } from '../ui';
+import { ContactFields } from './ContactFields';
+
+const PHONE_PATTERN = /^[\d\s+().-]+$/;
+
+interface NewCustomerFormProps {
+  /** What was searched for. It fills the name, or the phone if it is a number. */
+  search: string;
+  onCreated: (customer: Customer) => void;
+  onCancel: () => void;
+}
+
+export function NewCustomerForm({
+  search,
+  onCreated,
+  onCancel,
+}: NewCustomerFormProps): ReactElement {
+  const { t } = useTranslation(['customers', 'common']);
+  const createCustomer = useCreateCustomer();
+  const form = useForm({
+    resolver: zodResolver(zNewCustomer),
+    defaultValues: PHONE_PATTERN.test(search)
+      ? { name: '', phone: search }
+      : { name: search, phone: '' },
+  });
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, async (values) =>
+    onCreated(await createCustomer.mutateAsync(values)),
+  );
+  useHardwareBack(onCancel);
+
+  return (
+    <FormBody
+      footer={
+        <>
+          <Button label={t('picker.addCustomer')} onPress={submitForm} isLoading={isSubmitting} />
+          <Button variant="secondary" label={t('common:actions.cancel')} onPress={onCancel} />
+        </>
+      }
+    >
+      <SectionLabel label={t('picker.newCustomer')} />
+      <FormProvider {...form}>
+        <ContactFields />
+      </FormProvider>
+      <FormError message={errorMessage} />
+    </FormBody>
+  );
+}

@@ -1,0 +1,74 @@
+import { keepPreviousData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import {
+  chatQueryKeys,
+  flattenChatPages,
+  matchesFilters,
+  trimChatList,
+  type ChatFilters,
+} from '../../api/chatCache';
+import { listChats, type Chat } from '../../api/generated';
+import { normalizeSearchText } from '../../utils/normalizeSearchText';
+
+const RETAINED_PAGE_COUNT = 3;
+
+const UNFILTERED_LIST_OPTIONS = { meta: { persistedPageCount: RETAINED_PAGE_COUNT } };
+const FILTERED_LIST_OPTIONS = { meta: { isPersisted: false }, gcTime: 60_000 };
+
+export interface ChatListState {
+  chats: Chat[];
+  isLoading: boolean;
+  isLoadingMore: boolean;
+  error: Error | null;
+  loadMore: () => void;
+  /** Releases the pages far below the top of the list. */
+  trimPages: () => void;
+  refetch: () => Promise<unknown>;
+}
+
+export function hasActiveFilter(filters: ChatFilters): boolean {
+  return Object.values(filters).some(Boolean);
+}
+
+function containsText({ customer, lastMessage }: Chat, search: string): boolean {
+  return normalizeSearchText([customer.name, customer.phone, lastMessage?.body].join(' ')).includes(
+    normalizeSearchText(search),
+  );
+}
+
+export function useChatList(filters: ChatFilters): ChatListState {
+  const queryClient = useQueryClient();
+  const query = useInfiniteQuery({
+    queryKey: chatQueryKeys.list(filters),
+    queryFn: async ({ pageParam, signal }) =>
+      (await listChats({ query: { ...filters, cursor: pageParam || undefined }, signal })).data,
+    initialPageParam: '',
+    getNextPageParam: (page) => page.nextCursor,
+    placeholderData: keepPreviousData,
+    // Structural sharing compares by index, so it would copy every row that a moved chat displaces.
+    structuralSharing: false,
+    ...(hasActiveFilter(filters) ? FILTERED_LIST_OPTIONS : UNFILTERED_LIST_OPTIONS),
+  });
+  const { data, error } = query;
+
+  const chats = useMemo(() => {
+    if (data) return flattenChatPages(data);
+    // Without a response, the filters apply to the chats that are already on the phone.
+    return flattenChatPages(queryClient.getQueryData(chatQueryKeys.list({}))).filter(
+      (chat) => matchesFilters(chat, filters) && containsText(chat, filters.search ?? ''),
+    );
+  }, [data, filters, queryClient]);
+
+  return {
+    chats,
+    error,
+    isLoading: query.isPending || query.isPlaceholderData,
+    isLoadingMore: query.isFetchingNextPage,
+    loadMore() {
+      if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+    },
+    trimPages: () => trimChatList(filters, RETAINED_PAGE_COUNT),
+    refetch: query.refetch,
+  };
+}
