@@ -1,0 +1,86 @@
+import { and, eq, exists, isNotNull, isNull, ne, not, or, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import type { Database } from '../../db/database.ts';
+import { definePreparedQuery } from '../../db/queries.ts';
+import { chats } from '../../db/schema/chats.ts';
+import { customers, type Customer } from '../../db/schema/customers.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { publishCustomerVisits } from './commit-visit-change.ts';
+import { mergeCustomers } from './merge-customers.ts';
+
+/** The booking clients and manually added customers who have the verified phone of customerId. */
+const getMatchesQuery = definePreparedQuery((database) => {
+  const verifiedCustomer = alias(customers, 'verified_customer');
+  const hasChat = exists(
+    database.select({ id: chats.id }).from(chats).where(eq(chats.customerId, customers.id)),
+  );
+  return database
+    .select({
+      id: customers.id,
+      businessId: customers.businessId,
+      name: customers.name,
+      hasChat: hasChat.mapWith(Boolean),
+    })
+    .from(verifiedCustomer)
+    .innerJoin(
+      customers,
+      and(
+        eq(customers.businessId, verifiedCustomer.businessId),
+        eq(customers.phone, verifiedCustomer.phone),
+        ne(customers.id, verifiedCustomer.id),
+      ),
+    )
+    .where(
+      and(
+        eq(verifiedCustomer.id, sql.placeholder('customerId')),
+        verifiedCustomer.isPhoneVerified,
+        isNull(verifiedCustomer.bookingClientId),
+        or(isNotNull(customers.bookingClientId), not(hasChat)),
+      ),
+    )
+    .limit(2)
+    .prepare('find_customers_by_verified_phone');
+});
+
+/** A match that has a chat may only have typed the number, so linking it is left to staff. */
+async function findOnlyMatch(
+  database: Database,
+  customerId: string,
+): Promise<Pick<Customer, 'id' | 'businessId' | 'name'> | undefined> {
+  const [match, otherMatch] = await getMatchesQuery(database).execute({ customerId });
+  return otherMatch || match?.hasChat ? undefined : match;
+}
+
+/**
+ * Links a chat customer to the one existing customer who has her platform-verified phone. The chat
+ * customer keeps her id and takes the name under which the business knows her.
+ */
+export async function linkCustomerByPhone(
+  dependencies: Pick<Dependencies, 'database' | 'clock' | 'events' | 'messengers'>,
+  customerId: string,
+): Promise<void> {
+  const { database, clock, events } = dependencies;
+  const match = await findOnlyMatch(database, customerId);
+  if (!match) return;
+
+  await database.transaction(async (transaction) => {
+    const lockedRows = await transaction
+      .select({ id: customers.id })
+      .from(customers)
+      .where(eq(customers.id, match.id))
+      .for('update');
+    // A concurrent call has merged and deleted the match.
+    if (lockedRows.length === 0) return;
+    await transaction
+      .update(customers)
+      .set({ name: match.name })
+      .where(eq(customers.id, customerId));
+    await mergeCustomers(transaction, {
+      targetId: customerId,
+      sourceId: match.id,
+      now: clock.now(),
+    });
+  });
+  events.publish({ type: 'resource.changed', businessId: match.businessId, resource: 'customers' });
+  await publishCustomerVisits(dependencies, { businessId: match.businessId, customerId });
+}

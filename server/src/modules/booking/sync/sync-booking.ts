@@ -1,0 +1,128 @@
+import { addMilliseconds, subDays } from 'date-fns';
+import { and, eq, inArray, lte } from 'drizzle-orm';
+import type { ExternalBookingProvider } from '../../../adapters/booking/booking-provider.ts';
+import { integrations, type Integration } from '../../../db/schema/integrations.ts';
+import type { PeriodicTask } from '../../../jobs/periodic-task.ts';
+import {
+  callProvider,
+  findBookingConnection,
+  type BookingDependencies,
+} from '../booking-connection.ts';
+import { linkCustomerByPhone } from '../link-customers.ts';
+import { listTimezones, saveCatalog } from './sync-catalog.ts';
+import { importClients, loadCustomerIds } from './sync-clients.ts';
+import { listKnownVisits, syncVisits } from './sync-visits.ts';
+
+export const SYNC_INTERVAL_MS = 120_000;
+const HISTORY_DAY_COUNT = 365;
+const MAX_CLAIM_COUNT = 50;
+
+async function readProvider(
+  dependencies: BookingDependencies,
+  integration: Integration,
+  secretId: string,
+  provider: ExternalBookingProvider,
+): Promise<void> {
+  const { database, clock, events } = dependencies;
+  const { businessId } = integration;
+  const startedAt = clock.now();
+  const from = integration.lastSyncAt
+    ? subDays(integration.lastSyncAt, 1)
+    : subDays(startedAt, HISTORY_DAY_COUNT);
+  // A disconnect or a reconnect during this sync replaces the secret.
+  const isSameConnection = and(
+    eq(integrations.id, integration.id),
+    eq(integrations.secretId, secretId),
+  );
+
+  const knownVisits = await listKnownVisits(database, integration, from);
+  const appointments = await provider.listAppointments(from);
+  const [externalCatalog, clients] = await Promise.all([
+    provider.getCatalog(),
+    provider.listClients(),
+  ]);
+
+  const imported = await database.transaction(async (transaction) => {
+    // The row lock keeps two syncs from importing one client twice.
+    const lockedRows = await transaction
+      .select({ id: integrations.id })
+      .from(integrations)
+      .where(isSameConnection)
+      .for('no key update');
+    if (lockedRows.length === 0) return null;
+    return {
+      catalog: await saveCatalog(transaction, integration.id, externalCatalog),
+      linkableCustomerIds: await importClients(transaction, businessId, clients),
+    };
+  });
+  if (!imported) return;
+
+  for (const customerId of imported.linkableCustomerIds)
+    await linkCustomerByPhone(dependencies, customerId);
+  const references = {
+    ...imported.catalog,
+    customerIds: await loadCustomerIds(database, businessId),
+  };
+  await syncVisits(dependencies, {
+    integration,
+    provider,
+    knownVisits,
+    appointments,
+    references,
+    from,
+  });
+
+  await database
+    .update(integrations)
+    .set({
+      status: 'connected',
+      lastError: null,
+      lastSyncAt: startedAt,
+      timezones: listTimezones(externalCatalog),
+    })
+    .where(isSameConnection);
+  events.publish({ type: 'resource.changed', businessId, resource: 'integrations' });
+  events.publish({ type: 'resource.changed', businessId, resource: 'calendar' });
+}
+
+/** Copies the catalog, clients and visits of the business's external provider, if it has one. */
+export async function syncBooking(
+  dependencies: BookingDependencies,
+  businessId: string,
+): Promise<void> {
+  const connection = await findBookingConnection(dependencies, businessId);
+  if (!connection?.externalProvider) return;
+  const { integration, externalProvider } = connection;
+  const { secretId } = integration;
+  if (secretId !== null)
+    await callProvider(dependencies, connection, () =>
+      readProvider(dependencies, integration, secretId, externalProvider),
+    );
+}
+
+/** Advancing nextSyncAt claims an integration. A failed or killed sync is repeated at that time. */
+async function startDueSyncs(dependencies: BookingDependencies): Promise<void> {
+  const { database, clock, backgroundTasks } = dependencies;
+  const now = clock.now();
+  const dueIds = database
+    .select({ id: integrations.id })
+    .from(integrations)
+    .where(and(eq(integrations.kind, 'booking'), lte(integrations.nextSyncAt, now)))
+    .orderBy(integrations.nextSyncAt)
+    .limit(MAX_CLAIM_COUNT)
+    .for('no key update', { skipLocked: true });
+  const claimedRows = await database
+    .update(integrations)
+    .set({ nextSyncAt: addMilliseconds(now, SYNC_INTERVAL_MS) })
+    .where(inArray(integrations.id, dueIds))
+    .returning({ businessId: integrations.businessId });
+  for (const { businessId } of claimedRows) {
+    backgroundTasks.start('sync-booking', () => syncBooking(dependencies, businessId));
+  }
+}
+
+export const syncBookingTask: PeriodicTask = {
+  name: 'sync-booking',
+  intervalMs: 2000,
+  run: startDueSyncs,
+};
