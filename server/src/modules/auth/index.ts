@@ -1,0 +1,5 @@
+import type { Module } from '../module.ts';
+import { deleteExpiredRateLimitsTask } from './rate-limits.ts';
+import { routes } from './routes.ts';
+
+export const authModule: Module = { routes, periodicTasks: [deleteExpiredRateLimitsTask] };
