@@ -1,0 +1,106 @@
+import { eq } from 'drizzle-orm';
+import { expect } from 'vitest';
+import type { TestChat } from '../../../test/chats.ts';
+import { it } from '../../../test/fixtures.ts';
+import { sendStaffMessage } from '../../../test/replies.ts';
+import type { TestServer } from '../../../test/test-server.ts';
+import { messages } from '../../db/schema/messages.ts';
+import { recoverDeliveriesTask } from './recover-deliveries.ts';
+
+const PAST_TIME = new Date(0);
+
+/** Stores a pending message as a process that was then killed would have left it. */
+async function insertPendingMessage(
+  server: TestServer,
+  chat: TestChat,
+  values: Partial<typeof messages.$inferInsert>,
+) {
+  await server.database
+    .insert(messages)
+    .values({
+      businessId: chat.businessId,
+      chatId: chat.id,
+      sender: 'staff',
+      body: 'Hello',
+      status: 'pending',
+      createdAt: server.clock.now(),
+      ...values,
+    });
+}
+
+async function runRetries(server: TestServer, chat: TestChat) {
+  await server.runPendingJobs();
+  await server.database
+    .update(messages)
+    .set({ retryAt: PAST_TIME })
+    .where(eq(messages.chatId, chat.id));
+  await server.runPeriodicTasks([recoverDeliveriesTask]);
+}
+
+it('retries a rate-limited send', async ({ server, staff, channel, chat }) => {
+  server.fakes.messengers.failNextSend(channel, 'rate_limited');
+  await sendStaffMessage(staff, chat, 'Hello');
+
+  await runRetries(server, chat);
+
+  expect(chat.getSentTexts()).toEqual(['Hello']);
+});
+
+it('keeps later messages behind one that waits for a retry', async ({
+  server,
+  staff,
+  channel,
+  chat,
+}) => {
+  server.fakes.messengers.failNextSend(channel, 'rate_limited');
+  await sendStaffMessage(staff, chat, 'First');
+  await sendStaffMessage(staff, chat, 'Second');
+
+  await runRetries(server, chat);
+
+  expect(chat.getSentTexts()).toEqual(['First', 'Second']);
+});
+
+it('fails a message after its sixth rate-limited attempt', async ({ server, channel, chat }) => {
+  server.fakes.messengers.failNextSend(channel, 'rate_limited');
+  await insertPendingMessage(server, chat, { sendAttemptCount: 5 });
+
+  await runRetries(server, chat);
+
+  expect(await chat.loadMessages()).toMatchObject([{ status: 'failed', failureCode: 'transient' }]);
+});
+
+it('does not repeat a send whose outcome is unknown', async ({ server, staff, channel, chat }) => {
+  server.fakes.messengers.failNextSend(channel, 'connection_lost');
+  await sendStaffMessage(staff, chat, 'Hello');
+
+  await runRetries(server, chat);
+
+  expect(chat.getSentTexts()).toEqual(['Hello']);
+});
+
+it('sends a message that a killed process had not started', async ({ server, chat }) => {
+  await insertPendingMessage(server, chat, {});
+
+  await server.runPeriodicTasks([recoverDeliveriesTask]);
+
+  expect(chat.getSentTexts()).toEqual(['Hello']);
+});
+
+it('fails a send that a killed process had started', async ({ server, chat }) => {
+  await insertPendingMessage(server, chat, { sendStartedAt: PAST_TIME });
+
+  await server.runPeriodicTasks([recoverDeliveriesTask]);
+
+  expect(await chat.loadMessages()).toMatchObject([
+    { status: 'failed', failureCode: 'unknown_outcome' },
+  ]);
+});
+
+it('expires an AI reply that is still pending at its deadline', async ({ server, chat }) => {
+  await insertPendingMessage(server, chat, { sender: 'ai', sendDeadline: PAST_TIME });
+
+  await server.runPeriodicTasks([recoverDeliveriesTask]);
+
+  expect(await chat.loadMessages()).toMatchObject([{ status: 'failed', failureCode: 'expired' }]);
+});

@@ -1,0 +1,24 @@
+import type { InboundMessage } from '../../adapters/messengers/messenger.ts';
+import type { Channel } from '../../db/schema/channels.ts';
+import { isAiAssigned, type AiState } from '../replies/eligibility.ts';
+
+export type InboundResponse =
+  | { type: 'ai_reply' }
+  | { type: 'handoff'; reason: 'attachment' | 'channel_error' }
+  | { type: 'notify_staff' }
+  | { type: 'none' };
+
+/** Decides who answers a customer's message. */
+export function chooseResponse(
+  { kind, text }: Pick<InboundMessage, 'kind' | 'text'>,
+  aiState: AiState,
+  channelStatus: Channel['status'],
+  now: Date,
+): InboundResponse {
+  if (kind === 'sticker' || kind === 'story_mention') return { type: 'none' };
+  if (!isAiAssigned(aiState, now)) return { type: 'notify_staff' };
+  if (channelStatus !== 'connected') return { type: 'handoff', reason: 'channel_error' };
+  if (kind === 'voice' || kind === 'unsupported' || text.trim() === '')
+    return { type: 'handoff', reason: 'attachment' };
+  return { type: 'ai_reply' };
+}

@@ -1,0 +1,130 @@
+import { and, eq, sql } from 'drizzle-orm';
+import type { InboundMessage } from '../../adapters/messengers/messenger.ts';
+import type { Database, Transaction } from '../../db/database.ts';
+import { definePreparedQuery, getOnlyRow, isConstraintViolation } from '../../db/queries.ts';
+import { assistantConfigs } from '../../db/schema/assistant.ts';
+import type { Channel } from '../../db/schema/channels.ts';
+import { chats, type Chat } from '../../db/schema/chats.ts';
+import { customers } from '../../db/schema/customers.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { enqueueJob } from '../../jobs/job.ts';
+import { enqueueCrmSync } from '../crm/enqueue-crm-sync.ts';
+import { fetchCustomerProfileJob } from '../customers/fetch-customer-profile.ts';
+import type { AiState } from '../replies/eligibility.ts';
+
+type ChannelReference = Pick<Channel, 'id' | 'businessId'>;
+
+export interface InboundChat
+  extends AiState, Pick<Chat, 'id' | 'businessId' | 'customerId' | 'handle'> {
+  isPhoneVerified: boolean;
+}
+
+const getFindChatQuery = definePreparedQuery((database) =>
+  database
+    .select({
+      id: chats.id,
+      businessId: chats.businessId,
+      customerId: chats.customerId,
+      handle: chats.handle,
+      aiPausedUntil: chats.aiPausedUntil,
+      needsHuman: chats.needsHuman,
+      isHidden: chats.isHidden,
+      isAssistantEnabled: assistantConfigs.isEnabled,
+      isPhoneVerified: customers.isPhoneVerified,
+    })
+    .from(chats)
+    .innerJoin(customers, eq(customers.id, chats.customerId))
+    .innerJoin(assistantConfigs, eq(assistantConfigs.businessId, chats.businessId))
+    .where(
+      and(
+        eq(chats.channelId, sql.placeholder('channelId')),
+        eq(chats.externalChatId, sql.placeholder('externalChatId')),
+      ),
+    )
+    .prepare('find_inbound_chat'),
+);
+
+/** A platform can change a customer's id while her verified phone stays. Returns true if it had. */
+async function rekeyChatByPhone(
+  database: Database,
+  channel: ChannelReference,
+  { externalChatId, sender }: InboundMessage,
+): Promise<boolean> {
+  if (sender.phone === null) return false;
+  const [chat] = await database
+    .select({ id: chats.id })
+    .from(chats)
+    .innerJoin(customers, eq(customers.id, chats.customerId))
+    .where(
+      and(
+        eq(chats.channelId, channel.id),
+        eq(customers.businessId, channel.businessId),
+        eq(customers.phone, sender.phone),
+        customers.isPhoneVerified,
+      ),
+    );
+  if (!chat) return false;
+  await database.update(chats).set({ externalChatId }).where(eq(chats.id, chat.id));
+  return true;
+}
+
+async function createChat(
+  transaction: Transaction,
+  { id: channelId, businessId }: ChannelReference,
+  message: InboundMessage,
+  now: Date,
+): Promise<void> {
+  const { sender, externalChatId } = message;
+  // A start command has no words to detect a language from, so the messenger's setting stands in.
+  const language = message.isStartCommand ? sender.languageHint?.slice(0, 2).toLowerCase() : null;
+  const customer = getOnlyRow(
+    await transaction
+      .insert(customers)
+      .values({
+        businessId,
+        name: sender.name ?? sender.handle ?? sender.phone ?? externalChatId,
+        phone: sender.phone,
+        language,
+        createdAt: now,
+      })
+      .returning({ id: customers.id }),
+  );
+  const chat = getOnlyRow(
+    await transaction
+      .insert(chats)
+      .values({
+        businessId,
+        channelId,
+        customerId: customer.id,
+        externalChatId,
+        handle: sender.handle,
+        lastMessageAt: now,
+        createdAt: now,
+      })
+      .returning({ id: chats.id }),
+  );
+  await enqueueJob(transaction, fetchCustomerProfileJob, { chatId: chat.id });
+  await enqueueCrmSync(transaction, { businessId, customerId: customer.id });
+}
+
+export async function findOrCreateChat(
+  { database, clock }: Pick<Dependencies, 'database' | 'clock'>,
+  channel: ChannelReference,
+  message: InboundMessage,
+): Promise<InboundChat> {
+  const key = { channelId: channel.id, externalChatId: message.externalChatId };
+  const [chat] = await getFindChatQuery(database).execute(key);
+  if (chat) return chat;
+
+  try {
+    if (!(await rekeyChatByPhone(database, channel, message))) {
+      await database.transaction((transaction) =>
+        createChat(transaction, channel, message, clock.now()),
+      );
+    }
+  } catch (error) {
+    // A concurrent webhook for the same customer created the chat first.
+    if (!isConstraintViolation(error, 'chats_external_id_index')) throw error;
+  }
+  return getOnlyRow(await getFindChatQuery(database).execute(key));
+}

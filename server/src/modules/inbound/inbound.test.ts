@@ -1,0 +1,105 @@
+import { describe, expect } from 'vitest';
+import { createFakeCustomer } from '../../../dev/fakes/messengers/driver.ts';
+import { connectChannel, createChat } from '../../../test/chats.ts';
+import { it } from '../../../test/fixtures.ts';
+import { chats } from '../../db/schema/chats.ts';
+import { customers } from '../../db/schema/customers.ts';
+import { chooseResponse } from './choose-response.ts';
+
+describe('receiving a message', () => {
+  it('creates the chat of a new customer', async ({ server, owner, channel }) => {
+    const customer = createFakeCustomer(channel.kind, { name: 'Мария Иванова' });
+
+    await server.fakes.messengers.sendAsCustomer(channel, { customer, text: 'Hello' });
+
+    expect((await owner.api.get('/chats')).body.items).toMatchObject([
+      { unreadCount: 1, customer: { name: 'Мария Иванова' } },
+    ]);
+  });
+
+  it('creates one customer for concurrent first messages', async ({ server, channel }) => {
+    const customer = createFakeCustomer(channel.kind);
+
+    await Promise.all(
+      ['One', 'Two', 'Three'].map((text) =>
+        server.fakes.messengers.sendAsCustomer(channel, { customer, text }),
+      ),
+    );
+
+    expect(await server.database.$count(customers)).toBe(1);
+  });
+
+  it('gives one message and one reply for a repeated webhook', async ({ server, chat }) => {
+    const delivery = await chat.postCustomerMessage('Are you open today?');
+    await server.runPendingJobs();
+
+    await delivery.redeliver();
+    await server.runPeriodicTasks();
+
+    expect(await chat.loadMessages()).toMatchObject([{ sender: 'customer' }, { sender: 'ai' }]);
+  });
+
+  it('stores nothing for a hidden chat', async ({ server, channel }) => {
+    const chat = await createChat(server, channel, { chat: { isHidden: true } });
+
+    await chat.postCustomerMessage('Dinner on Sunday?');
+
+    expect(await chat.loadMessages()).toEqual([]);
+  });
+
+  it('keeps the chat when a verified phone arrives with a new platform id', async ({
+    server,
+    owner,
+  }) => {
+    const channel = await connectChannel(server, owner.businessId, 'whatsapp');
+    const phone = '+14155550134';
+    await server.fakes.messengers.sendAsCustomer(channel, {
+      customer: createFakeCustomer('whatsapp', { phone }),
+      text: 'One',
+    });
+
+    await server.fakes.messengers.sendAsCustomer(channel, {
+      customer: createFakeCustomer('whatsapp', { phone }),
+      text: 'Two',
+    });
+
+    expect(await server.database.$count(chats)).toBe(1);
+  });
+});
+
+describe('chooseResponse', () => {
+  const aiState = {
+    isAssistantEnabled: true,
+    aiPausedUntil: null,
+    needsHuman: false,
+    isHidden: false,
+  };
+  const textMessage = { kind: 'text', text: 'Hello' } as const;
+  const now = new Date();
+
+  it.for([
+    ['text', 'Hello', 'ai_reply'],
+    ['image', 'Can you do this colour?', 'ai_reply'],
+    ['image', '', 'handoff'],
+    ['document', '', 'handoff'],
+    ['voice', 'Listen', 'handoff'],
+    ['unsupported', '', 'handoff'],
+    ['sticker', '👍', 'none'],
+    ['story_mention', '', 'none'],
+  ] as const)('maps kind %s with text "%s" to %s', ([kind, text, expectedType]) => {
+    expect(chooseResponse({ kind, text }, aiState, 'connected', now).type).toBe(expectedType);
+  });
+
+  it('hands off a message that arrives during a channel error', () => {
+    expect(chooseResponse(textMessage, aiState, 'error', now)).toEqual({
+      type: 'handoff',
+      reason: 'channel_error',
+    });
+  });
+
+  it('notifies staff while the assistant is off', () => {
+    expect(
+      chooseResponse(textMessage, { ...aiState, isAssistantEnabled: false }, 'connected', now).type,
+    ).toBe('notify_staff');
+  });
+});

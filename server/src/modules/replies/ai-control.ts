@@ -1,0 +1,75 @@
+import { and, eq, gt, ne } from 'drizzle-orm';
+import { addToDatabaseTime } from '../../db/queries.ts';
+import { assistantConfigs } from '../../db/schema/assistant.ts';
+import { channels } from '../../db/schema/channels.ts';
+import { chats, type Chat } from '../../db/schema/chats.ts';
+import { messages } from '../../db/schema/messages.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { NO_HANDOFF, NO_REPLY_OWED } from '../delivery/chat-state.ts';
+import type { ReplyDependencies } from './draft-reply.ts';
+import { canAiReply } from './eligibility.ts';
+import { startReply } from './reply-to-chat.ts';
+
+type ChatReference = Pick<Chat, 'id' | 'businessId'>;
+
+/** Also discards a reply that is being drafted. */
+export async function pauseAi(
+  { database, events }: Pick<Dependencies, 'database' | 'events'>,
+  { id, businessId }: ChatReference,
+  aiPausedUntil: Date,
+): Promise<void> {
+  await database
+    .update(chats)
+    .set({ ...NO_REPLY_OWED, aiPausedUntil })
+    .where(eq(chats.id, id));
+  events.publish({ type: 'chat.updated', businessId, id });
+}
+
+/** The AI answers from the customer's next message on. */
+export async function resumeAi(
+  { database, events }: Pick<Dependencies, 'database' | 'events'>,
+  { id, businessId }: ChatReference,
+): Promise<void> {
+  await database.update(chats).set({ aiPausedUntil: null }).where(eq(chats.id, id));
+  events.publish({ type: 'chat.updated', businessId, id });
+}
+
+/** Ends a handoff and any pause. An unanswered message gets a reply, with a new deadline. */
+export async function handBackToAi(
+  dependencies: ReplyDependencies,
+  { id, businessId }: ChatReference,
+): Promise<void> {
+  const { database, clock, events, settings } = dependencies;
+  await database.transaction(async (transaction) => {
+    const [chat] = await transaction
+      .update(chats)
+      .set({ ...NO_HANDOFF, aiPausedUntil: null })
+      .where(and(eq(chats.id, id), chats.needsHuman))
+      .returning();
+    if (!chat) return;
+
+    const [source] = await transaction
+      .select({ channelStatus: channels.status, isAssistantEnabled: assistantConfigs.isEnabled })
+      .from(channels)
+      .innerJoin(assistantConfigs, eq(assistantConfigs.businessId, channels.businessId))
+      .where(eq(channels.id, chat.channelId));
+    if (!source || !canAiReply({ ...chat, ...source }, source.channelStatus, clock.now())) return;
+
+    const unansweredCount = await transaction.$count(
+      messages,
+      and(
+        eq(messages.chatId, id),
+        eq(messages.sender, 'customer'),
+        gt(messages.sequence, chat.answeredSequence),
+        ne(messages.body, ''),
+      ),
+    );
+    if (unansweredCount === 0) return;
+    await transaction
+      .update(chats)
+      .set({ replyDeadline: addToDatabaseTime(settings.timing.replyDeadlineMs) })
+      .where(eq(chats.id, id));
+  });
+  events.publish({ type: 'chat.updated', businessId, id });
+  startReply(dependencies, { id, businessId });
+}
