@@ -1,0 +1,15 @@
+import type { DevContext } from '../context.ts';
+import { seedAssistant } from './assistant.ts';
+import { seedChannels } from './channels.ts';
+import { seedChats } from './chats.ts';
+import { seedSalon } from './salon.ts';
+import { seedTeam } from './team.ts';
+
+/** Each step reads the rows of the steps before it. All times are relative to the clock. */
+export async function seedDatabase(devContext: DevContext): Promise<void> {
+  const context = await seedSalon(devContext);
+  await seedChannels(context);
+  await seedAssistant(context);
+  await seedChats(context);
+  await seedTeam(context);
+}
