@@ -1,0 +1,5 @@
+import type { Module } from '../module.ts';
+import { routes } from './routes.ts';
+import { sendResetCodeJob } from './send-reset-code.ts';
+
+export const passwordsModule: Module = { routes, jobs: [sendResetCodeJob] };
