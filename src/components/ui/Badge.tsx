@@ -41,6 +41,10 @@ export function Badge({ label, variant = 'neutral', icon, className }: BadgeProp
 
 const MAX_DISPLAYED_COUNT = 99;
 
+export function formatBadgeCount(count: number): string {
+  return count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : String(count);
+}
+
 interface CountBadgeProps {
   count: number;
   className?: string;
@@ -57,7 +61,7 @@ export function CountBadge({ count, className }: CountBadgeProps): ReactElement 
       )}
     >
       <Text variant="caption" weight="semibold" tone="onAccent">
-        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+        {formatBadgeCount(count)}
       </Text>
     </View>
   );

@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native-gesture-handler';
 
 import { SCREEN_MARGIN } from '../../theme';
 import { mergeClassNames } from '../../utils/mergeClassNames';
+import { formatBadgeCount } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -53,7 +54,7 @@ export function Chip({
         </Text>
         {count > 0 && (
           <Text variant="label" tone={isSelected ? 'onInverse' : 'danger'} className="text-[13px]">
-            {count}
+            {formatBadgeCount(count)}
           </Text>
         )}
         {trailingIcon && <Icon name={trailingIcon} size={14} tone={tone} />}

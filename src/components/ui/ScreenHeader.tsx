@@ -1,16 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
+import { DrawerActions, useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useOpenDrawer } from '../../hooks/useOpenDrawer';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 function MenuButton(): ReactElement {
   const { t } = useTranslation('ui');
-  const openDrawer = useOpenDrawer();
-  return <IconButton icon="menu-outline" accessibilityLabel={t('menu')} onPress={openDrawer} />;
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="menu-outline"
+      accessibilityLabel={t('menu')}
+      onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+    />
+  );
 }
 
 interface ScreenHeaderProps extends PropsWithChildren {

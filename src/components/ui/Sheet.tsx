@@ -52,6 +52,8 @@ interface OpenSheetProps extends PropsWithChildren {
   onClose: () => void;
   title?: string;
   description?: string;
+  /** Names a sheet that has no `title`. */
+  accessibilityLabel?: string;
   /** Stays at the bottom while the content scrolls. */
   footer?: ReactNode;
   className?: string;
@@ -61,6 +63,7 @@ function OpenSheet({
   onClose,
   title,
   description,
+  accessibilityLabel = title,
   footer,
   className,
   children,
@@ -106,7 +109,7 @@ function OpenSheet({
       <View
         role="dialog"
         aria-modal
-        aria-label={title}
+        aria-label={accessibilityLabel}
         onAccessibilityEscape={onClose}
         className="flex-1"
       >

@@ -1,0 +1,48 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ChannelKind } from '../../api/generated';
+import { useUpdateBusiness } from '../../hooks/useUpdateBusiness';
+import { ChannelChoiceList } from '../integrations/ChannelChoiceList';
+import { ChannelConnectGuide } from '../integrations/ChannelConnectGuide';
+import { FormBody, PageHeading, showErrorToast } from '../ui';
+import { OnboardingLayout } from './OnboardingLayout';
+
+interface ChannelStepProps {
+  onBack: () => void;
+  onComplete: () => void;
+}
+
+export function ChannelStep({ onBack, onComplete }: ChannelStepProps): ReactElement {
+  const { t } = useTranslation('onboarding');
+  const [selectedKind, setSelectedKind] = useState<ChannelKind | null>(null);
+  const updateBusiness = useUpdateBusiness();
+
+  function completeStep(): void {
+    updateBusiness.mutate(
+      { onboardingStep: 'tone' },
+      { onSuccess: onComplete, onError: showErrorToast },
+    );
+  }
+
+  return (
+    <OnboardingLayout
+      stepNumber={2}
+      onBack={selectedKind === null ? onBack : () => setSelectedKind(null)}
+      headerAction={{
+        label: t('skip'),
+        onPress: completeStep,
+        isLoading: updateBusiness.isPending,
+      }}
+    >
+      {selectedKind === null ? (
+        <FormBody>
+          <PageHeading title={t('channel.title')} description={t('channel.description')} />
+          <ChannelChoiceList onSelect={setSelectedKind} />
+        </FormBody>
+      ) : (
+        <ChannelConnectGuide kind={selectedKind} onDone={completeStep} />
+      )}
+    </OnboardingLayout>
+  );
+}

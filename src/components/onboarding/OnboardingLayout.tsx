@@ -1,0 +1,59 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { mergeClassNames } from '../../utils/mergeClassNames';
+import { Button, OfflineBanner, Screen, ScreenHeader, type ButtonProps } from '../ui';
+
+const STEP_NUMBERS = [1, 2, 3];
+
+interface OnboardingLayoutProps extends PropsWithChildren {
+  stepNumber: number;
+  onBack?: () => void;
+  headerAction?: ButtonProps;
+}
+
+export function OnboardingLayout({
+  stepNumber,
+  onBack,
+  headerAction,
+  children,
+}: OnboardingLayoutProps): ReactElement {
+  const { t } = useTranslation('onboarding');
+  useHardwareBack(() => onBack?.(), onBack !== undefined);
+
+  return (
+    <Screen>
+      <View className="justify-center">
+        <ScreenHeader
+          leading={onBack ? 'back' : 'none'}
+          onLeadingPress={onBack}
+          trailing={
+            headerAction && (
+              <Button variant="link" size="small" className="px-2.5" {...headerAction} />
+            )
+          }
+        />
+        <View
+          accessible
+          role="progressbar"
+          aria-label={t('progress', { stepNumber, stepCount: STEP_NUMBERS.length })}
+          className="absolute w-[44%] flex-row gap-1.5 self-center"
+        >
+          {STEP_NUMBERS.map((number) => (
+            <View
+              key={number}
+              className={mergeClassNames(
+                'h-1 flex-1 rounded-full',
+                number <= stepNumber ? 'bg-accent' : 'bg-border',
+              )}
+            />
+          ))}
+        </View>
+      </View>
+      <OfflineBanner />
+      {children}
+    </Screen>
+  );
+}

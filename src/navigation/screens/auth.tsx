@@ -1,0 +1,34 @@
+import { AcceptInvitationScreen } from '../../screens/auth/AcceptInvitationScreen';
+import { ForgotPasswordScreen } from '../../screens/auth/ForgotPasswordScreen';
+import { SignInScreen } from '../../screens/auth/SignInScreen';
+import { SignUpScreen } from '../../screens/auth/SignUpScreen';
+import { Stack } from '../stack';
+import type { FeatureRoutes } from '../types';
+
+export type AuthParamList = {
+  SignUp: undefined;
+  SignIn: undefined;
+  ForgotPassword: { email?: string } | undefined;
+  AcceptInvitation: { code?: string } | undefined;
+};
+
+export const authRoutes: FeatureRoutes = {
+  paths: {
+    SignUp: 'sign-up',
+    SignIn: 'sign-in',
+    ForgotPassword: 'forgot-password',
+    AcceptInvitation: 'invitation',
+  },
+  signedOutScreens: (
+    <>
+      <Stack.Screen name="SignUp" component={SignUpScreen} options={{ animation: 'fade' }} />
+      <Stack.Screen name="SignIn" component={SignInScreen} options={{ animation: 'fade' }} />
+      <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+      <Stack.Screen
+        name="AcceptInvitation"
+        component={AcceptInvitationScreen}
+        getId={({ params }) => params?.code}
+      />
+    </>
+  ),
+};
