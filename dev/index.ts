@@ -1,0 +1,39 @@
+import { registerRootComponent } from 'expo';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { createElement } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+import { App } from '../src/App';
+import { expoDeviceFiles } from '../src/services/expoDeviceFiles';
+import { createExpoFilePicker } from '../src/services/expoFilePicker';
+import type { Services } from '../src/services/services';
+import { openNativeSocket } from '../src/services/socket';
+import { openBrowserSocket } from './browserSocket';
+import { createFakeCrashReporter } from './fakes/crashReporter';
+import { createFakeDeviceFiles } from './fakes/deviceFiles';
+import { createFakePushService } from './fakes/pushService';
+import { createFakeTokenStorage } from './fakes/tokenStorage';
+import { getBrowserServerUrl, getPhoneServerUrl } from './serverUrl';
+
+const isBrowser = Platform.OS === 'web';
+
+if (isBrowser) {
+  // A browser has no hardware back button, and react-native-web logs an error for each listener.
+  BackHandler.addEventListener = () => ({ remove: () => undefined });
+  // Closes this window if it is the pop-up of a login that has just returned.
+  maybeCompleteAuthSession();
+}
+
+const deviceFiles = isBrowser ? createFakeDeviceFiles() : expoDeviceFiles;
+
+const services: Services = {
+  crashReporter: createFakeCrashReporter(),
+  serverUrl: isBrowser ? getBrowserServerUrl() : getPhoneServerUrl(),
+  tokenStorage: createFakeTokenStorage(),
+  openSocket: isBrowser ? openBrowserSocket : openNativeSocket,
+  deviceFiles,
+  filePicker: createExpoFilePicker(deviceFiles),
+  push: createFakePushService(),
+};
+
+registerRootComponent(() => createElement(App, { services }));

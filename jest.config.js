@@ -1,0 +1,29 @@
+const ES_MODULE_PACKAGES = [
+  '@shopify/flash-list',
+  'sonner-native',
+  '@formatjs',
+  'react-error-boundary',
+];
+
+function createProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [packagePattern, ...otherPatterns] = preset.transformIgnorePatterns;
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/mockNativeModules.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/resetAppState.ts'],
+    moduleNameMapper: { '\\.css$': '<rootDir>/test/emptyModule.ts' },
+    transformIgnorePatterns: [
+      packagePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+      ...otherPatterns,
+    ],
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // The first test of a file also transforms the modules that React Native requires lazily.
+  testTimeout: 120_000,
+};

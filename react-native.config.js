@@ -1,0 +1,9 @@
+const { isFirebaseConfigured } = require('./firebase.config');
+
+const unlinked = { platforms: { ios: null, android: null } };
+
+module.exports = {
+  dependencies: isFirebaseConfigured
+    ? {}
+    : { '@react-native-firebase/app': unlinked, '@react-native-firebase/crashlytics': unlinked },
+};

@@ -1,0 +1,65 @@
+import '../global.css';
+
+import { useIsRestoring } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+
+import { AppProviders } from './components/app/AppProviders';
+import { useLanguagePreference } from './hooks/app/useLanguagePreference';
+import { useSessionPersistence } from './hooks/app/useSessionPersistence';
+import { useStartup } from './hooks/app/useStartup';
+import { AppNavigation } from './navigation/AppNavigation';
+import { FatalErrorScreen } from './screens/app/FatalErrorScreen';
+import { useServices, type Services } from './services/services';
+import { useSessionStore } from './stores/sessionStore';
+import { useAppFonts } from './theme';
+import { writeAppLog } from './utils/appLog';
+
+void SplashScreen.preventAutoHideAsync();
+
+function AppContent(): ReactElement | null {
+  useSessionPersistence();
+  useLanguagePreference();
+  const { crashReporter } = useServices();
+  const hasSession = useSessionStore((session) => session.token !== null);
+  const hasStarted = useStartup();
+  const areFontsLoaded = useAppFonts();
+  const isRestoringCache = useIsRestoring();
+  const isReady = hasStarted && areFontsLoaded && !isRestoringCache;
+
+  useEffect(() => {
+    if (isReady) {
+      SplashScreen.hide();
+    }
+  }, [isReady]);
+
+  function reportRenderError(error: unknown): void {
+    writeAppLog('error', 'The error boundary caught a render error');
+    crashReporter.reportError(error);
+  }
+
+  if (!isReady) {
+    return null;
+  }
+  // The key discards all screen state, open sheets and caught errors when a session starts or ends.
+  return (
+    <ErrorBoundary
+      key={String(hasSession)}
+      onError={reportRenderError}
+      fallbackRender={({ error, resetErrorBoundary }) => (
+        <FatalErrorScreen error={error} onRetry={resetErrorBoundary} />
+      )}
+    >
+      <AppNavigation hasSession={hasSession} />
+    </ErrorBoundary>
+  );
+}
+
+export function App({ services }: { services: Services }): ReactElement {
+  return (
+    <AppProviders services={services}>
+      <AppContent />
+    </AppProviders>
+  );
+}

@@ -1,0 +1,63 @@
+import { AxiosError, isAxiosError } from 'axios';
+
+import { getInterfaceLanguage } from '../i18n';
+import { expireSession, getSessionToken } from '../stores/sessionStore';
+import { writeAppLog } from '../utils/appLog';
+import { ApiError, ConnectionError } from './errors';
+import { client } from './generated/client.gen';
+import { zErrorResponse } from './generated/zod.gen';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+/** The axios instance behind the generated client. It rejects with ApiError or ConnectionError. */
+export const httpClient = client.instance;
+
+export function setServerUrl(serverUrl: string): void {
+  client.setConfig({
+    baseURL: serverUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    transitional: { clarifyTimeoutError: true },
+  });
+}
+
+/** Returns the headers of every request, including downloads that do not go through axios. */
+export function getRequestHeaders(): Record<string, string> {
+  const token = getSessionToken();
+  return {
+    'Accept-Language': getInterfaceLanguage(),
+    ...(token !== null && { Authorization: `Bearer ${token}` }),
+  };
+}
+
+function convertAxiosError({ response, code }: AxiosError): ApiError | ConnectionError {
+  if (!response) {
+    return new ConnectionError(code === AxiosError.ETIMEDOUT ? 'timeout' : 'network');
+  }
+  return new ApiError(response.status, zErrorResponse.safeParse(response.data).data ?? null);
+}
+
+function isSessionRejected({ response, config }: AxiosError): boolean {
+  // A late 401 for an earlier session's token must not end the current session.
+  return (
+    response?.status === 401 && config?.headers.Authorization === `Bearer ${getSessionToken()}`
+  );
+}
+
+httpClient.interceptors.request.use((config) => {
+  config.headers.set(getRequestHeaders());
+  return config;
+});
+
+httpClient.interceptors.response.use(undefined, (error: unknown) => {
+  if (!isAxiosError(error) || error.code === AxiosError.ERR_CANCELED) {
+    throw error;
+  }
+  if (isSessionRejected(error)) {
+    expireSession();
+  }
+  const convertedError = convertAxiosError(error);
+  // The query string can hold a search term.
+  const urlWithoutQuery = error.config?.url?.split('?')[0];
+  writeAppLog('warn', `${error.config?.method} ${urlWithoutQuery}: ${convertedError.message}`);
+  throw convertedError;
+});

@@ -1,0 +1,15 @@
+export { default as assistant } from './assistant.json';
+export { default as auth } from './auth.json';
+export { default as booking } from './booking.json';
+export { default as chats } from './chats.json';
+export { default as common } from './common.json';
+export { default as customers } from './customers.json';
+export { default as followUps } from './followUps.json';
+export { default as integrations } from './integrations.json';
+export { default as onboarding } from './onboarding.json';
+export { default as push } from './push.json';
+export { default as settings } from './settings.json';
+export { default as team } from './team.json';
+export { default as thread } from './thread.json';
+export { default as today } from './today.json';
+export { default as ui } from './ui.json';

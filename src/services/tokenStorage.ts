@@ -1,0 +1,6 @@
+/** Keeps the session token between launches. */
+export interface TokenStorage {
+  readToken(): Promise<string | null>;
+  writeToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+}

@@ -1,0 +1,35 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import type { InterfaceLanguage } from '../i18n/languages';
+
+export interface Preferences {
+  appearance: 'system' | 'light' | 'dark';
+  language: 'system' | InterfaceLanguage;
+  /** Selects the first screen without a session: Sign in when true, Sign up when false. */
+  hasSignedInBefore: boolean;
+  isStatisticsExpanded: boolean;
+}
+
+/** Settings of this phone. They outlive a session. */
+export const usePreferencesStore = create<Preferences>()(
+  persist(
+    (): Preferences => ({
+      appearance: 'system',
+      language: 'system',
+      hasSignedInBefore: false,
+      isStatisticsExpanded: true,
+    }),
+    {
+      name: 'foyer.preferences',
+      storage: createJSONStorage(() => AsyncStorage),
+      // Startup awaits rehydrate(), so that the first frame has the stored theme and language.
+      skipHydration: true,
+    },
+  ),
+);
+
+export function updatePreferences(changes: Partial<Preferences>): void {
+  usePreferencesStore.setState(changes);
+}

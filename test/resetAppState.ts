@@ -1,0 +1,36 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { cleanup, configure } from '@testing-library/react-native';
+
+import { httpClient, setServerUrl } from '../src/api/client';
+import { queryClient } from '../src/api/queryClient';
+import { i18n } from '../src/i18n';
+import { usePreferencesStore } from '../src/stores/preferencesStore';
+import { endSession } from '../src/stores/sessionStore';
+import { clearAppLog } from '../src/utils/appLog';
+import { fakeServer, handleRequest, TEST_SERVER_URL } from './fakeServer';
+
+configure({ asyncUtilTimeout: 15_000 });
+
+setServerUrl(TEST_SERVER_URL);
+httpClient.defaults.adapter = handleRequest;
+
+// A finite gcTime starts a timer that keeps Jest from exiting.
+queryClient.setDefaultOptions({
+  queries: { ...queryClient.getDefaultOptions().queries, gcTime: Infinity },
+  mutations: { ...queryClient.getDefaultOptions().mutations, gcTime: Infinity },
+});
+
+afterEach(async () => {
+  cleanup();
+  jest.useRealTimers();
+  endSession();
+  usePreferencesStore.setState(usePreferencesStore.getInitialState());
+  queryClient.clear();
+  onlineManager.setOnline(true);
+  focusManager.setFocused(true);
+  fakeServer.reset();
+  clearAppLog();
+  await i18n.changeLanguage('en');
+  await AsyncStorage.clear();
+});
