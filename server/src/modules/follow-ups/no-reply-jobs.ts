@@ -1,0 +1,87 @@
+import { subDays } from 'date-fns';
+import { and, eq, lt, sql } from 'drizzle-orm';
+import type { Database } from '../../db/database.ts';
+import { definePreparedQuery } from '../../db/queries.ts';
+import { followUpJobs } from '../../db/schema/follow-ups.ts';
+import { listEnabledRules, type EnabledRule } from './enabled-rules.ts';
+import { isScheduled, PLANNED_COLUMNS, saveJobs } from './job-rows.ts';
+import { planDelayedJob } from './timing.ts';
+
+const CANCELLED_JOB_RETENTION_DAYS = 30;
+
+const getCancelQuery = definePreparedQuery((database) =>
+  database
+    .update(followUpJobs)
+    .set({ state: 'cancelled', reason: 'customer_replied' })
+    .where(
+      and(
+        eq(followUpJobs.chatId, sql.placeholder('chatId')),
+        eq(followUpJobs.trigger, 'no_reply'),
+        isScheduled,
+      ),
+    )
+    .prepare('cancel_no_reply_jobs'),
+);
+
+/** Call for each staff or AI message, and never for a system message. */
+export async function restartNoReplyJobs(
+  database: Database,
+  { businessId, chatId, now }: { businessId: string; chatId: string; now: Date },
+): Promise<void> {
+  const rules = await listEnabledRules(database, businessId);
+  const jobs = rules
+    .filter((rule) => rule.trigger === 'no_reply')
+    .map((rule) => ({
+      businessId,
+      chatId,
+      ruleId: rule.id,
+      trigger: rule.trigger,
+      triggeredAt: now,
+      ...planDelayedJob(rule, now, now),
+    }));
+  if (jobs.length === 0) return;
+
+  await database
+    .insert(followUpJobs)
+    .values(jobs)
+    .onConflictDoUpdate({
+      target: [followUpJobs.chatId, followUpJobs.ruleId],
+      targetWhere: isScheduled,
+      set: PLANNED_COLUMNS,
+    });
+}
+
+/** Call for each customer message. */
+export async function cancelNoReplyJobs(database: Database, chatId: string): Promise<void> {
+  await getCancelQuery(database).execute({ chatId });
+}
+
+/** Recomputes when the rule's scheduled jobs are due. It creates none, so old chats get no message. */
+export async function rescheduleNoReplyJobs(
+  transaction: Database,
+  rule: EnabledRule,
+  now: Date,
+): Promise<void> {
+  const jobs = await transaction
+    .select()
+    .from(followUpJobs)
+    .where(and(eq(followUpJobs.ruleId, rule.id), isScheduled))
+    .for('update');
+  await saveJobs(
+    transaction,
+    jobs.map((job) => ({ ...job, ...planDelayedJob(rule, job.triggeredAt, now) })),
+  );
+}
+
+/** Each customer reply leaves a cancelled row, so these would otherwise outnumber all other jobs. */
+export async function deleteOldCancelledJobs(database: Database, now: Date): Promise<void> {
+  await database
+    .delete(followUpJobs)
+    .where(
+      and(
+        eq(followUpJobs.trigger, 'no_reply'),
+        eq(followUpJobs.state, 'cancelled'),
+        lt(followUpJobs.dueAt, subDays(now, CANCELLED_JOB_RETENTION_DAYS)),
+      ),
+    );
+}

@@ -1,0 +1,24 @@
+import type { Transaction } from '../../db/database.ts';
+import type { EventPublisher } from '../../realtime/event-bus.ts';
+import { listEnabledRules } from './enabled-rules.ts';
+import { rescheduleNoReplyJobs } from './no-reply-jobs.ts';
+import { rescheduleVisitJobs } from './visit-jobs.ts';
+
+/** Plans the jobs of one enabled rule again, or of all enabled rules if ruleId is omitted. */
+export async function rescheduleJobs(
+  transaction: Transaction,
+  { businessId, ruleId }: { businessId: string; ruleId?: string },
+  now: Date,
+): Promise<void> {
+  const rules = await listEnabledRules(transaction, businessId);
+  for (const rule of rules.filter(({ id }) => ruleId === undefined || id === ruleId)) {
+    if (rule.trigger === 'no_reply') await rescheduleNoReplyJobs(transaction, rule, now);
+    else await rescheduleVisitJobs(transaction, rule, now);
+  }
+}
+
+/** Visits are included because each shows whether its reminder can be sent. */
+export function publishFollowUpChange(events: EventPublisher, businessId: string): void {
+  events.publish({ type: 'resource.changed', businessId, resource: 'followUps' });
+  events.publish({ type: 'resource.changed', businessId, resource: 'visits' });
+}

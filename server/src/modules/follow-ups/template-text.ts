@@ -1,0 +1,89 @@
+import { LRUCache } from 'lru-cache';
+import type { Visit } from '../../db/schema/booking.ts';
+import type { Business } from '../../db/schema/businesses.ts';
+import type { FollowUpTrigger } from '../../db/schema/follow-ups.ts';
+import type { ReplyLanguage } from '../../i18n/languages.ts';
+
+export const VARIABLES = ['customer', 'date', 'time', 'service', 'specialist', 'business'] as const;
+
+export type Variable = (typeof VARIABLES)[number];
+export type VariableValues = Record<Variable, string>;
+
+export const VARIABLES_BY_TRIGGER: Record<FollowUpTrigger, Variable[]> = {
+  no_reply: ['customer', 'business'],
+  reminder: [...VARIABLES],
+  post_visit: [...VARIABLES],
+};
+
+export interface TemplateSubject {
+  business: Pick<Business, 'name' | 'timezone'>;
+  customerName: string;
+  visit: Pick<Visit, 'serviceName' | 'specialistName' | 'startsAt'> | null;
+}
+
+const PLACEHOLDER_PATTERN = /\{+([^{}]*)\}+/g;
+
+const DATE_FORMATS = {
+  date: { weekday: 'long', month: 'long', day: 'numeric' },
+  time: { hour: 'numeric', minute: '2-digit' },
+} as const;
+
+const formatters = new LRUCache<string, Intl.DateTimeFormat>({ max: 200 });
+
+export function isVariable(name: string): name is Variable {
+  return VARIABLES.some((variable) => variable === name);
+}
+
+export function replacePlaceholders(
+  template: string,
+  getReplacement: (name: string) => string,
+): string {
+  return template.replace(PLACEHOLDER_PATTERN, (_placeholder, name: string) =>
+    getReplacement(name),
+  );
+}
+
+export function listPlaceholderNames(template: string): string[] {
+  return [...template.matchAll(PLACEHOLDER_PATTERN)].map(([, name = '']) => name);
+}
+
+/** Rewrites `{ Customer }` and `{{customer}}` as `{customer}`. */
+export function normalizePlaceholders(template: string): string {
+  return replacePlaceholders(template, (name) => `{${name.trim().toLowerCase()}}`);
+}
+
+export function renderTemplate(template: string, values: VariableValues): string {
+  return replacePlaceholders(template, (name) => (isVariable(name) ? values[name] : ''));
+}
+
+function formatInstant(
+  instant: Date,
+  format: keyof typeof DATE_FORMATS,
+  language: ReplyLanguage,
+  timeZone: string,
+): string {
+  const key = `${format} ${language} ${timeZone}`;
+  const formatter =
+    formatters.get(key) ?? new Intl.DateTimeFormat(language, { ...DATE_FORMATS[format], timeZone });
+  formatters.set(key, formatter);
+  return formatter.format(instant);
+}
+
+/** Keeps the whole name if it starts with something else than a word, such as "Dr." or a number. */
+function getFirstName(name: string): string {
+  return /^[\p{L}\p{M}'’-]+(?=\s)/u.exec(name)?.[0] ?? name;
+}
+
+export function getVariableValues(
+  { business, customerName, visit }: TemplateSubject,
+  language: ReplyLanguage,
+): VariableValues {
+  return {
+    customer: getFirstName(customerName),
+    business: business.name,
+    service: visit?.serviceName ?? '',
+    specialist: visit?.specialistName ?? '',
+    date: visit ? formatInstant(visit.startsAt, 'date', language, business.timezone) : '',
+    time: visit ? formatInstant(visit.startsAt, 'time', language, business.timezone) : '',
+  };
+}
