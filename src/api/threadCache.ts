@@ -1,0 +1,119 @@
+import type { InfiniteData } from '@tanstack/react-query';
+
+import type { Message, MessagePage } from './generated';
+import { queryClient } from './queryClient';
+
+export const THREAD_PAGE_SIZE = 50;
+
+/** The cache holds a window of a thread. Scrolling beyond it drops the page at its other end. */
+export const MAX_THREAD_PAGES = 10;
+
+const CLOSED_THREAD_PAGES = 2;
+
+/** Without a cursor it selects the newest page. */
+export interface ThreadPageParam {
+  cursor?: string;
+  direction?: 'older' | 'newer';
+}
+
+/** The pages, and the messages in each, are newest first. */
+export type ThreadData = InfiniteData<MessagePage, ThreadPageParam>;
+
+export function getThreadQueryKey(chatId: string): readonly ['messages', string] {
+  return ['messages', chatId];
+}
+
+function toCursor(message: Message | undefined): string | null {
+  return message ? String(message.sequence) : null;
+}
+
+function paginateMessages(
+  messages: Message[],
+  { hasNewer, hasOlder }: { hasNewer: boolean; hasOlder: boolean },
+): MessagePage[] {
+  const pageCount = Math.min(Math.ceil(messages.length / THREAD_PAGE_SIZE), MAX_THREAD_PAGES);
+  return Array.from({ length: pageCount }, (_, pageIndex) => {
+    const endIndex = (pageIndex + 1) * THREAD_PAGE_SIZE;
+    const items = messages.slice(pageIndex * THREAD_PAGE_SIZE, endIndex);
+    return {
+      items,
+      previousCursor: pageIndex > 0 || hasNewer ? toCursor(items[0]) : null,
+      nextCursor: endIndex < messages.length || hasOlder ? toCursor(items.at(-1)) : null,
+    };
+  });
+}
+
+function mergeMessage(data: ThreadData, message: Message): ThreadData {
+  const messages = data.pages.flatMap((page) => page.items);
+  const newestCursor = data.pages[0]?.previousCursor ?? null;
+  const oldestCursor = data.pages.at(-1)?.nextCursor ?? null;
+  const isOutsideWindow =
+    message.sequence > Number(newestCursor ?? Infinity) ||
+    message.sequence < Number(oldestCursor ?? 0);
+  if (isOutsideWindow) {
+    return data;
+  }
+
+  const mergedMessages = [message, ...messages.filter(({ id }) => id !== message.id)].sort(
+    (first, second) => second.sequence - first.sequence,
+  );
+  const pages = paginateMessages(mergedMessages, {
+    hasNewer: newestCursor !== null,
+    hasOlder: oldestCursor !== null,
+  });
+  const olderPageParams = pages
+    .slice(0, -1)
+    .map((page) => ({ cursor: page.nextCursor ?? undefined }));
+  return { pages, pageParams: [data.pageParams[0] ?? {}, ...olderPageParams] };
+}
+
+function updateThread(chatId: string, update: (data: ThreadData) => ThreadData): void {
+  const queryKey = getThreadQueryKey(chatId);
+  const applyUpdate = (): void => {
+    queryClient.setQueryData<ThreadData>(queryKey, (data) => data && update(data));
+  };
+  const isFetching = (): boolean => queryClient.getQueryState(queryKey)?.fetchStatus === 'fetching';
+
+  applyUpdate();
+  // A fetch in progress will store pages that predate this update, so it is repeated afterwards.
+  if (isFetching()) {
+    const unsubscribe = queryClient.getQueryCache().subscribe(() => {
+      if (!isFetching()) {
+        unsubscribe();
+        applyUpdate();
+      }
+    });
+  }
+}
+
+/** Inserts or replaces `message` in its thread. Every other message keeps its identity. */
+export function upsertCachedMessage(message: Message): void {
+  updateThread(message.chatId, (data) => mergeMessage(data, message));
+}
+
+/** For the response to a send, which an event with a later status may have overtaken. */
+export function insertCachedMessageIfAbsent(message: Message): void {
+  updateThread(message.chatId, (data) => {
+    const isCached = data.pages.some((page) => page.items.some(({ id }) => id === message.id));
+    return isCached ? data : mergeMessage(data, message);
+  });
+}
+
+/** Keeps the newest pages of a closed thread, so that it reopens at its latest message. */
+export function trimCachedThread(chatId: string): void {
+  const queryKey = getThreadQueryKey(chatId);
+  const data = queryClient.getQueryData<ThreadData>(queryKey);
+  if (data?.pages[0]?.previousCursor) {
+    queryClient.removeQueries({ queryKey });
+  } else if (data) {
+    queryClient.setQueryData<ThreadData>(queryKey, {
+      pages: data.pages.slice(0, CLOSED_THREAD_PAGES),
+      pageParams: data.pageParams.slice(0, CLOSED_THREAD_PAGES),
+    });
+  }
+}
+
+/** Discards the cached window and loads the newest page. */
+export function resetCachedThread(chatId: string): Promise<void> {
+  return queryClient.resetQueries({ queryKey: getThreadQueryKey(chatId) });
+}

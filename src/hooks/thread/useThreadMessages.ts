@@ -1,0 +1,52 @@
+import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { listMessages, type Message, type MessagePage } from '../../api/generated';
+import {
+  getThreadQueryKey,
+  MAX_THREAD_PAGES,
+  THREAD_PAGE_SIZE,
+  trimCachedThread,
+  type ThreadData,
+  type ThreadPageParam,
+} from '../../api/threadCache';
+
+export type ThreadQuery = UseInfiniteQueryResult<Message[]>;
+
+const NEWEST_PAGE: ThreadPageParam = {};
+
+function getOlderPageParam({ nextCursor }: MessagePage): ThreadPageParam | null {
+  return nextCursor === null ? null : { cursor: nextCursor };
+}
+
+function getNewerPageParam({ previousCursor }: MessagePage): ThreadPageParam | null {
+  return previousCursor === null ? null : { cursor: previousCursor, direction: 'newer' };
+}
+
+function selectMessages({ pages }: ThreadData): Message[] {
+  return pages.flatMap((page) => page.items).reverse();
+}
+
+/** Returns the loaded messages, oldest first. The query's next page is the older one. */
+export function useThreadMessages(chatId: string): ThreadQuery {
+  const query = useInfiniteQuery({
+    queryKey: getThreadQueryKey(chatId),
+    queryFn: async ({ pageParam, signal }) =>
+      (
+        await listMessages({
+          path: { id: chatId },
+          query: { ...pageParam, limit: THREAD_PAGE_SIZE },
+          signal,
+        })
+      ).data,
+    initialPageParam: NEWEST_PAGE,
+    getNextPageParam: getOlderPageParam,
+    getPreviousPageParam: getNewerPageParam,
+    maxPages: MAX_THREAD_PAGES,
+    select: selectMessages,
+    // Structural sharing compares by index, so one insertion would copy, and re-render, every message.
+    structuralSharing: false,
+  });
+  useEffect(() => () => trimCachedThread(chatId), [chatId]);
+  return query;
+}

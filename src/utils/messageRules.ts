@@ -1,0 +1,47 @@
+import { addHours } from 'date-fns';
+
+import type { Chat, Message } from '../api/generated';
+import type { LocalFile } from '../services/deviceFiles';
+import { isAcceptedMimeType, MAX_FILE_SIZE_BYTES } from './fileTypes';
+
+export const MAX_MESSAGE_LENGTH = 4096;
+
+type ChatChannel = Chat['channel'];
+
+export type AttachmentProblem =
+  | { type: 'tooLarge'; maxSizeBytes: number }
+  | { type: 'empty' | 'unsupportedType' | 'unsupportedByChannel' };
+
+/** Returns null if `channel` cannot delete messages. */
+export function getDeleteWindowHours(channel: ChatChannel): number | null {
+  return channel.supportsDelete ? channel.capabilities.deleteWindowHours : null;
+}
+
+export function canDeleteMessage(
+  message: Message,
+  deleteWindowHours: number | null,
+  now: Date,
+): boolean {
+  return (
+    deleteWindowHours !== null &&
+    (message.sender === 'staff' || message.sender === 'ai') &&
+    (message.status === 'sent' || message.status === 'delivered') &&
+    now < addHours(message.createdAt, deleteWindowHours)
+  );
+}
+
+/** Returns why `file` cannot be sent on `channel`, or null if it can. */
+export function findAttachmentProblem(
+  { mimeType, sizeBytes }: LocalFile,
+  channel: ChatChannel,
+): AttachmentProblem | null {
+  const channelLimit = channel.capabilities.fileLimits.find(
+    ({ mimeTypes }) => mimeTypes?.includes(mimeType) ?? true,
+  );
+  const maxSizeBytes = Math.min(MAX_FILE_SIZE_BYTES, channelLimit?.maxSizeBytes ?? Infinity);
+  if (sizeBytes > maxSizeBytes) return { type: 'tooLarge', maxSizeBytes };
+  if (sizeBytes === 0) return { type: 'empty' };
+  if (!isAcceptedMimeType(mimeType)) return { type: 'unsupportedType' };
+  if (!channelLimit) return { type: 'unsupportedByChannel' };
+  return null;
+}
