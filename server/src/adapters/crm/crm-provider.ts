@@ -1,0 +1,51 @@
+export interface CrmCredentials {
+  /** The address of the CRM's site, without the API path. */
+  baseUrl: string;
+  apiKey: string;
+}
+
+export interface CrmContact {
+  name: string;
+  /** In E.164 format. */
+  phone: string | null;
+}
+
+export type CrmErrorKind =
+  /** The API key is unknown, or its role lacks a permission. */
+  | 'unauthorized'
+  /** A network failure, a timeout or a server error. */
+  | 'unreachable'
+  | 'private_address'
+  /** Something other than the CRM's API answers at the address. */
+  | 'wrong_address'
+  /** The CRM works, but refuses this one record. */
+  | 'rejected';
+
+export class CrmError extends Error {
+  readonly kind: CrmErrorKind;
+
+  constructor(kind: CrmErrorKind, message: string, options?: ErrorOptions) {
+    super(message, options);
+    this.name = 'CrmError';
+    this.kind = kind;
+  }
+}
+
+/** Every method rejects with `CrmError`. */
+export interface CrmProvider {
+  /** Resolves only if the credentials allow every other method. */
+  verifyCredentials(credentials: CrmCredentials): Promise<void>;
+  findContactIdsByPhone(credentials: CrmCredentials, phone: string): Promise<string[]>;
+  /** Always creates a contact, even if another has the same name. Returns its id. */
+  createContact(credentials: CrmCredentials, contact: CrmContact): Promise<string>;
+  /** False if the contact was deleted in the CRM. */
+  hasContact(credentials: CrmCredentials, contactId: string): Promise<boolean>;
+  /** Leaves the fields that `changes` omits as they are. */
+  updateContact(
+    credentials: CrmCredentials,
+    contactId: string,
+    changes: Partial<CrmContact>,
+  ): Promise<void>;
+  /** Appends plain text to the contact's history. */
+  addNote(credentials: CrmCredentials, contactId: string, text: string): Promise<void>;
+}
