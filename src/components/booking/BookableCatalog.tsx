@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useBookingSettings, useCatalog } from '../../hooks/booking/useCalendar';
+import { useIsOwner } from '../../hooks/useCurrentUser';
+import { getServiceSpecialists, type Catalog } from '../../utils/catalog';
+import { EmptyState, QueryContent } from '../ui';
+import { NoCalendarState } from './NoCalendarState';
+
+/** Passes on the services that a specialist offers, or explains what the calendar still lacks. */
+export function BookableCatalog({
+  children,
+}: {
+  children: (catalog: Catalog) => ReactNode;
+}): ReactElement {
+  const { t } = useTranslation('booking');
+  const navigation = useNavigation();
+  const isOwner = useIsOwner();
+  const settingsQuery = useBookingSettings();
+  const catalogQuery = useCatalog();
+
+  function renderCatalog({ services, specialists }: Catalog): ReactNode {
+    const bookableServices = services.filter(
+      ({ id }) => getServiceSpecialists(specialists, id).length > 0,
+    );
+    if (bookableServices.length > 0) return children({ services: bookableServices, specialists });
+    const action = {
+      label: t('noCalendar.setUp'),
+      onPress: (): void => navigation.navigate('CalendarSetup'),
+    };
+    return (
+      <EmptyState
+        icon="calendar"
+        title={t('noCalendar.noServicesTitle')}
+        message={t('noCalendar.noServicesMessage')}
+        action={isOwner ? action : undefined}
+      />
+    );
+  }
+
+  return (
+    <QueryContent query={settingsQuery}>
+      {({ provider }) =>
+        provider === null ? (
+          <NoCalendarState />
+        ) : (
+          <QueryContent query={catalogQuery}>{renderCatalog}</QueryContent>
+        )
+      }
+    </QueryContent>
+  );
+}

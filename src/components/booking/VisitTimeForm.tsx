@@ -1,0 +1,152 @@
+import { useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { hasErrorCode } from '../../api/errors';
+import type { Slot, Specialist } from '../../api/generated';
+import { useBusinessFormatters, useDateRange } from '../../hooks/booking/useBusinessTime';
+import { useWorkingWeekdays } from '../../hooks/booking/useCalendar';
+import { useVisitChangeFeedback } from '../../hooks/booking/useVisitChangeFeedback';
+import { useSaveVisit } from '../../hooks/booking/useVisitMutations';
+import { isDateInRange } from '../../utils/calendarDates';
+import { getServiceSpecialists } from '../../utils/catalog';
+import { triggerHaptic } from '../../utils/haptics';
+import { Section, SectionLabel } from '../ui';
+import { BookingFooter } from './BookingFooter';
+import { DayStrip } from './DayStrip';
+import { MonthPickerButton } from './MonthPickerButton';
+import { SlotPicker } from './SlotPicker';
+import { SpecialistChips } from './SpecialistChips';
+
+/** The key lasts as long as the selection, so confirming again after a timeout cannot book twice. */
+type SlotSelection = Slot & { idempotencyKey: string };
+
+interface VisitTimeFormProps {
+  customer: { id: string; name: string };
+  service: { id: string; price: number | null };
+  serviceCard: ReactNode;
+  specialists: Specialist[];
+  /** Defaults to today, as does a date in the past. */
+  date?: string;
+  onChangeDate: (date: string) => void;
+  /** Set to move this visit instead of booking a new one. */
+  movedVisit?: { id: string; specialistId: string };
+}
+
+export function VisitTimeForm({
+  customer,
+  service,
+  serviceCard,
+  specialists,
+  date: requestedDate = '',
+  onChangeDate,
+  movedVisit,
+}: VisitTimeFormProps): ReactElement {
+  const { t } = useTranslation('booking');
+  const navigation = useNavigation();
+  const { formatDate } = useBusinessFormatters();
+  const range = useDateRange();
+  const mutation = useSaveVisit(movedVisit?.id);
+  const showFeedback = useVisitChangeFeedback();
+  const [specialistId, setSpecialistId] = useState(movedVisit?.specialistId ?? null);
+  const [selection, setSelection] = useState<SlotSelection | null>(null);
+  const [notifyCustomer, setNotifyCustomer] = useState(true);
+
+  const date = isDateInRange(requestedDate, range) ? requestedDate : range.firstDate;
+  const serviceSpecialists = getServiceSpecialists(specialists, service.id);
+  const chosenSpecialist = serviceSpecialists.find(({ id }) => id === specialistId);
+  const slotSpecialist = specialists.find(({ id }) => id === selection?.specialistId);
+  const workingWeekdays = useWorkingWeekdays(
+    chosenSpecialist ? [chosenSpecialist] : serviceSpecialists,
+  );
+  const dateProps = { range, workingWeekdays, value: date, onChange: selectDate };
+
+  function selectDate(newDate: string): void {
+    onChangeDate(newDate);
+    setSelection(null);
+  }
+
+  function selectSpecialist(newSpecialistId: string | null): void {
+    setSpecialistId(newSpecialistId);
+    setSelection(null);
+  }
+
+  function selectSlot(slot: Slot): void {
+    triggerHaptic('selection');
+    setSelection({ ...slot, idempotencyKey: randomUUID() });
+    mutation.reset();
+  }
+
+  function saveVisit(): void {
+    if (!selection) return;
+    mutation.mutate(
+      { ...selection, customerId: customer.id, serviceId: service.id, notifyCustomer },
+      {
+        onSuccess: (visit) => {
+          navigation.goBack();
+          showFeedback(movedVisit ? 'moved' : 'booked', visit);
+        },
+        onError: (error) => {
+          triggerHaptic('error');
+          if (hasErrorCode(error, 'slot_unavailable')) setSelection(null);
+        },
+      },
+    );
+  }
+
+  return (
+    <>
+      <ScrollView
+        style={{ pointerEvents: mutation.isPending ? 'none' : 'auto' }}
+        contentContainerClassName="px-4 pb-6 pt-2"
+      >
+        <Section label={t('form.service')} className="mb-2">
+          {serviceCard}
+        </Section>
+        {serviceSpecialists.length > 1 && (
+          <SpecialistChips
+            specialists={serviceSpecialists}
+            allLabel={t('form.anyone')}
+            value={chosenSpecialist?.id ?? null}
+            onChange={selectSpecialist}
+          />
+        )}
+        <View className="mb-5">
+          <SectionLabel
+            label={formatDate(date, 'month')}
+            trailing={<MonthPickerButton {...dateProps} />}
+          />
+          <DayStrip {...dateProps} />
+        </View>
+        <SlotPicker
+          query={{
+            serviceId: service.id,
+            date,
+            specialistId: chosenSpecialist?.id,
+            visitId: movedVisit?.id,
+          }}
+          value={selection}
+          onChange={selectSlot}
+          onChangeDate={selectDate}
+        />
+      </ScrollView>
+      <BookingFooter
+        selection={
+          selection && slotSpecialist
+            ? { startsAt: selection.startsAt, specialistName: slotSpecialist.name }
+            : null
+        }
+        price={service.price}
+        customerName={customer.name}
+        notifyCustomer={notifyCustomer}
+        onChangeNotifyCustomer={setNotifyCustomer}
+        error={mutation.error}
+        confirmLabel={movedVisit ? t('form.confirmMove') : t('form.confirm')}
+        isSaving={mutation.isPending}
+        onConfirm={saveVisit}
+      />
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import {
+  getVisit,
+  listCustomerVisits,
+  listSlots,
+  listUnmarkedVisits,
+  listVisits,
+  type ListSlotsData,
+  type SlotList,
+  type Visit,
+} from '../../api/generated';
+import type { Period } from '../../utils/calendarDates';
+
+type FetchVisitPage = (
+  cursor?: string,
+) => Promise<{ data: { items: Visit[]; nextCursor: string | null } }>;
+
+async function fetchAllVisits(fetchPage: FetchVisitPage, cursor?: string): Promise<Visit[]> {
+  const { items, nextCursor } = (await fetchPage(cursor)).data;
+  return nextCursor === null ? items : [...items, ...(await fetchAllVisits(fetchPage, nextCursor))];
+}
+
+export function useVisit(visitId: string): UseQueryResult<Visit> {
+  return useQuery({
+    queryKey: ['visits', 'detail', visitId],
+    queryFn: async ({ signal }) => (await getVisit({ path: { id: visitId }, signal })).data,
+  });
+}
+
+export function useCustomerVisits(customerId: string): UseQueryResult<Visit[]> {
+  return useQuery({
+    queryKey: ['visits', 'customer', customerId],
+    queryFn: ({ signal }) =>
+      fetchAllVisits((cursor) =>
+        listCustomerVisits({ path: { id: customerId }, query: { cursor }, signal }),
+      ),
+  });
+}
+
+/** Returns the visits that overlap `period`. */
+export function usePeriodVisits(period: Period, specialistId?: string): UseQueryResult<Visit[]> {
+  return useQuery({
+    queryKey: ['visits', 'period', period, specialistId],
+    queryFn: ({ signal }) =>
+      fetchAllVisits((cursor) =>
+        listVisits({ query: { ...period, specialistId, cursor }, signal }),
+      ),
+  });
+}
+
+/** Returns the first page of ended visits that nobody has marked, which one request can complete. */
+export function useUnmarkedVisits(): UseQueryResult<Visit[]> {
+  return useQuery({
+    queryKey: ['visits', 'unmarked'],
+    queryFn: async ({ signal }) => (await listUnmarkedVisits({ signal })).data.items,
+  });
+}
+
+/** The key starts with `visits`, so that a booking made elsewhere refreshes the free slots. */
+export function useSlots(query: ListSlotsData['query']): UseQueryResult<SlotList> {
+  return useQuery({
+    queryKey: ['visits', 'slots', query],
+    queryFn: async ({ signal }) => (await listSlots({ query, signal })).data,
+    gcTime: 30_000,
+    meta: { isPersisted: false },
+  });
+}

@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import type { BookingSettings } from '../../api/generated';
+import { BookingRulesSection } from '../../components/booking/calendar/BookingRulesSection';
+import { CalendarSetupForm } from '../../components/booking/calendar/CalendarSetupForm';
+import { CatalogSections } from '../../components/booking/calendar/CatalogSections';
+import { TimeOffSection } from '../../components/booking/calendar/TimeOffSection';
+import { Notice, OfflineBanner, QueryContent, Screen, ScreenHeader } from '../../components/ui';
+import {
+  useBookingSettings,
+  useCatalog,
+  useServiceSuggestions,
+} from '../../hooks/booking/useCalendar';
+
+function CalendarOverview({ settings }: { settings: BookingSettings }): ReactElement {
+  const { t } = useTranslation('booking');
+  const catalogQuery = useCatalog();
+  const isBuiltIn = settings.provider === 'built_in_calendar';
+  return (
+    <QueryContent query={catalogQuery}>
+      {(catalog) => (
+        <ScrollView contentContainerClassName="gap-6 px-4 pb-6 pt-2">
+          {!isBuiltIn && (
+            <Notice
+              variant="neutral"
+              icon="sync-outline"
+              title={t('calendar.externalTitle')}
+              message={t('calendar.externalMessage')}
+            />
+          )}
+          <CatalogSections {...catalog} isEditable={isBuiltIn} />
+          {isBuiltIn && <TimeOffSection />}
+          <BookingRulesSection settings={settings} />
+        </ScrollView>
+      )}
+    </QueryContent>
+  );
+}
+
+function CalendarContent({ settings }: { settings: BookingSettings }): ReactElement {
+  const suggestionsQuery = useServiceSuggestions();
+  // The set-up connects the calendar first, and its form must stay until the last step is saved.
+  const [isSetupInProgress, setIsSetupInProgress] = useState(false);
+
+  if (settings.provider !== null && !isSetupInProgress)
+    return <CalendarOverview settings={settings} />;
+  return (
+    <QueryContent query={suggestionsQuery}>
+      {(suggestions) => (
+        <CalendarSetupForm
+          suggestions={suggestions}
+          defaultWorkingHours={settings.defaultWorkingHours}
+          onStart={() => setIsSetupInProgress(true)}
+          onDone={() => setIsSetupInProgress(false)}
+        />
+      )}
+    </QueryContent>
+  );
+}
+
+export function CalendarSetupScreen(): ReactElement {
+  const { t } = useTranslation('booking');
+  const settingsQuery = useBookingSettings();
+  return (
+    <Screen header={<ScreenHeader title={t('calendar.title')} />}>
+      <OfflineBanner />
+      <QueryContent query={settingsQuery}>
+        {(settings) => <CalendarContent settings={settings} />}
+      </QueryContent>
+    </Screen>
+  );
+}

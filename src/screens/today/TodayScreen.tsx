@@ -1,0 +1,140 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, RefreshControl, View } from 'react-native';
+
+import type { Visit } from '../../api/generated';
+import { NoCalendarState } from '../../components/booking/NoCalendarState';
+import { VisitDetailsSheet } from '../../components/booking/VisitDetailsSheet';
+import { AddButton } from '../../components/today/AddButton';
+import { AgendaHeader } from '../../components/today/AgendaHeader';
+import { AgendaTimeOff } from '../../components/today/AgendaTimeOff';
+import { AgendaVisit } from '../../components/today/AgendaVisit';
+import { ProviderErrorBanner } from '../../components/today/ProviderErrorBanner';
+import { StatisticsCard } from '../../components/today/StatisticsCard';
+import { UnmarkedVisitsCard } from '../../components/today/UnmarkedVisitsCard';
+import {
+  EmptyState,
+  OfflineBanner,
+  QueryContent,
+  Screen,
+  ScreenHeader,
+  SkeletonList,
+} from '../../components/ui';
+import {
+  useBusinessFormatters,
+  useCurrentDate,
+  useDateRange,
+} from '../../hooks/booking/useBusinessTime';
+import { useBookingSettings } from '../../hooks/booking/useCalendar';
+import { refreshBookingQueries } from '../../hooks/booking/useIntegrations';
+import { useUnmarkedVisits } from '../../hooks/booking/useVisits';
+import { useAgenda, type AgendaEntry } from '../../hooks/today/useAgenda';
+import { refreshStatistics } from '../../hooks/today/useStatistics';
+import type { TabScreenProps } from '../../navigation/types';
+import { useTheme } from '../../theme';
+import { isDateInRange } from '../../utils/calendarDates';
+
+const PAST_DAY_COUNT = 90;
+
+export function TodayScreen({ navigation, route }: TabScreenProps<'Today'>): ReactElement {
+  const { t } = useTranslation('today');
+  const { colors } = useTheme();
+  const { formatRelativeDay } = useBusinessFormatters();
+  const currentDate = useCurrentDate();
+  const range = useDateRange(PAST_DAY_COUNT);
+  const requestedDate = route.params?.date ?? currentDate;
+  const date = isDateInRange(requestedDate, range) ? requestedDate : currentDate;
+
+  const { data: settings } = useBookingSettings();
+  const { data: unmarkedVisits = [] } = useUnmarkedVisits();
+  const { entries, visitCount, visitsQuery } = useAgenda(date);
+  const [selectedVisit, setSelectedVisit] = useState<Visit | null>(null);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  // Without a date parameter the screen follows the current day across midnight.
+  function selectDate(newDate: string): void {
+    navigation.setParams({ date: newDate === currentDate ? undefined : newDate });
+  }
+
+  async function refreshQueries(): Promise<void> {
+    setIsRefreshing(true);
+    await Promise.all([refreshBookingQueries(), refreshStatistics()]);
+    setIsRefreshing(false);
+  }
+
+  function renderEntry(entry: AgendaEntry): ReactElement {
+    return 'customer' in entry ? (
+      <AgendaVisit visit={entry} onPress={() => setSelectedVisit(entry)} />
+    ) : (
+      <AgendaTimeOff timeOff={entry} date={date} />
+    );
+  }
+
+  function renderEmptyDay(): ReactElement {
+    if (settings?.provider === null) return <NoCalendarState isCompact />;
+    const bookAction = {
+      label: t('bookVisit'),
+      onPress: (): void => navigation.navigate('Booking', { date }),
+    };
+    return (
+      <EmptyState
+        isCompact
+        icon="cafe"
+        variant="success"
+        title={t('empty.title')}
+        message={t('empty.message')}
+        action={date >= currentDate ? bookAction : undefined}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          leading="menu"
+          title={formatRelativeDay(date)}
+          trailing={settings?.provider && <AddButton provider={settings.provider} date={date} />}
+        />
+      }
+    >
+      <OfflineBanner />
+      {settings?.status === 'error' && <ProviderErrorBanner />}
+      <FlatList
+        data={entries}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => renderEntry(item)}
+        contentContainerClassName="py-2"
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={refreshQueries}
+            tintColor={colors.textMuted}
+            colors={[colors.accentText]}
+            progressBackgroundColor={colors.elevated}
+          />
+        }
+        ListHeaderComponent={
+          <View className="gap-3 px-4">
+            <StatisticsCard />
+            {unmarkedVisits.length > 0 && <UnmarkedVisitsCard visits={unmarkedVisits} />}
+            <AgendaHeader
+              range={range}
+              date={date}
+              onChangeDate={selectDate}
+              visitCount={visitCount}
+            />
+          </View>
+        }
+        ListEmptyComponent={
+          <QueryContent query={visitsQuery} isCompact skeleton={<SkeletonList className="pt-0" />}>
+            {renderEmptyDay}
+          </QueryContent>
+        }
+      />
+      {selectedVisit && (
+        <VisitDetailsSheet visit={selectedVisit} onClose={() => setSelectedVisit(null)} />
+      )}
+    </Screen>
+  );
+}
