@@ -43,6 +43,8 @@ export interface FakeMessengerDriver {
   /** Both directions of one chat, oldest first. */
   getChatMessages(channel: FakeChannel, externalChatId: string): FakeMessage[];
   getAccount(channel: FakeChannel): FakeAccount;
+  /** Persists changes that were made directly to an account. */
+  saveState(): void;
   failNextSend(channel: FakeChannel, failure?: FakeSendFailure): void;
   failNextDelete(channel: FakeChannel): void;
   setTokenRevoked(channel: FakeChannel, isRevoked: boolean): void;
@@ -112,6 +114,9 @@ export function createFakeMessengerDriver(
 
   return {
     getAccount,
+    saveState() {
+      store.save();
+    },
     sendAsCustomer: (channel, input) => deliverMessage(channel, 'customer', input),
     sendAsOwner: (channel, input) => deliverMessage(channel, 'owner', input),
     postWebhook: (channel, payload) =>

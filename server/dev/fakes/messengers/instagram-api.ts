@@ -78,13 +78,11 @@ export function createFakeInstagramApi(store: FakeStore, format: FakeWebhookForm
   router.post('/oauth/access_token', (request, response) => {
     const { data } = codeExchangeSchema.extend({ redirect_uri: z.url() }).safeParse(request.body);
     if (!data) {
-      response
-        .status(400)
-        .json({
-          error_type: 'OAuthException',
-          code: 400,
-          error_message: 'Invalid authorization code',
-        });
+      response.status(400).json({
+        error_type: 'OAuthException',
+        code: 400,
+        error_message: 'Invalid authorization code',
+      });
       return;
     }
     const accountId = data.code.replace('code-', '');
@@ -116,7 +114,11 @@ export function createFakeInstagramApi(store: FakeStore, format: FakeWebhookForm
     const customer = getAccount(request).customers.find(
       ({ id }) => id === request.params.customerId,
     );
-    if (customer) response.json({ name: customer.name, username: customer.handle });
+    const photoUrl =
+      customer?.photo &&
+      `http://${request.host}${request.baseUrl}/downloads/${store.addFile(customer.photo)}`;
+    if (customer)
+      response.json({ name: customer.name, username: customer.handle, profile_pic: photoUrl });
     else
       sendRefusal(
         response,

@@ -23,6 +23,8 @@ export interface FakeCustomer {
   /** In E.164 format. Only WhatsApp reveals it. */
   phone?: string;
   language?: string;
+  /** The profile photo on Telegram and Instagram. Kept in memory only. */
+  photo?: FakeFile;
 }
 
 export interface FakeFile {
@@ -182,7 +184,12 @@ export function createFakeStore(clock: Clock, stateFile: string | undefined): Fa
     save() {
       if (!stateFile) return;
       mkdirSync(path.dirname(stateFile), { recursive: true });
-      writeFileSync(stateFile, JSON.stringify([...accounts.values()]));
+      writeFileSync(
+        stateFile,
+        JSON.stringify([...accounts.values()], (key, value: unknown) =>
+          key === 'photo' ? undefined : value,
+        ),
+      );
     },
   };
 }

@@ -19,6 +19,7 @@ const parametersSchema = z.object({
   caption: z.string().default(''),
   message_id: z.number().nullish(),
   message_ids: z.array(z.number().nullable()).optional(),
+  user_id: z.number().nullish(),
   file_id: z.string().default(''),
   url: z.string().default(''),
   secret_token: z.string().default(''),
@@ -54,6 +55,7 @@ function deleteMessages(
 }
 
 function callMethod(
+  store: FakeStore,
   account: FakeAccount,
   method: string,
   parameters: MethodParameters,
@@ -101,8 +103,11 @@ function callMethod(
           file_path: `files/${parameters.file_id}`,
         },
       };
-    case 'getUserProfilePhotos':
-      return { result: { total_count: 0, photos: [] } };
+    case 'getUserProfilePhotos': {
+      const photo = account.customers.find(({ id }) => Number(id) === parameters.user_id)?.photo;
+      const photos = photo ? [[{ file_id: store.addFile(photo), width: 160, height: 160 }]] : [];
+      return { result: { total_count: photos.length, photos } };
+    }
     case 'sendChatAction':
       return { result: true };
     default:
@@ -168,7 +173,7 @@ export function createFakeTelegramApi(store: FakeStore): Router {
       await sendMessage(account, parameters, request, response);
       return;
     }
-    const outcome = callMethod(account, method, parameters);
+    const outcome = callMethod(store, account, method, parameters);
     if (Array.isArray(outcome)) sendRefusal(response, outcome);
     else response.json({ ok: true, ...outcome });
   });

@@ -47,14 +47,12 @@ export async function startInstagramLogin(
   await database
     .delete(channelAuthorizations)
     .where(lte(channelAuthorizations.expiresAt, clock.now()));
-  await database
-    .insert(channelAuthorizations)
-    .values({
-      stateHash: hashToken(state),
-      businessId,
-      returnUrl,
-      expiresAt: addMinutes(clock.now(), LOGIN_LIFETIME_MINUTES),
-    });
+  await database.insert(channelAuthorizations).values({
+    stateHash: hashToken(state),
+    businessId,
+    returnUrl,
+    expiresAt: addMinutes(clock.now(), LOGIN_LIFETIME_MINUTES),
+  });
   return { authorizationUrl: login.createAuthorizationUrl(state) };
 }
 
@@ -79,6 +77,8 @@ export function createLoginCallbackRouter({ database, clock }: LoginDependencies
     const appUrl = new URL(authorization.returnUrl);
     appUrl.searchParams.set('state', state);
     if (code) appUrl.searchParams.set('code', code);
+    // A login in a pop-up window reports back through its opener, which this header would detach.
+    response.removeHeader('cross-origin-opener-policy');
     response.redirect(appUrl.href);
   });
 }

@@ -1,5 +1,5 @@
 import { defineRoute, type Route } from '../../http/route.ts';
-import { idParamsSchema } from '../../http/schemas.ts';
+import { createPageSchema, idParamsSchema, toSinglePage } from '../../http/schemas.ts';
 import { getChannelSetup, listChannels, toChannelView } from './channel-view.ts';
 import { connectChannel } from './connect-channel.ts';
 import { disconnectChannel } from './disconnect-channel.ts';
@@ -10,9 +10,12 @@ import {
   channelSchema,
   channelSetupSchema,
   connectChannelRequestSchema,
+  createTemplateRequestSchema,
   loginSchema,
   startLoginRequestSchema,
+  templateSchema,
 } from './schemas.ts';
+import { createChannelTemplate, listChannelTemplates } from './templates.ts';
 
 export const routes: Route[] = [
   defineRoute({
@@ -79,5 +82,27 @@ export const routes: Route[] = [
         dependencies,
         await disconnectChannel(dependencies, session.businessId, params.id),
       ),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/channels/:id/templates',
+    operationId: 'listChannelTemplates',
+    requiredRole: 'staff',
+    params: idParamsSchema,
+    response: createPageSchema(templateSchema),
+    handle: async (dependencies, { session, params }) =>
+      toSinglePage(await listChannelTemplates(dependencies, session.businessId, params.id)),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/channels/:id/templates',
+    operationId: 'createChannelTemplate',
+    requiredRole: 'owner',
+    params: idParamsSchema,
+    body: createTemplateRequestSchema,
+    response: templateSchema,
+    status: 201,
+    handle: (dependencies, { session, params, body }) =>
+      createChannelTemplate(dependencies, session.businessId, params.id, body),
   }),
 ];

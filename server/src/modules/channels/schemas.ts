@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { TEMPLATE_STATUSES } from '../../adapters/messengers/channel-adapter.ts';
 import { CHANNEL_ERROR_CODES, CHANNEL_KINDS } from '../../adapters/messengers/messenger.ts';
 import { CONNECTION_STATUSES } from '../../db/schema/channels.ts';
-import { timestampSchema } from '../../http/schemas.ts';
+import { replyLanguageSchema, timestampSchema } from '../../http/schemas.ts';
 
 export const channelKindSchema = z.enum(CHANNEL_KINDS).meta({ id: 'ChannelKind' });
 export const connectionStatusSchema = z.enum(CONNECTION_STATUSES).meta({ id: 'ConnectionStatus' });
@@ -92,6 +92,16 @@ export const templateSchema = z
     parameterCount: z.int(),
   })
   .meta({ id: 'MessageTemplate' });
+
+export const createTemplateRequestSchema = z
+  .object({
+    name: z.string().regex(/^[a-z0-9_]{1,512}$/),
+    language: replyLanguageSchema,
+    category: z.enum(['utility', 'marketing']),
+    body: z.string().trim().min(1).max(1024),
+    exampleParameters: z.array(z.string().min(1).max(200)).max(20),
+  })
+  .meta({ id: 'CreateTemplateRequest' });
 
 export type ChannelView = z.infer<typeof channelSchema>;
 export type ChannelList = z.infer<typeof channelListSchema>;

@@ -12,7 +12,7 @@ interface MediaDownload {
   headers?: Record<string, string>;
 }
 
-function isMetaMediaUrl(url: URL, apiUrl: string): boolean {
+export function isMetaMediaUrl(url: URL, apiUrl: string): boolean {
   if (url.origin === new URL(apiUrl).origin) return true;
   return (
     url.protocol === 'https:' && MEDIA_HOST_SUFFIXES.some((suffix) => url.hostname.endsWith(suffix))

@@ -23,7 +23,7 @@ export interface TelegramBot {
   botToken: string;
 }
 
-function classifyError(
+export function classifyTelegramError(
   method: MethodName,
   statusCode: number,
   { description = '', parameters }: z.infer<typeof responseSchema>,
@@ -60,7 +60,7 @@ async function sendRequest<Result>(
 ): Promise<Result> {
   const { statusCode, body } = await requestJson(`${apiUrl}/bot${botToken}/${method}`, request);
   const response = responseSchema.parse(body);
-  if (!response.ok) throw classifyError(method, statusCode, response);
+  if (!response.ok) throw classifyTelegramError(method, statusCode, response);
   return parseResult(resultSchema, response.result, `Telegram ${method}`);
 }
 

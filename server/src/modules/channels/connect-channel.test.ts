@@ -1,0 +1,175 @@
+import { describe, expect } from 'vitest';
+import {
+  createFakeBotToken,
+  createFakeWhatsAppCredentials,
+} from '../../../dev/fakes/messengers/credentials.ts';
+import { loadOnlyChannel } from '../../../test/channels.ts';
+import { it } from '../../../test/fixtures.ts';
+import { createOwner } from '../../../test/members.ts';
+import { createMessengers } from '../../adapters/messengers/index.ts';
+import { secrets } from '../../db/schema/channels.ts';
+import { connectChannel } from './connect-channel.ts';
+
+function createBotRequest(botId?: string): { kind: string; botToken: string } {
+  return { kind: 'telegram_bot', botToken: createFakeBotToken(botId) };
+}
+
+describe('a Telegram token', () => {
+  it.for([
+    ['with surrounding spaces', '  TOKEN \n'],
+    [
+      'inside BotFather’s message',
+      'Use this token to access the HTTP API:\nTOKEN\nKeep your token secure.',
+    ],
+  ] as const)('is accepted %s', async ([, pastedText], { owner }) => {
+    const response = await owner.api
+      .post('/channels')
+      .send({ kind: 'telegram_bot', botToken: pastedText.replace('TOKEN', createFakeBotToken()) });
+
+    expect(response.body).toMatchObject({ status: 'connected' });
+  });
+
+  it('is refused under its field if it is not a token', async ({ owner }) => {
+    const response = await owner.api
+      .post('/channels')
+      .send({ kind: 'telegram_bot', botToken: '@my_bot' })
+      .expect(422);
+
+    expect(response.body).toHaveProperty(
+      'fieldErrors.botToken',
+      expect.stringContaining('BotFather'),
+    );
+  });
+
+  it('is refused once it is revoked', async ({ server, owner, channel }) => {
+    server.fakes.messengers.setTokenRevoked(channel, true);
+
+    const response = await owner.api
+      .post('/channels')
+      .send({ kind: 'telegram_bot', botToken: server.fakes.messengers.getAccount(channel).token });
+
+    expect(response.body).toMatchObject({ code: 'invalid_token' });
+  });
+
+  it('is not blamed when Telegram is down', async ({ server, owner }) => {
+    server.fakes.messengers.setUnreachable(
+      { kind: 'telegram_bot', externalAccountId: '8100200300' },
+      true,
+    );
+
+    const response = await owner.api.post('/channels').send(createBotRequest('8100200300'));
+
+    expect(response.body).toMatchObject({ code: 'platform_unreachable' });
+  });
+});
+
+describe('an account', () => {
+  it('is connected to only one of two businesses that ask at once', async ({ server, owner }) => {
+    const otherOwner = await createOwner(server);
+    const request = createBotRequest();
+
+    const responses = await Promise.all(
+      [owner, otherOwner].map(({ api }) => api.post('/channels').send(request)),
+    );
+
+    expect(responses.map(({ status }) => status).sort()).toEqual([201, 409]);
+  });
+
+  it('can move to another business after a disconnect', async ({ server, owner, channel }) => {
+    const otherOwner = await createOwner(server);
+    await owner.api.delete(`/channels/${channel.id}`);
+
+    const response = await otherOwner.api
+      .post('/channels')
+      .send(createBotRequest(channel.externalAccountId));
+
+    expect(response.body).toMatchObject({ status: 'connected' });
+  });
+
+  it('cannot serve as both Telegram kinds', async ({ owner, channel }) => {
+    const response = await owner.api
+      .post('/channels')
+      .send({ ...createBotRequest(channel.externalAccountId), kind: 'telegram_business' });
+
+    expect(response.body).toMatchObject({ code: 'account_in_use' });
+  });
+
+  it('continues its chats after a reconnect', async ({ server, owner, chat }) => {
+    await owner.api.delete(`/channels/${chat.channel.id}`);
+
+    await owner.api
+      .post('/channels')
+      .send(createBotRequest(chat.channel.externalAccountId))
+      .expect(201);
+    await chat.postCustomerMessage('Hello again');
+    await server.runPendingJobs();
+
+    expect(await chat.loadMessages()).toMatchObject([{ body: 'Hello again' }, { sender: 'ai' }]);
+  });
+
+  it('keeps only the newest secret when its token is replaced', async ({
+    server,
+    owner,
+    channel,
+  }) => {
+    await owner.api.post('/channels').send(createBotRequest(channel.externalAccountId)).expect(201);
+
+    expect(await server.database.$count(secrets)).toBe(1);
+  });
+
+  it('cannot be disconnected by another business', async ({ server, channel }) => {
+    const otherOwner = await createOwner(server);
+
+    await otherOwner.api.delete(`/channels/${channel.id}`).expect(404);
+
+    expect(await loadOnlyChannel(server)).toMatchObject({ status: 'connected' });
+  });
+});
+
+describe('WhatsApp', () => {
+  it.for([
+    ['accessToken', 'expired'],
+    ['accessToken', 'EAA\nтокен'],
+    ['appSecret', 'wrong'],
+    ['phoneNumberId', '14155550134'],
+    ['businessAccountId', '../me'],
+  ] as const)('names the field %s when its value is %j', async ([field, value], { owner }) => {
+    const response = await owner.api
+      .post('/channels')
+      .send({ kind: 'whatsapp', ...createFakeWhatsAppCredentials(), [field]: value })
+      .expect(422);
+
+    expect(response.body).toHaveProperty(['fieldErrors', field]);
+  });
+
+  it('registers a number that was only added in the dashboard', async ({ server, owner }) => {
+    const credentials = createFakeWhatsAppCredentials();
+    const account = server.fakes.messengers.getAccount({
+      kind: 'whatsapp',
+      externalAccountId: credentials.phoneNumberId,
+    });
+    account.isRegistered = false;
+
+    await owner.api
+      .post('/channels')
+      .send({ kind: 'whatsapp', ...credentials })
+      .expect(201);
+
+    expect(account.isRegistered).toBe(true);
+  });
+
+  it('keeps no secret when Meta cannot verify the webhook', async ({ server, owner }) => {
+    const messengers = createMessengers({
+      ...server.fakes.messengers.settings,
+      publicUrl: `${server.url}/wrong`,
+    });
+
+    const connecting = connectChannel({ ...server.dependencies, messengers }, owner.businessId, {
+      kind: 'whatsapp',
+      ...createFakeWhatsAppCredentials(),
+    });
+
+    await expect(connecting).rejects.toMatchObject({ code: 'setup_refused' });
+    expect(await loadOnlyChannel(server)).toMatchObject({ status: 'disconnected', secretId: null });
+  });
+});
