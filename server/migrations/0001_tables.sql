@@ -503,6 +503,7 @@ CREATE INDEX "files_business_index" ON "files" USING btree ("business_id");--> s
 CREATE UNIQUE INDEX "follow_up_jobs_no_reply_unique" ON "follow_up_jobs" USING btree ("chat_id","rule_id") WHERE "follow_up_jobs"."state" = 'scheduled';--> statement-breakpoint
 CREATE INDEX "follow_up_jobs_due_index" ON "follow_up_jobs" USING btree ("due_at") WHERE "follow_up_jobs"."state" = 'scheduled';--> statement-breakpoint
 CREATE INDEX "follow_up_jobs_list_index" ON "follow_up_jobs" USING btree ("business_id","due_at","id");--> statement-breakpoint
+CREATE INDEX "follow_up_jobs_state_index" ON "follow_up_jobs" USING btree ("business_id","state","due_at","id");--> statement-breakpoint
 CREATE INDEX "follow_up_jobs_rule_index" ON "follow_up_jobs" USING btree ("rule_id","state");--> statement-breakpoint
 CREATE INDEX "follow_up_jobs_chat_index" ON "follow_up_jobs" USING btree ("chat_id");--> statement-breakpoint
 CREATE INDEX "follow_up_jobs_visit_index" ON "follow_up_jobs" USING btree ("visit_id") WHERE "follow_up_jobs"."visit_id" is not null;--> statement-breakpoint
