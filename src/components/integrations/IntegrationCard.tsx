@@ -1,0 +1,122 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ConnectionStatus } from '../../api/generated';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import {
+  Badge,
+  Button,
+  Card,
+  IconButton,
+  Text,
+  useActionMenu,
+  type BadgeVariant,
+  type ButtonProps,
+  type MenuAction,
+} from '../ui';
+
+const BADGE_VARIANTS = {
+  connecting: 'accent',
+  connected: 'success',
+  error: 'danger',
+} satisfies Record<string, BadgeVariant>;
+
+export interface IntegrationCardProps {
+  /** A 40-point IconTile or ChannelIcon. */
+  tile: ReactNode;
+  title: string;
+  subtitle: string;
+  status: ConnectionStatus;
+  /** Why the integration is not working or not available. */
+  message?: string;
+  /** Shows Connect while `status` is `disconnected`. */
+  onConnect?: () => void;
+  /** Shown in the menu behind the "more" button. */
+  menuActions?: MenuAction[];
+  /** Shows a spinner in place of the "more" button. */
+  isBusy?: boolean;
+  /** Buttons under the message. */
+  actions?: ButtonProps[];
+  testID?: string;
+}
+
+export function IntegrationCard({
+  tile,
+  title,
+  subtitle,
+  status,
+  message,
+  onConnect,
+  menuActions,
+  isBusy,
+  actions,
+  testID,
+}: IntegrationCardProps): ReactElement {
+  const { t } = useTranslation('integrations');
+  const isOnline = useIsOnline();
+  const showActionMenu = useActionMenu();
+
+  return (
+    <Card variant={status === 'error' ? 'danger' : 'outline'} className="gap-2.5" testID={testID}>
+      <View className="flex-row items-center gap-3">
+        {tile}
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1.5">
+          <View className="shrink grow basis-32">
+            <Text variant="bodyStrong">{title}</Text>
+            <Text variant="caption" tone="muted" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          </View>
+          {status !== 'disconnected' && (
+            <Badge
+              label={t(`status.${status}`)}
+              variant={BADGE_VARIANTS[status]}
+              icon={status === 'error' ? 'alert-circle' : undefined}
+            />
+          )}
+          {status === 'disconnected' && onConnect && (
+            <Button
+              variant="secondary"
+              size="small"
+              label={t('actions.connect')}
+              accessibilityLabel={t('actions.connectNamed', { name: title })}
+              disabled={!isOnline}
+              onPress={onConnect}
+            />
+          )}
+        </View>
+        {menuActions && (
+          <IconButton
+            icon="ellipsis-horizontal"
+            iconSize={18}
+            tone="muted"
+            className="-my-0.5 -ml-3 -mr-3.5"
+            accessibilityLabel={t('actions.moreNamed', { name: title })}
+            isLoading={isBusy}
+            disabled={!isOnline}
+            onPress={() => showActionMenu({ title, message: subtitle, actions: menuActions })}
+          />
+        )}
+      </View>
+      {message !== undefined && (
+        <Text variant="secondary" tone={status === 'error' ? 'default' : 'muted'}>
+          {message}
+        </Text>
+      )}
+      {actions && (
+        <View className="flex-row flex-wrap gap-2">
+          {actions.map((action) => (
+            <Button
+              key={action.label}
+              variant="inverse"
+              size="small"
+              disabled={!isOnline}
+              {...action}
+            />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,67 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Channel, ChannelKind } from '../../../api/generated';
+import { useLinkActions } from '../../../hooks/integrations/useLinkActions';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { Button, ChannelIcon, FormBody, FormError, PageHeading, type ButtonProps } from '../../ui';
+
+export interface GuideProps {
+  /** Called once the server has accepted the credentials. */
+  onSubmitted: (channel: Channel) => void;
+}
+
+interface GuideLayoutProps extends PropsWithChildren {
+  kind: ChannelKind;
+  title: string;
+  description: string;
+  action?: ButtonProps;
+  errorMessage?: string;
+}
+
+export function GuideLayout({
+  kind,
+  title,
+  description,
+  action,
+  errorMessage,
+  children,
+}: GuideLayoutProps): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const footer = action && (
+    <>
+      <FormError message={isOnline ? errorMessage : t('errors.offline')} />
+      <Button disabled={!isOnline} {...action} />
+    </>
+  );
+  return (
+    <FormBody footer={footer}>
+      <PageHeading
+        tile={<ChannelIcon kind={kind} size={56} />}
+        title={title}
+        description={description}
+      />
+      {children}
+    </FormBody>
+  );
+}
+
+interface OpenLinkButtonProps {
+  label: string;
+  url: string;
+}
+
+export function OpenLinkButton({ label, url }: OpenLinkButtonProps): ReactElement {
+  const { openLink } = useLinkActions();
+  return (
+    <Button
+      variant="secondary"
+      size="small"
+      label={label}
+      trailingIcon="open-outline"
+      className="self-start"
+      onPress={() => openLink(url)}
+    />
+  );
+}

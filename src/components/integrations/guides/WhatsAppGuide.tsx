@@ -1,0 +1,40 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Notice } from '../../ui';
+import { GuideLayout, OpenLinkButton, type GuideProps } from './GuideLayout';
+import { WhatsAppCredentialsForm } from './WhatsAppCredentialsForm';
+
+const PRICING_URL = 'https://business.whatsapp.com/products/platform-pricing';
+
+export function WhatsAppGuide({ onSubmitted }: GuideProps): ReactElement {
+  const { t } = useTranslation(['integrations', 'common']);
+  const [hasReadConditions, setHasReadConditions] = useState(false);
+  if (hasReadConditions) return <WhatsAppCredentialsForm onSubmitted={onSubmitted} />;
+
+  return (
+    <GuideLayout
+      kind="whatsapp"
+      title={t('whatsapp.title')}
+      description={t('whatsapp.description')}
+      action={{ label: t('common:actions.continue'), onPress: () => setHasReadConditions(true) }}
+    >
+      <View className="gap-3">
+        <Notice
+          icon="phone-portrait-outline"
+          title={t('whatsapp.numberNotice.title')}
+          message={t('whatsapp.numberNotice.message')}
+        />
+        <Notice
+          variant="neutral"
+          icon="card-outline"
+          title={t('whatsapp.priceNotice.title')}
+          message={t('whatsapp.priceNotice.message')}
+        >
+          <OpenLinkButton label={t('whatsapp.priceNotice.link')} url={PRICING_URL} />
+        </Notice>
+      </View>
+    </GuideLayout>
+  );
+}

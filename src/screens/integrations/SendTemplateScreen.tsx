@@ -1,0 +1,76 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { sendTemplateMessage } from '../../api/generated';
+import { zSendTemplateRequest } from '../../api/generated/zod.gen';
+import { insertCachedMessageIfAbsent } from '../../api/threadCache';
+import {
+  Bubble,
+  Button,
+  FormError,
+  FormScreen,
+  FormTextField,
+  ScreenHeader,
+  Section,
+  useUnsavedChangesGuard,
+} from '../../components/ui';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { RootScreenProps } from '../../navigation/types';
+import { fillTemplateBody } from '../../utils/fillTemplateBody';
+
+const formSchema = zSendTemplateRequest.pick({ parameters: true });
+
+export function SendTemplateScreen({ route }: RootScreenProps<'SendTemplate'>): ReactElement {
+  const { chatId, template } = route.params;
+  const { t } = useTranslation(['integrations', 'common']);
+  const isOnline = useIsOnline();
+  const [idempotencyKey] = useState(() => randomUUID());
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { parameters: Array.from({ length: template.parameterCount }, () => '') },
+  });
+  const parameters = useWatch({ control: form.control, name: 'parameters' });
+  const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
+
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, async (values) => {
+    const body = { ...values, name: template.name, language: template.language, idempotencyKey };
+    const { data: message } = await sendTemplateMessage({ path: { id: chatId }, body });
+    insertCachedMessageIfAbsent(message);
+    leaveScreen();
+  });
+
+  return (
+    <FormScreen
+      header={<ScreenHeader leading="close" title={t('templates.sendTitle')} />}
+      footer={
+        <>
+          <FormError message={isOnline ? errorMessage : t('common:errors.offline')} />
+          <Button
+            label={t('templates.send')}
+            isLoading={isSubmitting}
+            disabled={!isOnline}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <Section label={t('templates.preview')}>
+        <Bubble sender="staff" text={fillTemplateBody(template.body, parameters)} />
+      </Section>
+      {parameters.map((_value, index) => (
+        <FormTextField
+          key={index}
+          control={form.control}
+          name={`parameters.${index}`}
+          label={t('templates.parameterLabel', { number: index + 1 })}
+          autoCapitalize="none"
+          returnKeyType="done"
+        />
+      ))}
+    </FormScreen>
+  );
+}
