@@ -1,0 +1,108 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { FaqContent } from '../../api/generated';
+import { zFaqContent } from '../../api/generated/zod.gen';
+import { useDeleteFaq, useSaveFaq, type FaqTarget } from '../../hooks/assistant/useFaqMutations';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import {
+  FormTextField,
+  IconButton,
+  Screen,
+  ScreenHeader,
+  showErrorToast,
+  showToast,
+  useConfirm,
+  useUnsavedChangesGuard,
+} from '../ui';
+import { TrainingFormBody } from './TrainingFormBody';
+
+function DeleteFaqButton({
+  faqId,
+  onDeleted,
+}: {
+  faqId: string;
+  onDeleted: () => void;
+}): ReactElement {
+  const { t } = useTranslation(['assistant', 'common']);
+  const requestConfirmation = useConfirm();
+  const deleteFaq = useDeleteFaq();
+  const isOnline = useIsOnline();
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('faqEditor.deleteTitle'),
+      message: t('faqEditor.deleteMessage'),
+      confirmLabel: t('common:actions.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deleteFaq.mutate(faqId, { onSuccess: onDeleted, onError: showErrorToast });
+  }
+
+  return (
+    <IconButton
+      icon="trash-outline"
+      accessibilityLabel={t('faqEditor.delete')}
+      isLoading={deleteFaq.isPending}
+      disabled={!isOnline}
+      onPress={confirmDeletion}
+    />
+  );
+}
+
+interface FaqFormProps extends FaqTarget {
+  initialContent: FaqContent;
+}
+
+export function FaqForm({ faqId, suggestionId, initialContent }: FaqFormProps): ReactElement {
+  const { t } = useTranslation('assistant');
+  const isOnline = useIsOnline();
+  const saveFaq = useSaveFaq();
+  const form = useForm({ resolver: zodResolver(zFaqContent), defaultValues: initialContent });
+  const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
+  const formSubmit = useFormSubmit(form, async (content) => {
+    await saveFaq.mutateAsync({ faqId, suggestionId, content });
+    showToast(t('faqEditor.saved'));
+    leaveScreen();
+  });
+
+  const isNew = faqId === undefined;
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          leading="close"
+          title={t(isNew ? 'faqEditor.newTitle' : 'faqEditor.editTitle')}
+          trailing={!isNew && <DeleteFaqButton faqId={faqId} onDeleted={leaveScreen} />}
+        />
+      }
+    >
+      <TrainingFormBody {...formSubmit}>
+        <FormTextField
+          control={form.control}
+          name="question"
+          label={t('faqEditor.question')}
+          placeholder={t('faqEditor.questionPlaceholder')}
+          hint={t('faqEditor.questionHint')}
+          editable={isOnline}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('answer')}
+        />
+        <FormTextField
+          control={form.control}
+          name="answer"
+          label={t('faqEditor.answer')}
+          placeholder={t('faqEditor.answerPlaceholder')}
+          hint={t('faqEditor.answerHint')}
+          characterLimit={zFaqContent.shape.answer.maxLength ?? undefined}
+          editable={isOnline}
+          multiline
+        />
+      </TrainingFormBody>
+    </Screen>
+  );
+}
