@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { FollowUpRule } from '../../api/generated';
+import { useCreateRule, useUpdateRule } from '../../hooks/followUps/useFollowUpSetup';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { splitTemplate } from '../../utils/followUpTemplate';
+import { Card, IconTile, showErrorToast, Switch, Text } from '../ui';
+import { describeTiming, TRIGGER_ICONS, type RuleContent } from './triggers';
+
+interface RuleCardProps {
+  content: RuleContent;
+  isEnabled: boolean;
+  isSaving: boolean;
+  onToggle: (isEnabled: boolean) => void;
+  onPress: () => void;
+}
+
+function RuleCard({
+  content,
+  isEnabled,
+  isSaving,
+  onToggle,
+  onPress,
+}: RuleCardProps): ReactElement {
+  const { t } = useTranslation('followUps');
+  const isOnline = useIsOnline();
+  const title = t(`triggers.${content.trigger}.name`);
+
+  // The switch is a sibling of the card, because a screen reader cannot reach a control in a button.
+  return (
+    <View>
+      <Card onPress={onPress} testID={`rule-${content.trigger}`} className="gap-3">
+        <View className="flex-row items-center gap-3 pr-14">
+          <IconTile
+            icon={TRIGGER_ICONS[content.trigger]}
+            variant={isEnabled ? 'accent' : 'neutral'}
+          />
+          <View className="flex-1">
+            <Text variant="bodyStrong">{title}</Text>
+            <Text variant="caption" tone="muted">
+              {describeTiming(t, content.trigger, content.hours)}
+            </Text>
+          </View>
+        </View>
+        <Text variant="secondary" numberOfLines={3}>
+          {splitTemplate(content.template).map(({ text, variableName }, index) =>
+            variableName === undefined ? (
+              text
+            ) : (
+              <Text key={index} variant="inherit" tone="accent" weight="medium">
+                {text}
+              </Text>
+            ),
+          )}
+        </Text>
+      </Card>
+      <View className="absolute right-4 top-3 h-11 justify-center">
+        <Switch
+          value={isEnabled}
+          onValueChange={onToggle}
+          accessibilityLabel={title}
+          disabled={!isOnline || isSaving}
+        />
+      </View>
+    </View>
+  );
+}
+
+export function SavedRuleCard({ rule }: { rule: FollowUpRule }): ReactElement {
+  const navigation = useNavigation();
+  const { mutate: updateRule, isPending, variables } = useUpdateRule();
+
+  return (
+    <RuleCard
+      content={rule}
+      isEnabled={isPending ? variables.enabled === true : rule.enabled}
+      isSaving={isPending}
+      onToggle={(enabled) => updateRule({ id: rule.id, enabled }, { onError: showErrorToast })}
+      onPress={() => navigation.navigate('FollowUpEditor', { ruleId: rule.id })}
+    />
+  );
+}
+
+/** A ready rule that does not exist until it is switched on or saved from the editor. */
+export function PresetCard({ preset }: { preset: RuleContent }): ReactElement {
+  const navigation = useNavigation();
+  const { mutate: createRule, isPending } = useCreateRule();
+
+  return (
+    <RuleCard
+      content={preset}
+      isEnabled={isPending}
+      isSaving={isPending}
+      onToggle={() => createRule(preset, { onError: showErrorToast })}
+      onPress={() => navigation.navigate('FollowUpEditor', { trigger: preset.trigger })}
+    />
+  );
+}

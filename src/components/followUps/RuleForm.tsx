@@ -1,0 +1,153 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { FollowUpOptions, FollowUpRule, FollowUpTrigger } from '../../api/generated';
+import { zFollowUpRule } from '../../api/generated/zod.gen';
+import { useRequestApproval } from '../../hooks/followUps/useApproval';
+import { useCreateRule, useUpdateRule } from '../../hooks/followUps/useFollowUpSetup';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import {
+  Chip,
+  ChipRow,
+  FormScreen,
+  OfflineBanner,
+  ScreenHeader,
+  Section,
+  showToast,
+  SubmitButton,
+  useUnsavedChangesGuard,
+} from '../ui';
+import { ApprovalNotice, WindowNotice } from './ChannelNotices';
+import { DeleteRuleButton } from './DeleteRuleButton';
+import { HoursField } from './HoursField';
+import { TemplateEditor } from './TemplateEditor';
+import { Translations } from './Translations';
+import { getPreset, TRIGGERS, type RuleContent } from './triggers';
+
+const ruleContentSchema = zFollowUpRule.omit({ id: true, enabled: true });
+
+interface RuleFormProps {
+  options: FollowUpOptions;
+  /** The rule to edit. Without it the form starts from the preset of `initialTrigger`. */
+  rule?: FollowUpRule;
+  initialTrigger: FollowUpTrigger;
+}
+
+export function RuleForm({ options, rule, initialTrigger }: RuleFormProps): ReactElement {
+  const { t } = useTranslation(['followUps', 'common']);
+  const { defaultLanguage } = useCurrentUser().business;
+  const { mutateAsync: createRule } = useCreateRule();
+  const { mutateAsync: updateRule } = useUpdateRule();
+  const { mutateAsync: requestApproval } = useRequestApproval();
+  const [savedRule, setSavedRule] = useState(rule);
+
+  const form = useForm<RuleContent>({
+    resolver: zodResolver(ruleContentSchema),
+    defaultValues: rule ?? getPreset(options, initialTrigger, defaultLanguage),
+  });
+  const { control } = form;
+  const [trigger, hours, template, translations] = useWatch({
+    control,
+    name: ['trigger', 'hours', 'template', 'translations'],
+  });
+  const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
+  const areTextsSaved =
+    savedRule?.template === template &&
+    JSON.stringify(savedRule.translations) === JSON.stringify(translations);
+
+  async function saveRule(content: RuleContent): Promise<FollowUpRule> {
+    const result = savedRule
+      ? await updateRule({ id: savedRule.id, ...content })
+      : await createRule(content);
+    setSavedRule(result);
+    form.reset(result);
+    return result;
+  }
+
+  const saving = useFormSubmit(form, async (content) => {
+    await saveRule(content);
+    showToast(t('editor.saved'));
+    leaveScreen();
+  });
+  const approvalRequest = useFormSubmit(form, async (content) => {
+    await requestApproval(await saveRule(content));
+    showToast(t('approval.requested'));
+  });
+
+  function changeTrigger(nextTrigger: FollowUpTrigger): void {
+    // An unedited preset is replaced by the next trigger's. The owner's own text stays.
+    if (
+      nextTrigger !== trigger &&
+      template === getPreset(options, trigger, defaultLanguage).template
+    ) {
+      const preset = getPreset(options, nextTrigger, defaultLanguage);
+      form.setValue('template', preset.template);
+      form.setValue('hours', preset.hours);
+    }
+    form.setValue('trigger', nextTrigger, { shouldDirty: true });
+    form.clearErrors();
+  }
+
+  return (
+    <FormScreen
+      className="gap-4"
+      header={
+        <>
+          <ScreenHeader
+            leading="close"
+            title={t(`triggers.${trigger}.name`)}
+            trailing={
+              savedRule && <DeleteRuleButton ruleId={savedRule.id} onDeleted={leaveScreen} />
+            }
+          />
+          <OfflineBanner message={t('offline')} />
+        </>
+      }
+      footer={
+        <SubmitButton
+          label={savedRule ? t('common:actions.save') : t('editor.create')}
+          submission={saving}
+        />
+      }
+    >
+      <Section label={t('editor.when')} className="gap-2">
+        <ChipRow>
+          {TRIGGERS.map((option) => (
+            <Chip
+              key={option}
+              role="radio"
+              label={t(`triggers.${option}.choice`)}
+              isSelected={option === trigger}
+              onPress={() => changeTrigger(option)}
+            />
+          ))}
+        </ChipRow>
+        <HoursField control={control} />
+      </Section>
+      <TemplateEditor
+        control={control}
+        name="template"
+        label={t('editor.message')}
+        language={defaultLanguage}
+        variables={options.triggers[trigger].variables}
+      />
+      {options.limitedChannels.map((channel) =>
+        channel.supportsTemplates ? (
+          <ApprovalNotice
+            key={channel.kind}
+            channel={channel}
+            rule={areTextsSaved ? savedRule : undefined}
+            isRequesting={approvalRequest.isSubmitting}
+            onRequest={approvalRequest.submitForm}
+          />
+        ) : (
+          <WindowNotice key={channel.kind} channel={channel} trigger={trigger} hours={hours} />
+        ),
+      )}
+      <Translations control={control} options={options} />
+    </FormScreen>
+  );
+}

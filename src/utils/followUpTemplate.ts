@@ -1,0 +1,45 @@
+export interface TextSelection {
+  start: number;
+  end: number;
+}
+
+export interface TemplatePart {
+  text: string;
+  /** Set if `text` is a placeholder such as `{customer}`. */
+  variableName?: string;
+}
+
+/** Accepts the spellings that the server accepts: `{ Customer }` and `{{customer}}`. */
+export function splitTemplate(template: string): TemplatePart[] {
+  return template
+    .split(/(\{+[^{}]*\}+)/)
+    .map((text, index) =>
+      index % 2 === 0
+        ? { text }
+        : { text, variableName: text.replace(/[{}]/g, '').trim().toLowerCase() },
+    );
+}
+
+/** A placeholder without an entry in `values` stays as it was typed. */
+export function fillTemplate(template: string, values: ReadonlyMap<string, string>): string {
+  return splitTemplate(template)
+    .map(({ text, variableName = '' }) => values.get(variableName) ?? text)
+    .join('');
+}
+
+/** Replaces `selection` with a placeholder, set off by a space from an adjacent word. */
+export function insertVariable(
+  template: string,
+  selection: TextSelection,
+  variableName: string,
+): { template: string; caretIndex: number } {
+  const textBefore = template.slice(0, selection.start);
+  const textAfter = template.slice(selection.end);
+  const leadingSpace = /[^\s(]$/.test(textBefore) ? ' ' : '';
+  const trailingSpace = /^[^\s.,!?:;)]/.test(textAfter) ? ' ' : '';
+  const textUpToCaret = `${textBefore}${leadingSpace}{${variableName}}`;
+  return {
+    template: `${textUpToCaret}${trailingSpace}${textAfter}`,
+    caretIndex: textUpToCaret.length,
+  };
+}
