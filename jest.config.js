@@ -3,6 +3,7 @@ const ES_MODULE_PACKAGES = [
   'sonner-native',
   '@formatjs',
   'react-error-boundary',
+  'country-to-currency',
 ];
 
 function createProject(platform) {

@@ -9,7 +9,10 @@ import { startSession } from './stores/sessionStore';
 
 async function getDrawerItemTestIds(): Promise<unknown[]> {
   await userEvent.press(await screen.findByRole('button', { name: 'Open menu' }));
-  return screen.getAllByTestId(/^drawer-/).map((item): unknown => item.props.testID);
+  // Reanimated, which clears the open drawer's aria-hidden, does not run under Jest.
+  return screen
+    .getAllByTestId(/^drawer-/, { includeHiddenElements: true })
+    .map((item): unknown => item.props.testID);
 }
 
 describe('the session', () => {

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { focusManager, onlineManager } from '@tanstack/react-query';
-import { cleanup, configure } from '@testing-library/react-native';
+import { focusManager, notifyManager, onlineManager } from '@tanstack/react-query';
+import { act, cleanup, configure } from '@testing-library/react-native';
 
 import { httpClient, setServerUrl } from '../src/api/client';
 import { queryClient } from '../src/api/queryClient';
@@ -12,14 +12,17 @@ import { fakeServer, handleRequest, TEST_SERVER_URL } from './fakeServer';
 
 configure({ asyncUtilTimeout: 15_000 });
 
-setServerUrl(TEST_SERVER_URL);
 httpClient.defaults.adapter = handleRequest;
+setServerUrl(TEST_SERVER_URL);
 
 // A finite gcTime starts a timer that keeps Jest from exiting.
 queryClient.setDefaultOptions({
   queries: { ...queryClient.getDefaultOptions().queries, gcTime: Infinity },
   mutations: { ...queryClient.getDefaultOptions().mutations, gcTime: Infinity },
 });
+
+// TanStack Query notifies components from a timer, which is outside any act() of a test.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 afterEach(async () => {
   cleanup();

@@ -1,4 +1,4 @@
-import { AxiosError, isAxiosError } from 'axios';
+import axios, { AxiosError, isAxiosError } from 'axios';
 
 import { getInterfaceLanguage } from '../i18n';
 import { expireSession, getSessionToken } from '../stores/sessionStore';
@@ -10,14 +10,14 @@ import { zErrorResponse } from './generated/zod.gen';
 export const REQUEST_TIMEOUT_MS = 15_000;
 
 /** The axios instance behind the generated client. It rejects with ApiError or ConnectionError. */
-export const httpClient = client.instance;
+export const httpClient = axios.create({
+  timeout: REQUEST_TIMEOUT_MS,
+  transitional: { clarifyTimeoutError: true },
+});
 
 export function setServerUrl(serverUrl: string): void {
-  client.setConfig({
-    baseURL: serverUrl,
-    timeout: REQUEST_TIMEOUT_MS,
-    transitional: { clarifyTimeoutError: true },
-  });
+  httpClient.defaults.baseURL = serverUrl;
+  client.setConfig({ axios: httpClient, baseURL: serverUrl });
 }
 
 /** Returns the headers of every request, including downloads that do not go through axios. */
