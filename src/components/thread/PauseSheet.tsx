@@ -2,7 +2,7 @@ import { addMinutes, isSameDay } from 'date-fns';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Chat } from '../../api/generated';
+import type { Chat, ChatChanges } from '../../api/generated';
 import { useUpdateChat } from '../../hooks/chats/useUpdateChat';
 import type { AiStatus } from '../../hooks/thread/useAiStatus';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -21,8 +21,11 @@ const PAUSE_OPTIONS = [
 
 type PauseOption = (typeof PAUSE_OPTIONS)[number];
 
-function getPauseEnd({ minutes }: PauseOption, now: Date): string {
-  return minutes === null ? INDEFINITE_PAUSE_END : addMinutes(now, minutes).toISOString();
+/** A null `option` resumes the AI. The server's clock sets the end of a timed pause. */
+function getChatChanges(option: PauseOption | null): ChatChanges {
+  if (option === null) return { aiPausedUntil: null };
+  if (option.minutes === null) return { aiPausedUntil: INDEFINITE_PAUSE_END };
+  return { aiPauseMinutes: option.minutes };
 }
 
 interface PauseSheetProps {
@@ -47,13 +50,9 @@ export function PauseSheet({ chat, aiStatus, isOpen, onClose }: PauseSheetProps)
     });
   }
 
-  /** A null `option` resumes the AI. */
   function selectOption(option: PauseOption | null): void {
     setSelectedOption(option);
-    updateChat(
-      { aiPausedUntil: option && getPauseEnd(option, new Date()) },
-      { onSuccess: onClose, onError: showErrorToast },
-    );
+    updateChat(getChatChanges(option), { onSuccess: onClose, onError: showErrorToast });
   }
 
   const descriptionValues = {
@@ -84,7 +83,11 @@ export function PauseSheet({ chat, aiStatus, isOpen, onClose }: PauseSheetProps)
             key={option.key}
             icon={option.icon}
             title={t(`pause.options.${option.key}`)}
-            value={option.minutes === null ? undefined : describePauseEnd(getPauseEnd(option, now))}
+            value={
+              option.minutes === null
+                ? undefined
+                : describePauseEnd(addMinutes(now, option.minutes).toISOString())
+            }
             trailing={isPending && selectedOption === option && <Spinner />}
             disabled={!isOnline || isPending}
             onPress={() => selectOption(option)}

@@ -1,0 +1,201 @@
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import * as Clipboard from 'expo-clipboard';
+
+import { createCurrentUser, createStubDeviceFiles, fakeServer, setOnline } from '../../../test';
+import {
+  createMessage,
+  LOCAL_PDF,
+  pressButton,
+  renderThread,
+  selectMenuOption,
+  THREAD_CHAT,
+  typeMessage,
+} from '../../../test/thread';
+import type { Message } from '../../api/generated';
+import { updateDraft } from '../../stores/draftsStore';
+
+const STAFF_MESSAGE = createMessage(1, { sender: 'staff', staffName: 'Ines', status: 'sent' });
+
+async function deleteStaffMessage(): Promise<void> {
+  fireEvent(screen.getByText(STAFF_MESSAGE.body), 'longPress');
+  await selectMenuOption('Delete');
+  fireEvent.press(within(await screen.findByTestId('confirm-dialog')).getByText('Delete'));
+}
+
+describe('messages', () => {
+  it.each<[RegExp, Partial<Message>]>([
+    [/^AI · /, { sender: 'ai' }],
+    [/^Ines · /, STAFF_MESSAGE],
+    [/^Follow-up · /, { sender: 'system', purpose: 'follow_up' }],
+    [/^Sticker$/, { kind: 'sticker' }],
+    [/Ask them to resend it/, { kind: 'image', mediaStatus: 'failed' }],
+    [
+      /customer can’t be reached/,
+      { sender: 'staff', status: 'failed', failureCode: 'recipient_unreachable' },
+    ],
+  ])('labels a message with %s', async (label, values) => {
+    await renderThread({ messages: [createMessage(1, values)] });
+
+    expect(screen.getByText(label)).toBeOnTheScreen();
+  });
+
+  it('applies a customer’s edit', async () => {
+    const { emitServerEvent } = await renderThread();
+
+    emitServerEvent({
+      type: 'message.updated',
+      message: createMessage(1, { body: 'Friday instead' }),
+    });
+
+    await waitFor(() =>
+      expect(screen.getByTestId('message-row')).toHaveTextContent(/Friday instead/),
+    );
+  });
+
+  it('expands the label of an AI reply to the FAQs that it used', async () => {
+    const sources = { faqs: [{ id: 'faq-1', question: 'Do you have parking?' }], actions: [] };
+    await renderThread({ messages: [createMessage(1, { sender: 'ai', sources })] });
+
+    await pressButton(/used 1 FAQ/);
+
+    expect(screen.getByText('Do you have parking?')).toBeOnTheScreen();
+  });
+
+  it('offers a received document to other apps', async () => {
+    const shareFile = jest.fn();
+    const file = { ...LOCAL_PDF, id: 'file-1', durationMs: null };
+    await renderThread({
+      messages: [createMessage(1, { kind: 'document', file })],
+      services: { deviceFiles: createStubDeviceFiles({ shareFile }) },
+    });
+
+    await pressButton('Open Prices.pdf');
+
+    await waitFor(() =>
+      expect(shareFile).toHaveBeenCalledWith({
+        uri: 'file:///cache/Prices.pdf',
+        name: 'Prices.pdf',
+        mimeType: 'application/pdf',
+      }),
+    );
+  });
+});
+
+describe('message menu', () => {
+  it('copies the text', async () => {
+    const setString = jest.spyOn(Clipboard, 'setStringAsync').mockResolvedValue(true);
+    await renderThread();
+
+    fireEvent(screen.getByText('Text 1'), 'longPress');
+    await selectMenuOption('Copy');
+
+    await screen.findByText('Copied');
+    expect(setString).toHaveBeenCalledWith('Text 1');
+  });
+
+  it('shows "Message deleted" once the server confirms', async () => {
+    fakeServer.stubResponse('DELETE /messages/:id', {
+      ...STAFF_MESSAGE,
+      status: 'deleted',
+      body: '',
+    });
+    await renderThread({ messages: [STAFF_MESSAGE] });
+
+    await deleteStaffMessage();
+
+    expect(await screen.findByText('Message deleted')).toBeOnTheScreen();
+  });
+
+  it('keeps the message when its deletion fails', async () => {
+    fakeServer.stubError('DELETE /messages/:id', 502, {
+      code: 'delete_failed',
+      message: 'Could not delete.',
+    });
+    await renderThread({ messages: [STAFF_MESSAGE] });
+
+    await deleteStaffMessage();
+
+    await screen.findByText('Could not delete.');
+    expect(screen.getByText(STAFF_MESSAGE.body)).toBeOnTheScreen();
+  });
+});
+
+describe('AI controls', () => {
+  it('pauses the AI for the chosen time', async () => {
+    fakeServer.stubResponse('PATCH /chats/:id', THREAD_CHAT);
+    await renderThread();
+
+    await pressButton('AI on');
+    await pressButton(/^2 hours/);
+
+    await waitFor(() =>
+      expect(fakeServer.getRequests('PATCH /chats/:id')).toMatchObject([
+        { body: { aiPauseMinutes: 120 } },
+      ]),
+    );
+  });
+
+  it('removes the reason for a handoff when the chat is handed back', async () => {
+    fakeServer.stubResponse('PATCH /chats/:id', THREAD_CHAT);
+    await renderThread({ chat: { needsHuman: true, handoffReason: 'uncertain' } });
+    const reason = screen.getByText('The AI wasn’t sure how to answer.');
+
+    await pressButton('Hand back to AI');
+
+    await waitFor(() => expect(reason).not.toBeOnTheScreen());
+  });
+
+  it('says after a staff reply that the AI will answer the next message', async () => {
+    await renderThread();
+
+    typeMessage('On my way');
+    await pressButton('Send');
+
+    await screen.findByLabelText('Sent');
+    expect(screen.getByText('The AI will answer the next message.')).toBeOnTheScreen();
+  });
+});
+
+describe('composer', () => {
+  it('restores the draft of this chat', async () => {
+    updateDraft(createCurrentUser().id, THREAD_CHAT.id, { body: 'For Sofia' });
+    updateDraft(createCurrentUser().id, 'chat-2', { body: 'For someone else' });
+
+    await renderThread();
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('For Sofia');
+  });
+
+  it('shows a message composed offline as waiting', async () => {
+    await renderThread();
+    setOnline(false);
+
+    typeMessage('On my way');
+    await pressButton('Send');
+
+    expect(await screen.findByTestId('outbox-row')).toHaveTextContent(
+      /On my way.*Sends when you’re online/,
+    );
+  });
+
+  it('names the limit of a text that is too long', async () => {
+    await renderThread();
+
+    typeMessage('a'.repeat(4097));
+
+    expect(
+      screen.getByText('This message has 4,097 characters. You can send up to 4,096.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('offers the system settings when the camera is not allowed', async () => {
+    await renderThread({
+      services: { filePicker: { pickFile: () => Promise.resolve({ type: 'permissionDenied' }) } },
+    });
+
+    await pressButton('Attach a file');
+    await selectMenuOption('Take a photo');
+
+    expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,135 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { act, renderHook, screen, waitFor } from '@testing-library/react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+
+import {
+  CHAT_ID,
+  createMessage,
+  renderThread,
+  stubMessageList,
+  THREAD_CHAT,
+  typeMessage,
+} from '../../../test/thread';
+import { queryClient } from '../../api/queryClient';
+import { getThreadQueryKey, upsertCachedMessage, type ThreadData } from '../../api/threadCache';
+import * as messageListModule from '../../components/thread/MessageList';
+import * as messageContentModule from '../../components/thread/MessageContent';
+import { useThreadMessages, type ThreadQuery } from '../../hooks/thread/useThreadMessages';
+
+const MESSAGE_COUNT = 10_000;
+const MESSAGES = Array.from({ length: MESSAGE_COUNT }, (_, index) =>
+  createMessage(index + 1, { sender: index % 2 === 0 ? 'customer' : 'ai' }),
+);
+
+describe('the screen of a thread with 10,000 messages', () => {
+  it('renders only the row of an incoming message', async () => {
+    const renderContent = jest.spyOn(messageContentModule, 'MessageContent');
+    const { emitServerEvent } = await renderThread({ messages: MESSAGES });
+    await screen.findByText('Text 10000');
+    renderContent.mockClear();
+
+    emitServerEvent({ type: 'message.created', message: createMessage(10_001) });
+    emitServerEvent({
+      type: 'chat.updated',
+      chat: { ...THREAD_CHAT, lastMessageAt: new Date().toISOString() },
+    });
+    await screen.findByText('Text 10001');
+
+    expect(renderContent.mock.calls.map(([{ message }]) => message.sequence)).toEqual([10_001]);
+  });
+
+  it('does not render the list while a message is typed', async () => {
+    const renderList = jest.spyOn(messageListModule, 'MessageList');
+    await renderThread({ messages: MESSAGES });
+    expect(renderList).toHaveBeenCalled();
+    renderList.mockClear();
+
+    typeMessage('See you');
+    typeMessage('See you soon');
+
+    expect(renderList).not.toHaveBeenCalled();
+  });
+
+  it('mounts only the rows near the viewport', async () => {
+    await renderThread({ messages: MESSAGES });
+
+    expect(screen.getAllByTestId('message-row').length).toBeLessThan(30);
+  });
+});
+
+describe('the cache of a thread with 10,000 messages', () => {
+  function QueryProvider({ children }: PropsWithChildren): ReactElement {
+    return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+  }
+
+  async function openThread(
+    olderPageCount: number,
+  ): Promise<{ query: ThreadQuery; unmount: () => void }> {
+    stubMessageList(MESSAGES);
+    const { result, unmount } = renderHook(() => useThreadMessages(CHAT_ID), {
+      wrapper: QueryProvider,
+    });
+    await waitFor(() => expect(result.current.isSuccess).toBe(true));
+    for (let pageIndex = 0; pageIndex < olderPageCount; pageIndex++) {
+      await act(() => result.current.fetchNextPage());
+    }
+    return { query: result.current, unmount };
+  }
+
+  function getCachedRange(): { newest?: number; oldest?: number; count: number } {
+    const items =
+      queryClient
+        .getQueryData<ThreadData>(getThreadQueryKey(CHAT_ID))
+        ?.pages.flatMap((page) => page.items) ?? [];
+    return { newest: items[0]?.sequence, oldest: items.at(-1)?.sequence, count: items.length };
+  }
+
+  it('holds 500 messages after scrolling to the first one', async () => {
+    await openThread(199);
+
+    expect(getCachedRange()).toEqual({ oldest: 1, newest: 500, count: 500 });
+  });
+
+  it('reloads a dropped page when scrolling back', async () => {
+    const { query } = await openThread(10);
+
+    await act(() => query.fetchPreviousPage());
+
+    expect(getCachedRange()).toEqual({ oldest: 9501, newest: 10_000, count: 500 });
+  });
+
+  it('holds 500 messages after 1,000 more arrive', async () => {
+    await openThread(0);
+
+    for (let sequence = 10_001; sequence <= 11_000; sequence++)
+      upsertCachedMessage(createMessage(sequence));
+
+    expect(getCachedRange()).toEqual({ oldest: 10_501, newest: 11_000, count: 500 });
+  });
+
+  it('keeps a message that arrives while an older page loads', async () => {
+    const { query } = await openThread(0);
+
+    const olderPage = query.fetchNextPage();
+    upsertCachedMessage(createMessage(10_001));
+    await act(() => olderPage);
+
+    expect(getCachedRange()).toEqual({ oldest: 9901, newest: 10_001, count: 101 });
+  });
+
+  it('leaves no gap when a message arrives beyond the window', async () => {
+    await openThread(10);
+
+    upsertCachedMessage(createMessage(10_001));
+
+    expect(getCachedRange().newest).toBe(9950);
+  });
+
+  it('shrinks to the newest 100 messages when the thread is closed', async () => {
+    const { unmount } = await openThread(5);
+
+    unmount();
+
+    expect(getCachedRange()).toEqual({ oldest: 9901, newest: 10_000, count: 100 });
+  });
+});
