@@ -521,6 +521,7 @@ CREATE UNIQUE INDEX "messages_idempotency_key_index" ON "messages" USING btree (
 CREATE INDEX "messages_pending_index" ON "messages" USING btree ("chat_id","sequence") WHERE "messages"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "messages_send_deadline_index" ON "messages" USING btree ("send_deadline") WHERE "messages"."send_deadline" is not null;--> statement-breakpoint
 CREATE INDEX "messages_statistics_index" ON "messages" USING btree ("business_id","created_at","chat_id","sender","reply_duration_ms") WHERE "messages"."sender" in ('ai', 'staff') and "messages"."status" in ('sent', 'delivered');--> statement-breakpoint
+CREATE INDEX "messages_failed_index" ON "messages" USING btree ("business_id") WHERE "messages"."status" = 'failed';--> statement-breakpoint
 CREATE INDEX "messages_file_index" ON "messages" USING btree ("file_id") WHERE "messages"."file_id" is not null;--> statement-breakpoint
 CREATE INDEX "messages_staff_user_index" ON "messages" USING btree ("staff_user_id") WHERE "messages"."staff_user_id" is not null;--> statement-breakpoint
 CREATE INDEX "messages_search_index" ON "messages" USING gin ("business_id","search_text" gin_trgm_ops);--> statement-breakpoint
