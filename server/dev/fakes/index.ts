@@ -3,6 +3,8 @@ import { createAdapters, type Adapters } from '../../src/adapters/index.ts';
 import { createMessengers } from '../../src/adapters/messengers/index.ts';
 import type { Clock } from '../../src/clock.ts';
 import type { Config } from '../../src/config.ts';
+import { startFakeEasyAppointments, type FakeEasyAppointments } from './easy-appointments/index.ts';
+import { startFakeEspoCrm, type FakeEspoCrm } from './espocrm/index.ts';
 import { createFakeMailer, type FakeMailer } from './mailer.ts';
 import { startFakeMessengers, type FakeMessengers } from './messengers/index.ts';
 import { createFakeModel, type FakeModel } from './model/fake-model.ts';
@@ -10,6 +12,8 @@ import { createFakePushGateway, type FakePushGateway } from './push-gateway.ts';
 
 export interface Fakes {
   messengers: FakeMessengers;
+  easyAppointments: FakeEasyAppointments;
+  espoCrm: FakeEspoCrm;
   model: FakeModel;
   pushGateway: FakePushGateway;
   mailer: FakeMailer;
@@ -36,13 +40,20 @@ export async function startFakes({
     pagesUrl,
     stateFile: getStateFile('messengers'),
   });
+  const easyAppointments = await startFakeEasyAppointments({
+    clock,
+    stateFile: getStateFile('easy-appointments'),
+  });
+  const espoCrm = await startFakeEspoCrm({ stateFile: getStateFile('espocrm') });
   return {
     messengers,
+    easyAppointments,
+    espoCrm,
     model: createFakeModel(),
     pushGateway: createFakePushGateway(),
     mailer: createFakeMailer(),
     async close() {
-      await messengers.close();
+      await Promise.all([messengers.close(), easyAppointments.close(), espoCrm.close()]);
     },
   };
 }

@@ -119,6 +119,9 @@ export const messages = pgTable(
     index('messages_statistics_index')
       .on(table.businessId, table.createdAt, table.chatId, table.sender, table.replyDurationMs)
       .where(sql`${table.sender} in ('ai', 'staff') and ${table.status} in ('sent', 'delivered')`),
+    index('messages_failed_index')
+      .on(table.businessId)
+      .where(sql`${table.status} = 'failed'`),
     index('messages_file_index')
       .on(table.fileId)
       .where(sql`${table.fileId} is not null`),
