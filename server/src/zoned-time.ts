@@ -3,6 +3,17 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 // A `date` is yyyy-MM-dd and a `time` is HH:mm. No result depends on the process's time zone.
 
+/** In English, indexed by getWeekday. */
+export const WEEKDAY_NAMES = [
+  'Sunday',
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+];
+
 function getOffsetMs(timezone: string, epochMs: number): number {
   return tzOffset(timezone, new Date(epochMs)) * millisecondsInMinute;
 }

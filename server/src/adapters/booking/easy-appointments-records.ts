@@ -1,3 +1,4 @@
+import { tzOffset } from '@date-fns/tz';
 import { z } from 'zod';
 import { sanitizeText } from '../../text.ts';
 import { toInstant, toLocalDate, toLocalTime } from '../../zoned-time.ts';
@@ -11,6 +12,8 @@ import type {
 
 /** The site requires a last name and a phone by default, and accepts this value for both. */
 const EMPTY_FIELD_VALUE = '-';
+const MAX_CAPACITY = 500;
+const MAX_PRICE = 1_000_000_000;
 const UUID_SOURCE = '[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}';
 const VISIT_NOTE_PATTERN = new RegExp(`Foyer visit (${UUID_SOURCE})`);
 const CLIENT_EMAIL_PATTERN = new RegExp(`^(${UUID_SOURCE})@foyer\\.invalid$`);
@@ -20,13 +23,16 @@ const textSchema = z
   .string()
   .nullable()
   .transform((text) => sanitizeText(text ?? '').trim());
+const timezoneSchema = textSchema
+  .transform((timezone) => timezone || 'UTC')
+  .refine((timezone) => !Number.isNaN(tzOffset(timezone, new Date(0))));
 const localDateTimeSchema = z.string().regex(/^\d{4}-\d\d-\d\d \d\d:\d\d:\d\d$/);
 
 export const serviceRecordSchema = z.object({
   id: idSchema,
   name: textSchema,
-  duration: z.int(),
-  price: z.number(),
+  duration: z.int32(),
+  price: z.number().max(MAX_PRICE),
   attendantsNumber: z.int(),
   isPrivate: z.boolean(),
 });
@@ -35,7 +41,7 @@ export const providerRecordSchema = z.object({
   id: idSchema,
   firstName: textSchema,
   lastName: textSchema,
-  timezone: textSchema,
+  timezone: timezoneSchema,
   services: z.array(idSchema),
   isPrivate: z.boolean().nullable(),
 });
@@ -101,7 +107,7 @@ export function toExternalService(record: z.infer<typeof serviceRecordSchema>): 
     durationMinutes: record.duration,
     // The API reports a missing price as 0.
     price: record.price > 0 ? record.price : null,
-    capacity: Math.max(record.attendantsNumber, 1),
+    capacity: Math.min(Math.max(record.attendantsNumber, 1), MAX_CAPACITY),
     isPrivate: record.isPrivate,
   };
 }
@@ -112,7 +118,7 @@ export function toExternalSpecialist(
   return {
     externalId: record.id,
     name: joinName(record),
-    timezone: record.timezone || 'UTC',
+    timezone: record.timezone,
     externalServiceIds: record.services,
     isPrivate: record.isPrivate ?? false,
   };

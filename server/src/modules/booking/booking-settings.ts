@@ -1,8 +1,10 @@
 import { eq } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
 import { bookingPolicies } from '../../db/schema/booking.ts';
+import { getBusiness } from '../businesses/businesses.ts';
 import { findBookingIntegration } from '../calendar/booking-integration.ts';
 import { commitCalendarChange, type CalendarDependencies } from '../calendar/calendar-change.ts';
+import { getDefaultWorkingHours } from '../calendar/defaults.ts';
 import type { BookingPolicy, BookingSettings } from './schemas.ts';
 
 export const DEFAULT_BOOKING_POLICY: BookingPolicy = {
@@ -27,6 +29,7 @@ export async function getBookingSettings(
   return {
     provider: integration?.provider ?? null,
     status: integration?.status ?? 'disconnected',
+    defaultWorkingHours: getDefaultWorkingHours(await getBusiness(database, businessId)),
     ...policy,
   };
 }

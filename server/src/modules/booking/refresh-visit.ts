@@ -1,6 +1,5 @@
 import { differenceInMilliseconds } from 'date-fns';
 import { and, eq, isNotNull } from 'drizzle-orm';
-import { BookingProviderError } from '../../adapters/booking/booking-provider.ts';
 import { visits } from '../../db/schema/booking.ts';
 import { integrations } from '../../db/schema/integrations.ts';
 import type { BookingDependencies } from './booking-connection.ts';
@@ -33,10 +32,5 @@ export async function refreshVisit(
   )
     return;
 
-  try {
-    await syncBooking(dependencies, businessId);
-  } catch (error) {
-    // syncBooking has reported the failure.
-    if (!(error instanceof BookingProviderError)) throw error;
-  }
+  await syncBooking(dependencies, businessId);
 }

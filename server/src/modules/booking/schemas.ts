@@ -3,6 +3,7 @@ import { VISIT_SOURCES, VISIT_STATUSES } from '../../db/schema/booking.ts';
 import { CONNECTION_STATUSES } from '../../db/schema/channels.ts';
 import { INTEGRATION_PROVIDERS } from '../../db/schema/integrations.ts';
 import { timestampInputSchema, timestampSchema } from '../../http/schemas.ts';
+import { weeklyHoursSchema } from '../businesses/weekly-hours.ts';
 import { localDateSchema } from '../calendar/schemas.ts';
 
 /** Large enough that one day of a business fits on a page. */
@@ -28,12 +29,10 @@ export const visitSchema = z
     endsAt: timestampSchema,
     status: visitStatusSchema,
     bookedBy: z.enum(VISIT_SOURCES),
-    isEditable: z
-      .boolean()
-      .meta({
-        description:
-          'False while the visit’s provider is disconnected: it cannot be moved or cancelled.',
-      }),
+    isEditable: z.boolean().meta({
+      description:
+        'False while the visit’s provider is disconnected: it cannot be moved or cancelled.',
+    }),
     isReminderUndeliverable: z.boolean(),
   })
   .meta({ id: 'Visit' });
@@ -116,6 +115,7 @@ export const bookingSettingsSchema = z
   .object({
     provider: z.enum(INTEGRATION_PROVIDERS).nullable(),
     status: z.enum(CONNECTION_STATUSES),
+    defaultWorkingHours: weeklyHoursSchema,
     ...bookingPolicySchema.shape,
   })
   .meta({ id: 'BookingSettings' });

@@ -1,4 +1,4 @@
-import type { BusinessType, WeeklyHours } from '../../db/schema/businesses.ts';
+import type { Business, BusinessType, WeeklyHours } from '../../db/schema/businesses.ts';
 import type { InterfaceLanguage, LocalizedText } from '../../i18n/languages.ts';
 import type { ServiceSuggestion } from './schemas.ts';
 
@@ -6,13 +6,17 @@ function repeatHours(weekdays: number[], startTime: string, endTime: string): We
   return weekdays.map((weekday) => ({ weekday, startTime, endTime }));
 }
 
-/** A new specialist's hours, if the business has not saved its opening hours. */
 export const DEFAULT_WORKING_HOURS: Record<BusinessType, WeeklyHours> = {
   salon: repeatHours([2, 3, 4, 5, 6], '09:00', '18:00'),
   clinic: repeatHours([1, 2, 3, 4, 5], '08:00', '17:00'),
   fitness: repeatHours([1, 2, 3, 4, 5, 6], '07:00', '21:00'),
   other: repeatHours([1, 2, 3, 4, 5], '09:00', '17:00'),
 };
+
+/** The hours with which a new specialist starts. */
+export function getDefaultWorkingHours({ openingHours, type }: Business): WeeklyHours {
+  return openingHours?.length ? openingHours : DEFAULT_WORKING_HOURS[type];
+}
 
 const SUGGESTED_SERVICES: Record<BusinessType, { name: LocalizedText; durationMinutes: number }[]> =
   {

@@ -6,7 +6,7 @@ import { getBusiness } from '../businesses/businesses.ts';
 import { getCalendarIdForInsert, getCalendarIdForUpdate } from './booking-integration.ts';
 import { commitCalendarChange, type CalendarDependencies } from './calendar-change.ts';
 import { getCatalogEntry, loadCatalog, type Catalog, type CatalogSpecialist } from './catalog.ts';
-import { DEFAULT_WORKING_HOURS } from './defaults.ts';
+import { getDefaultWorkingHours } from './defaults.ts';
 import { createCatalogLimitError } from './errors.ts';
 import {
   MAX_SPECIALIST_COUNT,
@@ -52,12 +52,8 @@ export function createSpecialist(
     if (catalog.specialists.length >= MAX_SPECIALIST_COUNT)
       throw createCatalogLimitError(MAX_SPECIALIST_COUNT);
 
-    const { openingHours, type } = await getBusiness(transaction, businessId);
-    const {
-      name,
-      serviceIds,
-      workingHours = openingHours ?? DEFAULT_WORKING_HOURS[type],
-    } = request;
+    const business = await getBusiness(transaction, businessId);
+    const { name, serviceIds, workingHours = getDefaultWorkingHours(business) } = request;
     const specialist = getOnlyRow(
       await transaction
         .insert(specialists)

@@ -1,16 +1,13 @@
-import { addDaysToDate, getWeekday, toLocalDate, toLocalTime } from '../../../zoned-time.ts';
+import {
+  addDaysToDate,
+  getWeekday,
+  toLocalDate,
+  toLocalTime,
+  WEEKDAY_NAMES,
+} from '../../../zoned-time.ts';
 import type { BookingContext } from './booking-types.ts';
 import { formatShortId, listPromptSlots } from './short-ids.ts';
 
-const WEEKDAY_NAMES = [
-  'Sunday',
-  'Monday',
-  'Tuesday',
-  'Wednesday',
-  'Thursday',
-  'Friday',
-  'Saturday',
-];
 const CALENDAR_DAY_COUNT = 14;
 
 export const BOOKING_INSTRUCTIONS = `Booking. The <booking> section lists what can be booked and this customer's upcoming visits. Refer to its items by their ids, in "action" only.

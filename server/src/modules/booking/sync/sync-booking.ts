@@ -1,6 +1,9 @@
 import { addMilliseconds, subDays } from 'date-fns';
 import { and, eq, inArray, lte } from 'drizzle-orm';
-import type { ExternalBookingProvider } from '../../../adapters/booking/booking-provider.ts';
+import {
+  BookingProviderError,
+  type ExternalBookingProvider,
+} from '../../../adapters/booking/booking-provider.ts';
 import { integrations, type Integration } from '../../../db/schema/integrations.ts';
 import type { PeriodicTask } from '../../../jobs/periodic-task.ts';
 import {
@@ -94,10 +97,15 @@ export async function syncBooking(
   if (!connection?.externalProvider) return;
   const { integration, externalProvider } = connection;
   const { secretId } = integration;
-  if (secretId !== null)
+  if (secretId === null) return;
+  try {
     await callProvider(dependencies, connection, () =>
       readProvider(dependencies, integration, secretId, externalProvider),
     );
+  } catch (error) {
+    // callProvider has reported the failure.
+    if (!(error instanceof BookingProviderError)) throw error;
+  }
 }
 
 /** Advancing nextSyncAt claims an integration. A failed or killed sync is repeated at that time. */

@@ -85,6 +85,7 @@ export function getVisitChanges(visit: Visit, appointment: AppointmentFields): P
       startsAt,
       endsAt,
       seatIndex: null,
+      isImportedHistory: false,
     }),
   };
 }
