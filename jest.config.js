@@ -1,8 +1,10 @@
-const ES_MODULE_PACKAGES = [
+// These packages ship ES modules or worklets, which Babel must transform.
+const TRANSFORMED_PACKAGES = [
   '@shopify/flash-list',
   'sonner-native',
   '@formatjs',
   'react-error-boundary',
+  '@gorhom',
   'country-to-currency',
 ];
 
@@ -17,7 +19,7 @@ function createProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/test/resetAppState.ts'],
     moduleNameMapper: { '\\.css$': '<rootDir>/test/emptyModule.ts' },
     transformIgnorePatterns: [
-      packagePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+      packagePattern.replace('(?!(', `(?!(${TRANSFORMED_PACKAGES.join('|')}|`),
       ...otherPatterns,
     ],
   };

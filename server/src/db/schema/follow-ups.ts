@@ -108,6 +108,7 @@ export const followUpJobs = pgTable(
       .on(table.dueAt)
       .where(sql`${table.state} = 'scheduled'`),
     index('follow_up_jobs_list_index').on(table.businessId, table.dueAt, table.id),
+    index('follow_up_jobs_state_index').on(table.businessId, table.state, table.dueAt, table.id),
     index('follow_up_jobs_rule_index').on(table.ruleId, table.state),
     index('follow_up_jobs_chat_index').on(table.chatId),
     index('follow_up_jobs_visit_index')

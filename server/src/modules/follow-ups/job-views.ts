@@ -11,7 +11,6 @@ import {
 import { messages } from '../../db/schema/messages.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 import type { Page } from '../../http/schemas.ts';
-import { isScheduled } from './job-rows.ts';
 import type { JobsQuery, JobView } from './schemas.ts';
 
 /** A job whose message could not be delivered is reported as failed. Needs a join of messages. */
@@ -21,6 +20,22 @@ const reportedReason = sql<FollowUpReason | null>`case when ${messages.status} =
 
 /** Needs joins of visits and chats. */
 export const jobCustomerId = sql`coalesce(${visits.customerId}, ${chats.customerId})`;
+
+/** Equivalent to comparing reportedState, in a form that can use an index. */
+function createStateCondition(
+  database: Database,
+  businessId: string,
+  state: FollowUpState,
+): SQL | undefined {
+  const hasState = eq(followUpJobs.state, state);
+  if (state !== 'failed') return and(hasState, sql`${messages.status} is distinct from 'failed'`);
+
+  const failedMessageIds = database
+    .select({ id: messages.id })
+    .from(messages)
+    .where(and(eq(messages.businessId, businessId), eq(messages.status, 'failed')));
+  return or(hasState, sql`${followUpJobs.messageId} = any(array${failedMessageIds})`);
+}
 
 /** Matches the chat's own jobs, and its customer's visit jobs that have no chat yet. */
 async function createChatCondition(
@@ -60,7 +75,7 @@ export async function listJobs(
   const cursorOperator = isAscending ? sql`>` : sql`<`;
   const conditions = [
     eq(followUpJobs.businessId, businessId),
-    state === 'scheduled' ? isScheduled : state && eq(reportedState, state),
+    state && createStateCondition(database, businessId, state),
     chatId ? await createChatCondition(database, businessId, chatId) : undefined,
     cursor &&
       sql`(${followUpJobs.dueAt}, ${followUpJobs.id}) ${cursorOperator} (${cursor[0]}, ${cursor[1]})`,
