@@ -104,28 +104,34 @@ function getLastBusinessMessage({
   return conversation.findLast(({ sender }) => sender !== 'customer');
 }
 
-function answerDetailsQuestion(dialogue: Dialogue): BookingAnswer | null {
-  const { conversation, language, offeredSlots, openQuestion } = dialogue;
+function isDetailsQuestion({ language }: Dialogue, text: string | undefined): boolean {
   const { askName, askPhone, askNameAndPhone } = OFFER_TEXTS[language];
-  const isDetailsQuestion = (text = ''): boolean =>
-    [askName, askPhone, askNameAndPhone].includes(text);
+  return text === askName || text === askPhone || text === askNameAndPhone;
+}
+
+function collectCustomerDetails(dialogue: Dialogue): Partial<BookingAction> {
+  const { conversation } = dialogue;
+  const answers = conversation
+    .filter((_message, index) => isDetailsQuestion(dialogue, conversation[index - 1]?.text))
+    .map(({ text }) => parseContactDetails(text));
+  return {
+    customerName: answers.findLast(({ name }) => name)?.name,
+    customerPhone: answers.findLast(({ phone }) => phone)?.phone,
+  };
+}
+
+function answerDetailsQuestion(dialogue: Dialogue): BookingAnswer | null {
+  const { text, offeredSlots, openQuestion } = dialogue;
   if (
     openQuestion !== 'book' ||
-    !isDetailsQuestion(getLastBusinessMessage(dialogue)?.text) ||
-    dialogue.text.includes('?') ||
-    hasKeyword(dialogue.text, 'no')
+    !isDetailsQuestion(dialogue, getLastBusinessMessage(dialogue)?.text)
   )
     return null;
-
-  const answers = conversation
-    .slice(conversation.findIndex(({ text }) => isDetailsQuestion(text)))
-    .filter(({ sender }) => sender === 'customer')
-    .map(({ text }) => parseContactDetails(text));
+  if (text.includes('?') || hasKeyword(text, 'no')) return null;
   return requestAction({
     type: 'book',
     slotId: offeredSlots[0]?.id,
-    customerName: answers.findLast(({ name }) => name)?.name,
-    customerPhone: answers.findLast(({ phone }) => phone)?.phone,
+    ...collectCustomerDetails(dialogue),
   });
 }
 
@@ -137,7 +143,13 @@ function answerOpenQuestion(dialogue: Dialogue): BookingAnswer | null {
     return requestAction({ type: 'cancel', visitId });
 
   const slotId = findChosenSlotId(dialogue);
-  if (slotId) return requestAction({ type: openQuestion, slotId, visitId });
+  if (slotId)
+    return requestAction({
+      type: openQuestion,
+      slotId,
+      visitId,
+      ...collectCustomerDetails(dialogue),
+    });
   if (hasPreferences(dialogue)) {
     const service =
       findByName(text, services) ?? services.find(({ name }) => name === offeredSlots[0]?.service);
