@@ -1,4 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { millisecondsInMinute } from 'date-fns/constants';
 
 import {
   getVisit,
@@ -54,6 +56,9 @@ export function useUnmarkedVisits(): UseQueryResult<Visit[]> {
   return useQuery({
     queryKey: ['visits', 'unmarked'],
     queryFn: async ({ signal }) => (await listUnmarkedVisits({ signal })).data.items,
+    // No event announces that a visit's end time has passed.
+    enabled: useIsFocused(),
+    refetchInterval: millisecondsInMinute,
   });
 }
 
@@ -62,7 +67,7 @@ export function useSlots(query: ListSlotsData['query']): UseQueryResult<SlotList
   return useQuery({
     queryKey: ['visits', 'slots', query],
     queryFn: async ({ signal }) => (await listSlots({ query, signal })).data,
-    gcTime: 30_000,
+    gcTime: 0,
     meta: { isPersisted: false },
   });
 }

@@ -1,0 +1,149 @@
+import {
+  captureScreen,
+  createAccount,
+  defineScene,
+  expect,
+  getChatByName,
+  signInAs,
+  stallRequests,
+} from '../support';
+import { createCalendar, getFakeCredentials } from '../support/booking';
+
+defineScene('booking/no-slots', async ({ page, openApp, t }) => {
+  const account = await signInAs('owner');
+  await openApp(account, `/chats/${(await getChatByName(account, 'Sofia Alvarez')).id}`);
+  await page.getByRole('button', { name: t('thread:header.visits'), exact: true }).click();
+  await expect(page.getByTestId('visit-row').first()).toBeInViewport();
+  await captureScreen(page, 'booking/visits');
+
+  await page.getByRole('button', { name: t('booking:visits.book'), exact: true }).click();
+  const serviceButton = page.getByRole('button', { name: /^Haircut and style/ });
+  await expect(serviceButton).toBeInViewport();
+  await captureScreen(page, 'booking/services');
+
+  await serviceButton.click();
+  await page
+    .getByRole('radio', { name: t('booking:datePicker.closedDay', { date: '' }) })
+    .first()
+    .click();
+  await expect(page.getByText(t('booking:form.noSlotsTitle'))).toBeVisible();
+});
+
+defineScene('booking/saving', async ({ page, openApp, t }) => {
+  const { account, tomorrow, addCustomer, bookVisit } = await createCalendar();
+  const otherCustomerId = await addCustomer('Tom Becker');
+  await addCustomer('Sofia Alvarez', '+14155550123');
+  await bookVisit(otherCustomerId, '11:00');
+  await openApp(account, `/booking?date=${tomorrow}`);
+  await expect(page.getByText('Sofia Alvarez')).toBeVisible();
+  await captureScreen(page, 'booking/customer');
+
+  await page.getByText('Sofia Alvarez').click();
+  await page.getByRole('button', { name: /^Haircut/ }).click();
+  await page.getByRole('radio', { name: 'Nora' }).click();
+  await page.getByRole('button', { name: t('booking:datePicker.open') }).click();
+  const selectedDay = page.getByRole('dialog').getByRole('radio', { checked: true });
+  await expect(selectedDay).toBeInViewport();
+  await captureScreen(page, 'booking/month-picker');
+
+  await selectedDay.click();
+  await page.getByTestId('slot').first().click();
+  await captureScreen(page, 'booking/slots');
+
+  await bookVisit(otherCustomerId, '09:00');
+  const confirmButton = page.getByRole('button', { name: t('booking:form.confirm') });
+  await confirmButton.click();
+  await expect(page.getByText(t('booking:form.slotTakenTitle'))).toBeVisible();
+  await captureScreen(page, 'booking/slot-taken');
+
+  await stallRequests(page, '/visits');
+  await page.getByTestId('slot').first().click();
+  await confirmButton.click();
+});
+
+defineScene('booking/move', async ({ page, openApp }) => {
+  const { account, addCustomer, bookVisit } = await createCalendar();
+  const visit = await bookVisit(await addCustomer('Sofia Alvarez'), '11:00');
+  await openApp(account, `/booking?visitId=${visit.id}`);
+  await page.getByTestId('slot').first().click();
+});
+
+defineScene('booking/visits-empty', async ({ page, openApp, t }) => {
+  const { account, addCustomer } = await createCalendar();
+  await openApp(account, `/customers/${await addCustomer('Mia Weber')}`);
+  await page.getByRole('button', { name: t('customers:profile.visits'), exact: true }).click();
+  await expect(page.getByRole('dialog').getByText(t('booking:visits.emptyTitle'))).toBeInViewport();
+});
+
+defineScene('booking/block-days', async ({ page, openApp, t }) => {
+  const { account, tomorrow, addCustomer, bookVisit } = await createCalendar();
+  await bookVisit(await addCustomer('Dana Okafor'), '09:00');
+  await bookVisit(await addCustomer('Elif Kaya'), '14:00');
+  await openApp(account, `/block-time?date=${tomorrow}`);
+  await expect(page.getByText(t('booking:timeOff.noVisits'))).toBeVisible();
+  await captureScreen(page, 'booking/block-time');
+
+  await page.getByRole('switch', { name: t('booking:timeOff.allDay') }).click();
+  await expect(page.getByTestId('visit-row')).toHaveCount(2);
+});
+
+defineScene('booking/specialist-deletion', async ({ page, openApp, t }) => {
+  await openApp(await createAccount({ type: 'salon', currency: 'USD' }), '/calendar-setup');
+  const submitButton = page.getByRole('button', { name: t('booking:setup.submit') });
+  await expect(submitButton).toBeVisible();
+  await captureScreen(page, 'booking/calendar-setup');
+
+  await page.getByRole('textbox', { name: t('booking:setup.specialist') }).fill('Nora');
+  await submitButton.click();
+  const addServiceButton = page.getByRole('button', { name: t('booking:services.add') });
+  await expect(addServiceButton).toBeVisible();
+  await expect(page.getByText(t('booking:setup.done'))).toBeHidden();
+  await captureScreen(page, 'booking/calendar');
+
+  await addServiceButton.click();
+  const priceField = page.getByLabel(t('booking:services.price'));
+  const saveButton = page.getByRole('button', { name: t('common:actions.save') });
+  await priceField.fill('4,5,6');
+  await saveButton.click();
+  await expect(page.getByText(t('booking:services.invalidPrice'))).toBeVisible();
+  await captureScreen(page, 'booking/service-invalid');
+
+  await page.getByLabel(t('booking:calendar.name'), { exact: true }).fill('Bridal styling');
+  await priceField.fill('120,50');
+  await saveButton.click();
+  await expect(saveButton).toBeHidden();
+  await page.getByText(t('booking:rules.hint')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'booking/calendar-rules');
+
+  await page.getByRole('button', { name: /^Nora/ }).click();
+  await expect(saveButton).toBeInViewport();
+  await captureScreen(page, 'booking/specialist');
+
+  await page.getByRole('button', { name: t('common:actions.delete'), exact: true }).click();
+  await expect(page.getByTestId('confirm-dialog')).toBeVisible();
+});
+
+defineScene('booking/connect-refused', async ({ page, openApp, t }) => {
+  await openApp(await createAccount(), '/integrations');
+  const crmCard = page.getByTestId('provider-card-espocrm');
+  await crmCard.scrollIntoViewIfNeeded();
+  await captureScreen(page, 'booking/provider-cards');
+
+  await crmCard.getByRole('button').click();
+  await page
+    .getByLabel(t('booking:connect.addressLabel'))
+    .fill((await getFakeCredentials('crm')).baseUrl);
+  await page.getByLabel(t('booking:connect.keyLabel'), { exact: true }).fill('wrong-key');
+  await page.getByRole('button', { name: t('integrations:actions.connect'), exact: true }).click();
+  await page.getByRole('alert').scrollIntoViewIfNeeded();
+});
+
+defineScene('booking/connect', async ({ page, openApp, t }) => {
+  await openApp(await createAccount(), '/providers/easy_appointments');
+  await expect(page.getByLabel(t('booking:connect.addressLabel'))).toBeVisible();
+});
+
+defineScene('booking/calendar-external', async ({ page, openApp, t }) => {
+  await openApp(await signInAs('owner'), '/calendar-setup');
+  await expect(page.getByText(t('booking:calendar.externalTitle'))).toBeVisible();
+});

@@ -1,0 +1,85 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { fakeServer, renderApp, setOnline } from '../../../test';
+import { createVisit, NORA, stubCalendar } from '../../../test/booking';
+import { addCalendarDays } from '../../utils/calendarDates';
+
+const BOOKING_PATH = 'booking?customerId=customer-1';
+
+function stubSlots(times: string[], nextAvailableDate: string | null = null): void {
+  const items = times.map((time) => ({
+    startsAt: `2099-01-15T${time}:00.000Z`,
+    specialistId: NORA.id,
+  }));
+  fakeServer.stubResponse('GET /slots', { items, nextCursor: null, nextAvailableDate });
+}
+
+async function renderWithSelectedSlot(): Promise<void> {
+  stubSlots(['10:00']);
+  await renderApp({ path: BOOKING_PATH });
+  await userEvent.press(await screen.findByTestId('slot'));
+}
+
+beforeEach(() => {
+  stubCalendar();
+  fakeServer.stubResponse('GET /customers/:id', createVisit().customer);
+});
+
+it('books without a message when the switch is turned off', async () => {
+  fakeServer.stubResponse('POST /visits', { ...createVisit(), customerNotice: 'skipped' });
+  await renderWithSelectedSlot();
+
+  await userEvent.press(screen.getByLabelText('Tell Sofia by message'));
+  await userEvent.press(screen.getByText('Confirm booking'));
+
+  await waitFor(() =>
+    expect(fakeServer.getRequests('POST /visits')).toMatchObject([
+      { body: { notifyCustomer: false } },
+    ]),
+  );
+});
+
+it('shows fresh slots when the chosen one has gone', async () => {
+  fakeServer.stubError('POST /visits', 409, { code: 'slot_unavailable', message: 'Taken' });
+  await renderWithSelectedSlot();
+  stubSlots(['11:30']);
+
+  await userEvent.press(screen.getByText('Confirm booking'));
+
+  expect(await screen.findByText(/^11:30/)).toBeOnTheScreen();
+  expect(screen.getByText('That time was just taken')).toBeOnTheScreen();
+});
+
+it('repeats the same request after a timeout, so that it cannot book twice', async () => {
+  fakeServer.stubTimeout('POST /visits');
+  await renderWithSelectedSlot();
+  await userEvent.press(screen.getByText('Confirm booking'));
+  await screen.findByText(/taking too long/);
+
+  await userEvent.press(screen.getByText('Confirm booking'));
+
+  await waitFor(() => expect(fakeServer.getRequests('POST /visits')).toHaveLength(2));
+  const [firstRequest, secondRequest] = fakeServer.getRequests('POST /visits');
+  expect(firstRequest?.body).toHaveProperty('idempotencyKey');
+  expect(secondRequest?.body).toEqual(firstRequest?.body);
+});
+
+it('jumps from a full day to the next free one', async () => {
+  const nextAvailableDate = addCalendarDays(new Date().toISOString().slice(0, 10), 3);
+  stubSlots([], nextAvailableDate);
+  await renderApp({ path: BOOKING_PATH });
+
+  await userEvent.press(await screen.findByText(/^Next free/));
+
+  await waitFor(() =>
+    expect(fakeServer.getRequests('GET /slots').at(-1)?.query.date).toBe(nextAvailableDate),
+  );
+});
+
+it('cannot confirm while offline', async () => {
+  await renderWithSelectedSlot();
+
+  setOnline(false);
+
+  expect(screen.getByLabelText('Confirm booking')).toBeDisabled();
+});

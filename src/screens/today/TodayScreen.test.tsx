@@ -1,0 +1,77 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { createBusiness, createCurrentUser, fakeServer, renderApp } from '../../../test';
+import { createVisit, stubCalendar, stubList } from '../../../test/booking';
+
+beforeEach(() => stubCalendar());
+
+it('sums the answered chats of the week', async () => {
+  const days = [
+    { date: '2027-01-13', aiOnlyChatCount: 50, staffChatCount: 6 },
+    { date: '2027-01-14', aiOnlyChatCount: 30, staffChatCount: 0 },
+  ];
+  fakeServer.stubResponse('GET /statistics', {
+    days,
+    aiVisitCount: 3,
+    medianReplyDurationMs: 3800,
+  });
+
+  await renderApp({ path: 'today' });
+
+  expect(await screen.findByText('86')).toBeOnTheScreen();
+});
+
+it('shows a visit at the time of the business, not of the phone', async () => {
+  stubList('/visits', [createVisit({ startsAt: '2099-01-15T05:00:00.000Z' })]);
+
+  await renderApp({
+    path: 'today',
+    currentUser: createCurrentUser({ business: createBusiness({ timezone: 'Asia/Kathmandu' }) }),
+  });
+
+  expect(await screen.findByText('10:45')).toBeOnTheScreen();
+});
+
+it('shows a visit that is booked elsewhere while the screen is open', async () => {
+  const { emitServerEvent } = await renderApp({ path: 'today' });
+  await screen.findByText('No visits on this day');
+
+  stubList('/visits', [createVisit()]);
+  emitServerEvent({ type: 'resource.changed', resource: 'visits' });
+
+  expect(await screen.findByText('Sofia Alvarez')).toBeOnTheScreen();
+});
+
+it('completes all ended visits in one tap', async () => {
+  stubList('/visits/unmarked', [createVisit({ id: 'first' }), createVisit({ id: 'second' })]);
+  fakeServer.stubResponse('POST /visits/complete');
+  await renderApp({ path: 'today' });
+
+  await userEvent.press(await screen.findByText('Mark all completed'));
+
+  await waitFor(() =>
+    expect(fakeServer.getRequests('POST /visits/complete')).toMatchObject([
+      { body: { visitIds: ['first', 'second'] } },
+    ]),
+  );
+});
+
+it('offers a call when the reminder cannot be sent', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  stubList('/visits', [createVisit({ isReminderUndeliverable: true })]);
+  await renderApp({ path: 'today' });
+
+  await userEvent.press(await screen.findByLabelText('Call Sofia Alvarez'));
+
+  expect(openUrl).toHaveBeenCalledWith('tel:+14155550123');
+});
+
+it('refers staff to the owner while there is no calendar', async () => {
+  stubCalendar({ provider: null, status: 'disconnected' });
+
+  await renderApp({ path: 'today', currentUser: createCurrentUser({ role: 'staff' }) });
+
+  expect(await screen.findByText(/Ask the owner/)).toBeOnTheScreen();
+  expect(screen.queryByText('Set up my calendar')).toBeNull();
+});
