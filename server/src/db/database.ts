@@ -8,8 +8,15 @@ export type Database = PgDatabase<NodePgQueryResultHKT>;
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 
 export function createPool(connectionString: string, maxSize: number, logger: Logger): pg.Pool {
-  // JIT compilation takes longer than any of our queries.
-  const pool = new pg.Pool({ connectionString, max: maxSize, options: '-c jit=off' });
+  const pool = new pg.Pool({
+    connectionString,
+    max: maxSize,
+    // Closing an idle connection would discard its prepared statements.
+    idleTimeoutMillis: 0,
+    keepAlive: true,
+    // JIT compilation takes longer than any of our queries.
+    options: '-c jit=off',
+  });
   // A dropped connection emits 'error', which ends the process unless there is a listener.
   const logConnectionError = (error: Error): void => {
     logger.warn({ err: error }, 'database connection failed');
@@ -19,6 +26,21 @@ export function createPool(connectionString: string, maxSize: number, logger: Lo
   return pool;
 }
 
-export function createDatabase(client: pg.Pool | pg.Client): Database {
+function wrapClient(client: pg.Pool | pg.PoolClient): Database {
   return drizzle({ client, casing: 'snake_case' });
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  const database = wrapClient(pool);
+  // Drizzle 0.45 does not release a pooled connection whose BEGIN fails, so dropped connections
+  // would exhaust the pool.
+  database.transaction = async (run, config) => {
+    const client = await pool.connect();
+    try {
+      return await wrapClient(client).transaction(run, config);
+    } finally {
+      client.release();
+    }
+  };
+  return database;
 }
