@@ -66,16 +66,14 @@ async function seedMessage(
   const { dependencies, fakes, channel, now } = context;
   const createdAt = subMinutes(now, minutesAgo);
   const externalMessageId = createNumericId();
-  fakes.messengers
-    .getAccount(channel)
-    .messages.push({
-      externalChatId: chat.externalChatId,
-      externalMessageId,
-      sender: author === 'customer' ? 'customer' : 'server',
-      text: body,
-      sentAt: createdAt.toISOString(),
-      isDeleted: false,
-    });
+  fakes.messengers.getAccount(channel).messages.push({
+    externalChatId: chat.externalChatId,
+    externalMessageId,
+    sender: author === 'customer' ? 'customer' : 'server',
+    text: body,
+    sentAt: createdAt.toISOString(),
+    isDeleted: false,
+  });
 
   const rows = await dependencies.database
     .insert(messages)
@@ -183,4 +181,5 @@ export async function seedChats(context: SeedContext): Promise<void> {
     );
     await seedConversation({ ...context, now: clock.now(), channel, salonFaqs }, conversation);
   }
+  context.fakes.messengers.saveState();
 }

@@ -67,7 +67,7 @@ export function CustomerPicker({
     return <NewCustomerForm search={search} onCreated={onSelect} onCancel={cancelCreation} />;
 
   return (
-    <View className="flex-1">
+    <View testID="customer-picker" className="flex-1">
       <DebouncedSearchField
         className="mx-4 mb-2"
         placeholder={t('picker.search')}

@@ -25,7 +25,7 @@ export function NextVisitBadge({ startsAt }: { startsAt: string }): ReactElement
     <Badge
       variant="success"
       icon="calendar"
-      label={`${formatUpcomingDay(formatters, startsAt, now)} ${formatters.formatTime(startsAt)}`}
+      label={`${formatUpcomingDay(formatters, startsAt, now)} · ${formatters.formatTime(startsAt)}`}
     />
   );
 }

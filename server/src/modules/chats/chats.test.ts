@@ -26,6 +26,12 @@ describe('pausing the AI', () => {
     expect(chat.getSentTexts()).toEqual([]);
   });
 
+  it('counts aiPauseMinutes from the time of the server', async ({ staff, chat }) => {
+    const response = await staff.api.patch(`/chats/${chat.id}`).send({ aiPauseMinutes: 30 });
+
+    expect(response.body).toMatchObject({ aiPausedUntil: IN_30_MINUTES.toISOString() });
+  });
+
   it('resumes on a null aiPausedUntil', async ({ server, staff, channel }) => {
     const chat = await createChat(server, channel, { chat: { aiPausedUntil: IN_30_MINUTES } });
 

@@ -1,3 +1,4 @@
+import { addMinutes } from 'date-fns';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
 import { getOnlyRow } from '../../db/queries.ts';
@@ -57,9 +58,14 @@ export async function updateChat(
   dependencies: Dependencies,
   businessId: string,
   chatId: string,
-  { aiPausedUntil, needsHuman, isHidden }: ChatChanges,
+  changes: ChatChanges,
 ): Promise<ChatView> {
   const chat = await getChatReference(dependencies.database, businessId, chatId);
+  const { aiPauseMinutes, needsHuman, isHidden } = changes;
+  const aiPausedUntil = aiPauseMinutes
+    ? addMinutes(dependencies.clock.now(), aiPauseMinutes)
+    : changes.aiPausedUntil;
+
   if (isHidden !== undefined) await setChatHidden(dependencies, chat, isHidden);
   if (needsHuman === true) await handOffChat(dependencies, { chatId, reason: 'staff_request' });
   // Handing back ends a pause, so it comes before a pause in the same request.

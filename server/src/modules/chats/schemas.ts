@@ -74,7 +74,12 @@ export const chatChangesSchema = z
   .object({
     aiPausedUntil: timestampInputSchema
       .nullable()
-      .describe('Null resumes the AI. A far-future time pauses it until then.'),
+      .describe('Null resumes the AI. A far-future time pauses it indefinitely.'),
+    aiPauseMinutes: z
+      .int()
+      .min(1)
+      .max(1440)
+      .describe('Sets aiPausedUntil by the clock of the server, and overrides it.'),
     needsHuman: z.boolean().describe('False hands the chat back to the AI.'),
     isHidden: z.boolean().describe('True marks the chat as "Not a customer".'),
   })

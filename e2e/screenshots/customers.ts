@@ -1,0 +1,75 @@
+import { updateChat } from '../../src/api/generated';
+import {
+  captureScreen,
+  connectTelegramBot,
+  createAccount,
+  defineScene,
+  expect,
+  failRequests,
+  getChatByName,
+  sendCustomerMessage,
+  signInAs,
+  stallRequests,
+  test,
+} from '../support';
+
+test('customers/profile', async ({ page, openApp, t }) => {
+  const account = await signInAs('owner');
+  const chat = await getChatByName(account, 'Sofia Alvarez');
+  const dialog = page.getByTestId('confirm-dialog');
+  await openApp(account, `/customers/${chat.customer.id}?chatId=${chat.id}`);
+  await expect(page.getByRole('heading', { name: 'Sofia Alvarez' })).toBeVisible();
+  await captureScreen(page, 'customers/profile');
+
+  await page.getByRole('button', { name: t('customers:hide.action') }).click();
+  await expect(dialog).toBeVisible();
+  await captureScreen(page, 'customers/hide-confirmation');
+
+  await dialog.getByRole('button', { name: t('common:actions.cancel') }).click();
+  await captureScreen(page, 'customers/profile-options');
+
+  await page.getByRole('button', { name: t('customers:link.action') }).click();
+  const targetRow = page.getByTestId('customer-picker').getByText('Dana Okafor');
+  await expect(targetRow).toBeVisible();
+  await captureScreen(page, 'customers/link');
+
+  await targetRow.click();
+  await expect(dialog).toBeVisible();
+  await captureScreen(page, 'customers/link-confirmation');
+});
+
+test('customers/editor', async ({ page, openApp, t }) => {
+  const account = await signInAs('owner');
+  const { customer } = await getChatByName(account, 'Sofia Alvarez');
+  await openApp(account, `/customers/${customer.id}/edit`);
+  await page.getByLabel(t('customers:fields.tags'), { exact: true }).fill('VIP');
+  await captureScreen(page, 'customers/editor');
+
+  await page.getByLabel(t('customers:fields.phone'), { exact: true }).fill('555');
+  await page.getByRole('button', { name: t('common:actions.save') }).click();
+  await expect(page.getByText(/\+\d[\d ]+\.$/)).toBeVisible();
+  await captureScreen(page, 'customers/editor-invalid');
+});
+
+defineScene('customers/hidden-chat', async ({ page, openApp, t }) => {
+  const account = await createAccount();
+  const { id: channelId } = await connectTelegramBot(account);
+  await sendCustomerMessage({ channelId, name: 'Aunt Rosa' }, 'Dinner on Sunday?');
+  const { id, customer } = await getChatByName(account, 'Aunt Rosa');
+  await updateChat({ client: account.client, path: { id }, body: { isHidden: true } });
+
+  await openApp(account, `/customers/${customer.id}?chatId=${id}`);
+  await expect(page.getByText(t('chats:hidden.title'))).toBeVisible();
+});
+
+defineScene('customers/loading', async ({ page, openApp }) => {
+  await stallRequests(page, '/customers/:id');
+  await openApp(await signInAs('owner'), '/customers/any');
+  await expect(page.getByTestId('customer-profile')).toBeVisible();
+});
+
+defineScene('customers/error', async ({ page, openApp, t }) => {
+  await failRequests(page, '/customers/:id');
+  await openApp(await signInAs('owner'), '/customers/any');
+  await expect(page.getByRole('button', { name: t('common:actions.retry') })).toBeVisible();
+});
