@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Channel, ChannelErrorCode } from '../../api/generated';
 import { useChannelActions } from '../../hooks/integrations/useChannelActions';
 import { useLinkActions } from '../../hooks/integrations/useLinkActions';
+import { useFormatters } from '../../hooks/useFormatters';
 import { ChannelIcon, type ButtonProps, type MenuAction } from '../ui';
 import { IntegrationCard } from './IntegrationCard';
 
@@ -24,7 +25,8 @@ export function ChannelCard({ channel, onOpenGuide }: ChannelCardProps): ReactEl
   const { checkConnection, isChecking, confirmDisconnect, isDisconnecting } =
     useChannelActions(channel);
   const { shareLink, copyText } = useLinkActions();
-  const { kind, status, accountName, shareUrl, lastError } = channel;
+  const { formatDateTime } = useFormatters();
+  const { kind, status, accountName, shareUrl, lastError, lastErrorAt } = channel;
 
   const cardProps = {
     tile: <ChannelIcon kind={kind} />,
@@ -42,13 +44,16 @@ export function ChannelCard({ channel, onOpenGuide }: ChannelCardProps): ReactEl
   };
 
   if (lastError !== null) {
+    const reason = t(`errors.${lastError}`, { platform: t(`kinds.${kind}.platform`) });
     const repairButton = PLATFORM_SIDE_ERRORS.includes(lastError)
       ? { label: t('actions.checkAgain'), onPress: checkConnection, isLoading: isChecking }
       : { label: t('actions.reconnect'), onPress: onOpenGuide };
     return (
       <IntegrationCard
         {...cardProps}
-        message={t(`errors.${lastError}`, { platform: t(`kinds.${kind}.platform`) })}
+        message={
+          lastErrorAt ? t('errorSince', { reason, time: formatDateTime(lastErrorAt) }) : reason
+        }
         actions={[repairButton, disconnectButton]}
       />
     );

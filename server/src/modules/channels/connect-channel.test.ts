@@ -1,4 +1,4 @@
-import { describe, expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 import {
   createFakeBotToken,
   createFakeWhatsAppCredentials,
@@ -7,6 +7,7 @@ import { loadOnlyChannel } from '../../../test/channels.ts';
 import { it } from '../../../test/fixtures.ts';
 import { createOwner } from '../../../test/members.ts';
 import { createMessengers } from '../../adapters/messengers/index.ts';
+import { MessengerError } from '../../adapters/messengers/messenger.ts';
 import { secrets } from '../../db/schema/channels.ts';
 import { connectChannel } from './connect-channel.ts';
 
@@ -115,6 +116,24 @@ describe('an account', () => {
     await owner.api.post('/channels').send(createBotRequest(channel.externalAccountId)).expect(201);
 
     expect(await server.database.$count(secrets)).toBe(1);
+  });
+
+  it('keeps working when a reconnect fails', async ({ server, owner, chat }) => {
+    vi.spyOn(server.dependencies.messengers.telegram_bot, 'activate').mockRejectedValue(
+      new MessengerError('transient', 'rate limit'),
+    );
+
+    await owner.api
+      .post('/channels')
+      .send(createBotRequest(chat.channel.externalAccountId))
+      .expect(424);
+    await chat.postCustomerMessage('Are you open today?');
+    await server.runPendingJobs();
+
+    expect(await chat.loadMessages()).toMatchObject([
+      { sender: 'customer' },
+      { sender: 'ai', status: 'sent' },
+    ]);
   });
 
   it('cannot be disconnected by another business', async ({ server, channel }) => {

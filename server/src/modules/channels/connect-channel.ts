@@ -93,6 +93,26 @@ async function saveChannel(
   }
 }
 
+/** A failed reconnect leaves the channel with the credentials and the status that it had. */
+async function revertConnect(
+  dependencies: ConnectDependencies,
+  channel: Channel,
+  previous: ActiveChannel | undefined,
+): Promise<void> {
+  if (!previous || previous.channel.status === 'disconnected') {
+    await disconnectChannel(dependencies, channel.businessId, channel.id);
+    return;
+  }
+  const { status, lastError, accountName, shareUrl } = previous.channel;
+  await applyChannelState(dependencies, channel, {
+    status,
+    errorCode: lastError ?? undefined,
+    accountName,
+    shareUrl,
+    credentials: previous.connection.credentials,
+  });
+}
+
 async function connectAccount(
   dependencies: ConnectDependencies,
   businessId: string,
@@ -118,7 +138,7 @@ async function connectAccount(
   );
   const state = await adapter.activate(connection).catch(async (error: unknown) => {
     dependencies.logger.warn({ err: error, channelId: channel.id }, 'channel activation failed');
-    await disconnectChannel(dependencies, businessId, channel.id);
+    await revertConnect(dependencies, channel, previous);
     throw error;
   });
 
