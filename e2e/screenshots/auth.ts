@@ -8,32 +8,32 @@ test('sign-up', async ({ page, openApp, t }) => {
   await page.getByLabel(t('auth:businessName')).fill('Juniper Hair Studio');
   await page.getByLabel(t('auth:email')).fill('nora@juniper.example');
   await page.getByLabel(t('auth:password')).fill('test-password');
-  await captureScreen(page, 'auth-sign-up');
+  await captureScreen(page, 'auth/sign-up');
 
   await page.getByLabel(t('auth:email')).fill('nora');
   await page.getByLabel(t('auth:password')).fill('short');
   await page.getByRole('button', { name: t('auth:signUp.submit') }).click();
   await expect(page.getByText(t('common:validation.email'))).toBeVisible();
-  await captureScreen(page, 'auth-sign-up-invalid');
+  await captureScreen(page, 'auth/sign-up-invalid');
 });
 
 test('sign-in and password reset', async ({ page, openApp, t }) => {
   await openApp(null, '/sign-in');
   await page.getByLabel(t('auth:email')).fill(`nora.${randomUUID().slice(0, 4)}@example.com`);
-  await captureScreen(page, 'auth-sign-in');
+  await captureScreen(page, 'auth/sign-in');
 
   await page.getByLabel(t('auth:password'), { exact: true }).fill('wrong-password');
   await page.getByRole('button', { name: t('auth:signIn.submit') }).click();
   await expect(page.getByTestId('form-error')).toBeVisible();
-  await captureScreen(page, 'auth-sign-in-error');
+  await captureScreen(page, 'auth/sign-in-error');
 
   await page.getByRole('button', { name: t('auth:signIn.forgotPassword') }).click();
   await expect(page.getByText(t('auth:reset.title'))).toBeVisible();
-  await captureScreen(page, 'auth-reset-email');
+  await captureScreen(page, 'auth/reset-email');
 
   await page.getByRole('button', { name: t('auth:reset.sendCode') }).click();
   await expect(page.getByText(t('auth:reset.sentTitle'))).toBeVisible();
-  await captureScreen(page, 'auth-reset-code');
+  await captureScreen(page, 'auth/reset-code');
 });
 
 test('accepting an invitation', async ({ page, openApp, t }) => {
@@ -44,10 +44,10 @@ test('accepting an invitation', async ({ page, openApp, t }) => {
   });
   await openApp(null, '/invitation?code=WRONG-CODE');
   await expect(page.getByRole('alert')).toBeVisible();
-  await captureScreen(page, 'auth-invitation-invalid');
+  await captureScreen(page, 'auth/invitation-invalid');
 
   await page.getByLabel(t('auth:invitation.code')).fill(data.invitation.code);
   await page.getByRole('button', { name: t('common:actions.continue') }).click();
   await page.getByLabel(t('auth:name')).fill('Leo');
-  await captureScreen(page, 'auth-invitation-accept');
+  await captureScreen(page, 'auth/invitation-accept');
 });

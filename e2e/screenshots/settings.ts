@@ -5,39 +5,39 @@ test('settings', async ({ page, openApp, t }) => {
   const account = await createAccount({ type: 'salon', timezone: 'America/Los_Angeles' });
   await openApp(account, '/settings');
   await expect(page.getByRole('switch').first()).toBeVisible();
-  await captureScreen(page, 'settings');
+  await captureScreen(page, 'settings/default');
 
   await pressButton(account.email);
-  await captureScreen(page, 'settings-profile');
+  await captureScreen(page, 'settings/profile');
 
   await pressButton(t('ui:back'));
   await pressButton(t('settings:business.summary'));
-  await captureScreen(page, 'settings-business');
+  await captureScreen(page, 'settings/business');
 
   await pressButton(t('ui:back'));
   await pressButton(t('settings:preferences.appearance'));
   await expect(page.getByText(t('settings:preferences.dark'))).toBeInViewport();
-  await captureScreen(page, 'settings-appearance');
+  await captureScreen(page, 'settings/appearance');
 
   await page.getByRole('radio', { name: t('settings:preferences.system') }).click();
   await pressButton(t('settings:password.title'));
   await page.getByLabel(t('settings:password.current')).fill(account.password);
   await page.getByLabel(t('auth:newPassword')).fill('another-password');
-  await captureScreen(page, 'settings-password');
+  await captureScreen(page, 'settings/password');
 
   await pressButton(t('settings:password.submit'));
   await expect(page.getByText(t('settings:password.changed'))).toBeVisible();
-  await captureScreen(page, 'settings-password-changed');
+  await captureScreen(page, 'settings/password-changed');
 
   await pressButton(t('settings:signOut.action'));
-  await captureScreen(page, 'settings-sign-out');
+  await captureScreen(page, 'settings/sign-out');
 
   await pressButton(t('common:actions.cancel'));
   await pressButton(t('settings:deleteAccount.title'));
-  await captureScreen(page, 'settings-delete-account');
+  await captureScreen(page, 'settings/delete-account');
 });
 
-defineScene('settings-staff', async ({ page, openApp }) => {
+defineScene('settings/staff', async ({ page, openApp }) => {
   await openApp(await signInAs('staff'), '/settings');
   await expect(page.getByRole('switch').first()).toBeVisible();
 });
@@ -47,18 +47,18 @@ test('reporting an issue', async ({ page, openApp, t }) => {
   const submitButton = page.getByRole('button', { name: t('settings:report.submit') });
   await openApp(await createAccount(), '/report-issue');
   await expect(description).toBeVisible();
-  await captureScreen(page, 'report');
+  await captureScreen(page, 'report/default');
 
   await description.fill('Broke');
   await submitButton.click();
-  await captureScreen(page, 'report-invalid');
+  await captureScreen(page, 'report/invalid');
 
   await page.getByRole('button', { name: t('ui:back') }).click();
-  await captureScreen(page, 'report-unsaved');
+  await captureScreen(page, 'report/unsaved');
 
   await page.getByText(t('ui:unsavedChanges.keepEditing')).click();
   await description.fill('The chat list did not refresh this morning.');
   await submitButton.click();
   await expect(page.getByText(t('settings:report.sentTitle'))).toBeVisible();
-  await captureScreen(page, 'report-sent');
+  await captureScreen(page, 'report/sent');
 });

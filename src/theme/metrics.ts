@@ -1,3 +1,4 @@
+export const HEADER_HEIGHT = 56;
 export const MAX_CONTENT_WIDTH = 700;
 export const SCREEN_MARGIN = 16;
 export const SHEET_RADIUS = 24;

@@ -22,8 +22,8 @@ export function getTimeZoneOptions(selectedTimeZone: string): TimeZoneOption[] {
   const options: TimeZoneOption[] = rawTimeZones.map((zone) => ({
     value: zone === selectedZone ? selectedTimeZone : zone.name,
     label: getCityName(zone.name),
-    description: `${zone.countryName} · ${zone.alternativeName}`,
-    keywords: [...zone.mainCities, ...zone.group.map(getCityName)].join(' '),
+    description: `${zone.countryName} · ${zone.mainCities.join(', ')}`,
+    keywords: [zone.alternativeName, ...zone.group.map(getCityName)].join(' '),
   }));
   if (!selectedZone)
     options.push({ value: selectedTimeZone, label: getCityName(selectedTimeZone) });

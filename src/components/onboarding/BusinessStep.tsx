@@ -1,4 +1,4 @@
-import { getCalendars, getLocales } from 'expo-localization';
+import { getLocales } from 'expo-localization';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,7 +19,7 @@ function getInitialValues(business: Business): BusinessFormValues {
   return {
     name: business.name,
     type: 'salon',
-    timezone: getCalendars()[0].timeZone ?? business.timezone,
+    timezone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
     defaultLanguage: zReplyLanguage
       .catch(business.defaultLanguage)
       .parse(getLocales()[0].languageCode),

@@ -37,6 +37,7 @@ export function TeamList({
             <ListRow
               key={id}
               hasChevron
+              numberOfLines={1}
               leading={<Avatar name={name} size={40} />}
               title={id === currentUser.id ? t('ownName', { name }) : name}
               subtitle={email}
@@ -59,6 +60,7 @@ export function TeamList({
               <ListRow
                 key={id}
                 hasChevron
+                numberOfLines={1}
                 leading={
                   <IconTile icon="mail-outline" variant={isExpired ? 'danger' : 'neutral'} />
                 }

@@ -10,6 +10,8 @@ import { Touchable } from './Touchable';
 export interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** Truncates the title and the subtitle, for text that cannot wrap, such as an email. */
+  numberOfLines?: number;
   icon?: IconName;
   /** Drawn before the title, such as an Avatar or an IconTile. */
   leading?: ReactNode;
@@ -31,6 +33,7 @@ export interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  numberOfLines,
   icon,
   leading,
   value,
@@ -53,11 +56,11 @@ export function ListRow({
       {icon && <Icon name={icon} tone={tone ?? 'muted'} />}
       {leading}
       <View className="shrink grow gap-0.5">
-        <Text weight="normal" tone={tone} numberOfLines={2}>
+        <Text weight="normal" tone={tone} numberOfLines={numberOfLines ?? 2}>
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" tone="muted">
+          <Text variant="caption" tone="muted" numberOfLines={numberOfLines}>
             {subtitle}
           </Text>
         )}

@@ -30,6 +30,22 @@ export interface PickerProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
+/** Returns the matches, led by labels that start with `searchText` or, without one, by the selection. */
+function searchOptions<Value extends string>(
+  options: readonly PickerOption<Value>[],
+  searchText: string,
+  selectedValue: Value | null,
+): PickerOption<Value>[] {
+  const searchTerm = normalizeSearchText(searchText);
+  const matches = options.filter(({ label, description, keywords }) =>
+    normalizeSearchText([label, description, keywords].join(' ')).includes(searchTerm),
+  );
+  const leadingMatches = matches.filter(({ label, value }) =>
+    searchTerm === '' ? value === selectedValue : normalizeSearchText(label).startsWith(searchTerm),
+  );
+  return [...new Set([...leadingMatches, ...matches])];
+}
+
 /** A full-screen searchable list, for one choice among many. */
 export function PickerModal<Value extends string>({
   isOpen,
@@ -41,16 +57,6 @@ export function PickerModal<Value extends string>({
 }: PickerProps<Value>): ReactElement {
   const { t } = useTranslation('ui');
   const [searchText, setSearchText] = useState('');
-  const searchTerm = normalizeSearchText(searchText);
-  const visibleOptions =
-    searchTerm === ''
-      ? [
-          ...options.filter((option) => option.value === value),
-          ...options.filter((option) => option.value !== value),
-        ]
-      : options.filter(({ label, description, keywords }) =>
-          normalizeSearchText([label, description, keywords].join(' ')).includes(searchTerm),
-        );
 
   function closePicker(): void {
     setSearchText('');
@@ -78,7 +84,7 @@ export function PickerModal<Value extends string>({
               className="mx-4 mb-2"
             />
             <FlatList
-              data={visibleOptions}
+              data={searchOptions(options, searchText, value)}
               keyExtractor={(option) => option.value}
               keyboardDismissMode="on-drag"
               keyboardShouldPersistTaps="handled"

@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { HEADER_HEIGHT } from '../../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -37,7 +38,7 @@ export function ScreenHeader({
   const { t } = useTranslation('ui');
   const navigation = useNavigation();
   return (
-    <View className="min-h-14 flex-row items-center gap-1 px-1.5">
+    <View className="flex-row items-center gap-1 px-1.5" style={{ minHeight: HEADER_HEIGHT }}>
       <View className="min-w-11">
         {leading === 'menu' && <MenuButton />}
         {(leading === 'back' || leading === 'close') && (

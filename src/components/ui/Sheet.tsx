@@ -113,9 +113,7 @@ function OpenSheet({
         onAccessibilityEscape={onClose}
         className="flex-1"
       >
-        <BottomSheetScrollView
-          contentContainerStyle={{ paddingBottom: footer ? footerHeight : insets.bottom }}
-        >
+        <BottomSheetScrollView>
           <View className={mergeClassNames('gap-3 px-5 pb-4 pt-1.5', className)}>
             {title !== undefined && (
               <View className="gap-1">
@@ -131,6 +129,7 @@ function OpenSheet({
             )}
             {children}
           </View>
+          <View style={{ height: footer ? footerHeight : insets.bottom }} />
         </BottomSheetScrollView>
         {footer ? (
           <View

@@ -38,6 +38,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
             leading={<Avatar name={name} size={44} />}
             title={name}
             subtitle={email}
+            numberOfLines={1}
             onPress={() => navigation.navigate('Profile')}
             className="py-3"
           />

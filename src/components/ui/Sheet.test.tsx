@@ -1,0 +1,20 @@
+import { screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+
+import { renderScreen } from '../../../test';
+import { Sheet } from './Sheet';
+
+it('consumes the hardware back button and asks to be closed', async () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  const onClose = jest.fn();
+  await renderScreen(<Sheet isOpen onClose={onClose} title="Options" />);
+  await screen.findByText('Options');
+
+  // BackHandler calls the newest listener first, until one returns true.
+  const isConsumed = addBackListener.mock.calls
+    .toReversed()
+    .some(([, listener]) => listener({ type: 'hardwareBackPress', timeStamp: 0 }));
+
+  expect(isConsumed).toBe(true);
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
