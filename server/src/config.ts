@@ -42,7 +42,7 @@ const environmentSchema = z.object({
     .regex(/^v\d+\.\d+$/)
     .optional(),
   PUSH_GATEWAY_URL: httpUrlSchema.optional(),
-  IOS_BUNDLE_ID: z.string().default('app.foyer'),
+  IOS_BUNDLE_ID: z.string().default('app.foyer.mobile'),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.string().optional(),
   SUPPORT_EMAIL: z.email().optional(),
