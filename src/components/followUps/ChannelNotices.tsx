@@ -74,25 +74,22 @@ export function ApprovalNotice({
 }
 
 interface WindowNoticeProps extends Pick<RuleContent, 'trigger' | 'hours'> {
-  channel: LimitedChannel;
+  channels: LimitedChannel[];
 }
 
-/** For a channel that accepts nothing once its messaging window has closed. */
-export function WindowNotice({ channel, trigger, hours }: WindowNoticeProps): ReactElement {
+/** Names the channels that accept nothing once their messaging window has closed. */
+export function WindowNotice({ channels, trigger, hours }: WindowNoticeProps): ReactElement {
   const { t } = useTranslation(['followUps', 'integrations']);
-  const reach =
-    trigger === 'no_reply' && hours >= channel.messagingWindowHours ? 'none' : 'limited';
-  const values = {
-    channel: t(`integrations:kinds.${channel.kind}.name`),
-    hours: channel.messagingWindowHours,
-  };
+  const windowHours = Math.min(...channels.map((channel) => channel.messagingWindowHours));
+  const reach = trigger === 'no_reply' && hours >= windowHours ? 'none' : 'limited';
+  const names = channels.map(({ kind }) => t(`integrations:kinds.${kind}.name`)).join(', ');
 
   return (
     <Notice
       variant={reach === 'none' ? 'danger' : 'neutral'}
       icon="information-circle-outline"
-      title={t(`reach.${reach}.title`, values)}
-      message={t(`reach.${reach}.message`, values)}
+      title={t(`reach.${reach}.title`, { names })}
+      message={t(`reach.${reach}.message`, { hours: windowHours })}
     />
   );
 }

@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import type { FollowUpRule } from '../../api/generated';
 import { useCreateRule, useUpdateRule } from '../../hooks/followUps/useFollowUpSetup';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { splitTemplate } from '../../utils/followUpTemplate';
 import { Card, IconTile, showErrorToast, Switch, Text } from '../ui';
+import { TemplateText } from './TemplateText';
 import { describeTiming, TRIGGER_ICONS, type RuleContent } from './triggers';
 
 interface RuleCardProps {
@@ -45,17 +45,7 @@ function RuleCard({
             </Text>
           </View>
         </View>
-        <Text variant="secondary" numberOfLines={3}>
-          {splitTemplate(content.template).map(({ text, variableName }, index) =>
-            variableName === undefined ? (
-              text
-            ) : (
-              <Text key={index} variant="inherit" tone="accent" weight="medium">
-                {text}
-              </Text>
-            ),
-          )}
-        </Text>
+        <TemplateText template={content.template} variant="secondary" numberOfLines={3} />
       </Card>
       <View className="absolute right-4 top-3 h-11 justify-center">
         <Switch

@@ -57,6 +57,10 @@ export function RuleForm({ options, rule, initialTrigger }: RuleFormProps): Reac
   const areTextsSaved =
     savedRule?.template === template &&
     JSON.stringify(savedRule.translations) === JSON.stringify(translations);
+  const templateChannel = options.limitedChannels.find((channel) => channel.supportsTemplates);
+  const windowOnlyChannels = options.limitedChannels.filter(
+    (channel) => !channel.supportsTemplates,
+  );
 
   async function saveRule(content: RuleContent): Promise<FollowUpRule> {
     const result = savedRule
@@ -134,18 +138,16 @@ export function RuleForm({ options, rule, initialTrigger }: RuleFormProps): Reac
         language={defaultLanguage}
         variables={options.triggers[trigger].variables}
       />
-      {options.limitedChannels.map((channel) =>
-        channel.supportsTemplates ? (
-          <ApprovalNotice
-            key={channel.kind}
-            channel={channel}
-            rule={areTextsSaved ? savedRule : undefined}
-            isRequesting={approvalRequest.isSubmitting}
-            onRequest={approvalRequest.submitForm}
-          />
-        ) : (
-          <WindowNotice key={channel.kind} channel={channel} trigger={trigger} hours={hours} />
-        ),
+      {templateChannel && (
+        <ApprovalNotice
+          channel={templateChannel}
+          rule={areTextsSaved ? savedRule : undefined}
+          isRequesting={approvalRequest.isSubmitting}
+          onRequest={approvalRequest.submitForm}
+        />
+      )}
+      {windowOnlyChannels.length > 0 && (
+        <WindowNotice channels={windowOnlyChannels} trigger={trigger} hours={hours} />
       )}
       <Translations control={control} options={options} />
     </FormScreen>

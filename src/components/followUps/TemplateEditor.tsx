@@ -8,7 +8,8 @@ import type { FollowUpVariable, ReplyLanguage } from '../../api/generated';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { createDateFormatters } from '../../utils/dateFormatters';
 import { fillTemplate, insertVariable, type TextSelection } from '../../utils/followUpTemplate';
-import { Bubble, Chip, ChipRow, FormTextField, Section } from '../ui';
+import { Bubble, Chip, ChipRow, Section } from '../ui';
+import { TemplateField } from './TemplateField';
 import type { RuleContent } from './triggers';
 
 interface TemplateEditorProps {
@@ -47,7 +48,10 @@ export function TemplateEditor({
   trailing,
 }: TemplateEditorProps): ReactElement {
   const { t } = useTranslation('followUps');
-  const { value: template, onChange } = useController({ control, name }).field;
+  const {
+    field: { ref, value: template, onChange },
+    fieldState,
+  } = useController({ control, name });
   const [selection, setSelection] = useState<TextSelection>();
   const exampleValues = useExampleValues(language);
   const previewText = fillTemplate(
@@ -68,11 +72,12 @@ export function TemplateEditor({
   return (
     <>
       <Section label={label} trailing={trailing} className="gap-2">
-        <FormTextField
-          control={control}
-          name={name}
+        <TemplateField
+          ref={ref}
+          value={template}
+          onChangeText={onChange}
+          error={fieldState.error?.message}
           accessibilityLabel={label}
-          multiline
           onSelectionChange={(event) => setSelection(event.nativeEvent.selection)}
         />
         <ChipRow>

@@ -19,7 +19,7 @@ const PENDING_REFETCH_INTERVAL_MS = 15_000;
 
 /** An approval belongs to the texts, so an edit must not show the previous one from the cache. */
 function getApprovalQueryKey(rule: FollowUpRule | undefined): QueryKey {
-  return ['followUps', 'approval', rule?.id, rule?.template, rule?.translations];
+  return ['templates', 'followUpApproval', rule?.id, rule?.template, rule?.translations];
 }
 
 export function useApproval(rule: FollowUpRule | undefined): UseQueryResult<FollowUpApproval> {

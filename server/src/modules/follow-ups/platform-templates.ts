@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { MessageTemplate } from '../../adapters/messengers/channel-adapter.ts';
 import type { Database } from '../../db/database.ts';
+import { definePreparedQuery } from '../../db/queries.ts';
 import { channels } from '../../db/schema/channels.ts';
 import { followUpTemplates, type FollowUpTemplate } from '../../db/schema/follow-ups.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -34,14 +35,19 @@ export function toPlatformParameters(template: string, values: VariableValues): 
     .map((variable) => values[variable]);
 }
 
+const getStoredTemplatesQuery = definePreparedQuery((database) =>
+  database
+    .select()
+    .from(followUpTemplates)
+    .where(sql`${followUpTemplates.channelId} = any(${sql.placeholder('channelIds')})`)
+    .prepare('list_follow_up_templates'),
+);
+
 export function listStoredTemplates(
   database: Database,
   channelIds: string[],
 ): Promise<FollowUpTemplate[]> {
-  return database
-    .select()
-    .from(followUpTemplates)
-    .where(inArray(followUpTemplates.channelId, channelIds));
+  return getStoredTemplatesQuery(database).execute({ channelIds });
 }
 
 export async function storeTemplate(

@@ -1,5 +1,6 @@
 import { addHours } from 'date-fns';
-import { and, eq, inArray, not, sql } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
+import { definePreparedQuery } from '../../db/queries.ts';
 import { channels } from '../../db/schema/channels.ts';
 import { chats, type Chat } from '../../db/schema/chats.ts';
 import type {
@@ -30,12 +31,8 @@ export interface SendTarget {
   platformTemplate: FollowUpTemplate | null;
 }
 
-/** The chat in which a customer wrote last comes first. */
-export async function listCustomerChats(
-  { database, messengers }: Pick<Dependencies, 'database' | 'messengers'>,
-  customerIds: string[],
-): Promise<CustomerChat[]> {
-  const rows = await database
+const getCustomerChatsQuery = definePreparedQuery((database) =>
+  database
     .select({
       chat: {
         id: chats.id,
@@ -47,8 +44,19 @@ export async function listCustomerChats(
     })
     .from(chats)
     .innerJoin(channels, eq(channels.id, chats.channelId))
-    .where(and(inArray(chats.customerId, customerIds), not(chats.isHidden)))
-    .orderBy(sql`${chats.lastCustomerMessageAt} desc nulls last`);
+    .where(
+      and(sql`${chats.customerId} = any(${sql.placeholder('customerIds')})`, not(chats.isHidden)),
+    )
+    .orderBy(sql`${chats.lastCustomerMessageAt} desc nulls last`)
+    .prepare('list_customer_chats_with_channel'),
+);
+
+/** The chat in which a customer wrote last comes first. */
+export async function listCustomerChats(
+  { database, messengers }: Pick<Dependencies, 'database' | 'messengers'>,
+  customerIds: string[],
+): Promise<CustomerChat[]> {
+  const rows = await getCustomerChatsQuery(database).execute({ customerIds });
 
   return rows.map(({ chat, channel }) => ({
     ...chat,

@@ -1,6 +1,6 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
-import { getOnlyRow } from '../../db/queries.ts';
+import { definePreparedQuery, getOnlyRow } from '../../db/queries.ts';
 import { assistantConfigs } from '../../db/schema/assistant.ts';
 import { businesses, type Business } from '../../db/schema/businesses.ts';
 import { channels } from '../../db/schema/channels.ts';
@@ -15,11 +15,8 @@ import { VARIABLES_BY_TRIGGER } from './template-text.ts';
 
 export type BusinessProfile = Pick<Business, 'name' | 'timezone'> & LanguagePolicy;
 
-export async function getBusinessProfile(
-  database: Database,
-  businessId: string,
-): Promise<BusinessProfile> {
-  const rows = await database
+const getBusinessProfileQuery = definePreparedQuery((database) =>
+  database
     .select({
       name: businesses.name,
       timezone: businesses.timezone,
@@ -28,8 +25,15 @@ export async function getBusinessProfile(
     })
     .from(businesses)
     .innerJoin(assistantConfigs, eq(assistantConfigs.businessId, businesses.id))
-    .where(eq(businesses.id, businessId));
-  return getOnlyRow(rows);
+    .where(eq(businesses.id, sql.placeholder('businessId')))
+    .prepare('get_follow_up_business_profile'),
+);
+
+export async function getBusinessProfile(
+  database: Database,
+  businessId: string,
+): Promise<BusinessProfile> {
+  return getOnlyRow(await getBusinessProfileQuery(database).execute({ businessId }));
 }
 
 export async function getQuietHours(database: Database, businessId: string): Promise<QuietHours> {

@@ -1,0 +1,70 @@
+import {
+  captureScreen,
+  createAccount,
+  defineScene,
+  expect,
+  failRequests,
+  setOffline,
+  signInAs,
+  stallRequests,
+} from '../support';
+
+defineScene('followUps/offline', async ({ page, openApp, t }) => {
+  await openApp(await signInAs('owner'), '/follow-ups');
+  await expect(page.getByTestId('rule-reminder')).toBeVisible();
+  await captureScreen(page, 'followUps/rules');
+
+  await page.getByRole('tab', { name: t('followUps:tabs.activity') }).click();
+  for (const state of ['scheduled', 'sent', 'failed', 'cancelled'] as const) {
+    await page.getByRole('radio', { name: t(`followUps:states.${state}.name`) }).click();
+    await expect(page.getByTestId('follow-up-job').first()).toBeVisible();
+    await captureScreen(page, `followUps/activity-${state}`);
+  }
+
+  await page.getByRole('tab', { name: t('followUps:tabs.rules') }).click();
+  await setOffline(page, true);
+  await expect(page.getByText(t('followUps:offline'))).toBeVisible();
+});
+
+defineScene('followUps/editor-delete', async ({ page, openApp, t }) => {
+  await openApp(await signInAs('owner'), '/follow-ups');
+  await page.getByTestId('rule-reminder').click();
+  await expect(page.getByTestId('approval-not_submitted')).toBeVisible();
+  await captureScreen(page, 'followUps/editor');
+
+  await page
+    .getByRole('button', { name: t('followUps:editor.addTranslation') })
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, 'followUps/editor-languages');
+
+  await page
+    .getByRole('textbox', { name: t('followUps:editor.message'), exact: true })
+    .fill('Hi {nickname}!');
+  await page.getByRole('button', { name: t('common:actions.save') }).click();
+  await expect(page.getByText(/Foyer .*\{nickname\}/)).toBeVisible();
+  await captureScreen(page, 'followUps/editor-invalid');
+
+  await page.getByRole('button', { name: t('followUps:deletion.label') }).click();
+  await expect(page.getByTestId('confirm-dialog')).toBeVisible();
+});
+
+defineScene('followUps/activity-empty', async ({ page, openApp, t }) => {
+  await openApp(await createAccount(), '/follow-ups');
+  await expect(page.getByText(t('followUps:empty.title'))).toBeVisible();
+  await captureScreen(page, 'followUps/empty');
+
+  await page.getByRole('tab', { name: t('followUps:tabs.activity') }).click();
+  await expect(page.getByText(t('followUps:states.scheduled.emptyTitle'))).toBeVisible();
+});
+
+defineScene('followUps/loading', async ({ page, openApp, t }) => {
+  await stallRequests(page, '/follow-up-rules');
+  await openApp(await signInAs('owner'), '/follow-ups');
+  await expect(page.getByRole('tab', { name: t('followUps:tabs.rules') })).toBeVisible();
+});
+
+defineScene('followUps/error', async ({ page, openApp, t }) => {
+  await failRequests(page, '/follow-up-rules');
+  await openApp(await signInAs('owner'), '/follow-ups');
+  await expect(page.getByText(t('common:errors.unexpected'))).toBeVisible();
+});
