@@ -13,6 +13,7 @@ interface BookingFooterProps {
   selection: { startsAt: string; specialistName: string } | null;
   price: number | null;
   customerName: string;
+  hasChat: boolean;
   notifyCustomer: boolean;
   onChangeNotifyCustomer: (notifyCustomer: boolean) => void;
   error: Error | null;
@@ -38,6 +39,7 @@ export function BookingFooter({
   selection,
   price,
   customerName,
+  hasChat,
   notifyCustomer,
   onChangeNotifyCustomer,
   error,
@@ -49,7 +51,7 @@ export function BookingFooter({
   const { currency } = useCurrentUser().business;
   const { formatDate, formatTime, formatMoney } = useBusinessFormatters();
   const isOnline = useIsOnline();
-  const notifyLabel = t('notify', { name: getFirstName(customerName) });
+  const name = getFirstName(customerName);
 
   return (
     <View className="gap-3 border-t border-border px-4 py-3">
@@ -70,15 +72,17 @@ export function BookingFooter({
               </Text>
             )}
           </View>
-          <View className="flex-row items-center gap-3">
+          <View className="min-h-11 flex-row items-center gap-3">
             <Text variant="secondary" tone="muted" className="flex-1">
-              {notifyLabel}
+              {hasChat ? t('notify', { name }) : t('form.noChat', { name })}
             </Text>
-            <Switch
-              accessibilityLabel={notifyLabel}
-              value={notifyCustomer}
-              onValueChange={onChangeNotifyCustomer}
-            />
+            {hasChat && (
+              <Switch
+                accessibilityLabel={t('notify', { name })}
+                value={notifyCustomer}
+                onValueChange={onChangeNotifyCustomer}
+              />
+            )}
           </View>
         </View>
       )}

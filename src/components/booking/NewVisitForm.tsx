@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Customer } from '../../api/generated';
 import { useFormatService } from '../../hooks/booking/useFormatService';
 import type { Catalog } from '../../utils/catalog';
 import { Text } from '../ui';
@@ -9,7 +10,7 @@ import { ServiceList } from './ServiceList';
 import { VisitTimeForm } from './VisitTimeForm';
 
 interface NewVisitFormProps {
-  customer: { id: string; name: string };
+  customer: Customer;
   catalog: Catalog;
   date?: string;
   onChangeDate: (date: string) => void;
@@ -34,6 +35,7 @@ export function NewVisitForm({
   return (
     <VisitTimeForm
       {...formProps}
+      hasChat={formProps.customer.chats.length > 0}
       service={service}
       specialists={specialists}
       serviceCard={

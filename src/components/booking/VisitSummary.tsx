@@ -33,7 +33,7 @@ export function VisitSummary({ visit }: { visit: Visit }): ReactElement {
           tone={visit.bookedBy === 'ai' ? 'accent' : 'muted'}
           className="flex-1"
         >
-          {t(`bookedBy.${visit.bookedBy}`)}
+          {t(`source.${visit.bookedBy}`)}
         </Text>
       </View>
       {visit.isReminderUndeliverable && <FieldMessage message={t('visit.noReminder')} />}

@@ -13,7 +13,7 @@ import { useSaveVisit } from '../../hooks/booking/useVisitMutations';
 import { isDateInRange } from '../../utils/calendarDates';
 import { getServiceSpecialists } from '../../utils/catalog';
 import { triggerHaptic } from '../../utils/haptics';
-import { Section, SectionLabel } from '../ui';
+import { Section, SectionLabel, showErrorToast } from '../ui';
 import { BookingFooter } from './BookingFooter';
 import { DayStrip } from './DayStrip';
 import { MonthPickerButton } from './MonthPickerButton';
@@ -25,6 +25,7 @@ type SlotSelection = Slot & { idempotencyKey: string };
 
 interface VisitTimeFormProps {
   customer: { id: string; name: string };
+  hasChat: boolean;
   service: { id: string; price: number | null };
   serviceCard: ReactNode;
   specialists: Specialist[];
@@ -37,6 +38,7 @@ interface VisitTimeFormProps {
 
 export function VisitTimeForm({
   customer,
+  hasChat,
   service,
   serviceCard,
   specialists,
@@ -79,21 +81,23 @@ export function VisitTimeForm({
     mutation.reset();
   }
 
-  function saveVisit(): void {
+  // The member can close the screen during the request, and must still learn its outcome.
+  async function saveVisit(): Promise<void> {
     if (!selection) return;
-    mutation.mutate(
-      { ...selection, customerId: customer.id, serviceId: service.id, notifyCustomer },
-      {
-        onSuccess: (visit) => {
-          navigation.goBack();
-          showFeedback(movedVisit ? 'moved' : 'booked', visit);
-        },
-        onError: (error) => {
-          triggerHaptic('error');
-          if (hasErrorCode(error, 'slot_unavailable')) setSelection(null);
-        },
-      },
-    );
+    try {
+      const visit = await mutation.mutateAsync({
+        ...selection,
+        customerId: customer.id,
+        serviceId: service.id,
+        notifyCustomer,
+      });
+      if (navigation.isFocused()) navigation.goBack();
+      showFeedback(movedVisit ? 'moved' : 'booked', visit);
+    } catch (error) {
+      if (hasErrorCode(error, 'slot_unavailable')) setSelection(null);
+      if (navigation.isFocused()) triggerHaptic('error');
+      else showErrorToast(error);
+    }
   }
 
   return (
@@ -140,6 +144,7 @@ export function VisitTimeForm({
         }
         price={service.price}
         customerName={customer.name}
+        hasChat={hasChat}
         notifyCustomer={notifyCustomer}
         onChangeNotifyCustomer={setNotifyCustomer}
         error={mutation.error}

@@ -22,7 +22,10 @@ async function renderWithSelectedSlot(): Promise<void> {
 
 beforeEach(() => {
   stubCalendar();
-  fakeServer.stubResponse('GET /customers/:id', createVisit().customer);
+  fakeServer.stubResponse('GET /customers/:id', {
+    ...createVisit().customer,
+    chats: [{ id: 'chat-1' }],
+  });
 });
 
 it('books without a message when the switch is turned off', async () => {

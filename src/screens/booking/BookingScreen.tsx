@@ -60,6 +60,7 @@ function MoveVisit({ visitId, date, onChangeDate }: DateProps & { visitId: strin
               <VisitTimeForm
                 movedVisit={visit}
                 customer={visit.customer}
+                hasChat={visit.chatId !== null}
                 service={{ id: visit.serviceId, price: visit.price }}
                 serviceCard={
                   <ServiceCard

@@ -2,24 +2,24 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { ServiceSuggestion, WeeklyHours } from '../../../api/generated';
 import { useSetUpCalendar } from '../../../hooks/booking/useSetUpCalendar';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
-import { toggleItem } from '../../../utils/toggleItem';
 import {
   FieldMessage,
   FormBody,
   FormTextField,
-  OptionCard,
   PageHeading,
   Section,
   showToast,
   useUnsavedChangesGuard,
   WeeklyHoursEditor,
 } from '../../ui';
+import { MultiSelectChips } from '../MultiSelectChips';
 import { SubmitFooter } from '../SubmitFooter';
 import { setupFormSchema } from './calendarForms';
 
@@ -50,6 +50,10 @@ export function CalendarSetupForm({
   });
   const { field: servicesField } = useController({ control: form.control, name: 'serviceNames' });
   const { field: hoursField } = useController({ control: form.control, name: 'workingHours' });
+  const serviceOptions = suggestions.map(({ name, durationMinutes }) => ({
+    id: name,
+    name: `${name} · ${formatDuration(durationMinutes)}`,
+  }));
   useUnsavedChangesGuard(form.formState.isDirty);
 
   const formSubmit = useFormSubmit(form, async ({ serviceNames, ...specialist }) => {
@@ -65,19 +69,15 @@ export function CalendarSetupForm({
   return (
     <FormBody className="gap-6" footer={<SubmitFooter label={t('setup.submit')} {...formSubmit} />}>
       <PageHeading title={t('setup.title')} description={t('setup.description')} />
-      <Section label={t('setup.services')} className="gap-2.5">
-        {suggestions.map(({ name, durationMinutes }) => (
-          <OptionCard
-            key={name}
-            role="checkbox"
-            title={name}
-            subtitle={formatDuration(durationMinutes)}
-            isSelected={servicesField.value.includes(name)}
-            onPress={() => servicesField.onChange(toggleItem(servicesField.value, name))}
-          />
-        ))}
+      <View className="gap-1">
+        <MultiSelectChips
+          label={t('setup.services')}
+          options={serviceOptions}
+          value={servicesField.value}
+          onChange={servicesField.onChange}
+        />
         <FieldMessage tone="muted" message={t('setup.servicesHint')} />
-      </Section>
+      </View>
       <Section label={t('setup.specialist')}>
         <FormTextField
           control={form.control}

@@ -14,7 +14,7 @@ const DEFAULT_DURATION_MINUTES = 60;
 interface TimeOffPeriodFieldsProps {
   range: DateRange;
   values: PeriodFieldValues;
-  onChange: (changes: Partial<PeriodFieldValues>) => void;
+  onChange: (values: PeriodFieldValues) => void;
 }
 
 /** A start that passes the end moves the end with it. */
@@ -26,14 +26,22 @@ export function TimeOffPeriodFields({
   const { t } = useTranslation('booking');
 
   function selectFirstDate(firstDate: string): void {
-    onChange({ firstDate, lastDate: firstDate > values.lastDate ? firstDate : values.lastDate });
+    onChange({
+      ...values,
+      firstDate,
+      lastDate: firstDate > values.lastDate ? firstDate : values.lastDate,
+    });
   }
 
   function selectStartTime(startTime: string): void {
     const laterEndTime = toTimeOfDay(
       Math.min(parseTimeOfDay(startTime) + DEFAULT_DURATION_MINUTES, LATEST_END_MINUTES),
     );
-    onChange({ startTime, endTime: startTime >= values.endTime ? laterEndTime : values.endTime });
+    onChange({
+      ...values,
+      startTime,
+      endTime: startTime >= values.endTime ? laterEndTime : values.endTime,
+    });
   }
 
   return (
@@ -42,7 +50,7 @@ export function TimeOffPeriodFields({
         <SwitchRow
           title={t('timeOff.allDay')}
           value={values.isAllDay}
-          onValueChange={(isAllDay) => onChange({ isAllDay })}
+          onValueChange={(isAllDay) => onChange({ ...values, isAllDay })}
         />
       </ListGroup>
       {values.isAllDay ? (
@@ -58,7 +66,7 @@ export function TimeOffPeriodFields({
             label={t('timeOff.lastDay')}
             range={{ ...range, firstDate: values.firstDate }}
             value={values.lastDate}
-            onChange={(lastDate) => onChange({ lastDate })}
+            onChange={(lastDate) => onChange({ ...values, lastDate })}
             className="flex-1"
           />
         </View>
@@ -80,7 +88,7 @@ export function TimeOffPeriodFields({
             <TimeField
               label={t('timeOff.until')}
               value={values.endTime}
-              onChange={(endTime) => onChange({ endTime })}
+              onChange={(endTime) => onChange({ ...values, endTime })}
               className="flex-1"
             />
           </View>
