@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { ModelRequest } from '../../../src/adapters/model/language-model.ts';
 import type { ReplyLanguage } from '../../../src/i18n/languages.ts';
 import type { ReplyOutput } from '../../../src/modules/assistant/reply/reply-output.ts';
+import { answerBookingRequest } from './booking-dialogue.ts';
 import { findMatchingFaq } from './match-faq.ts';
 import { parseDataSection, parseReplyPrompt, type ParsedReplyPrompt } from './parse-prompt.ts';
 
@@ -49,12 +50,22 @@ function createReplyOutput(prompt: ParsedReplyPrompt): ReplyOutput {
     unansweredMessages.length > 0 ? unansweredMessages : customerMessages.slice(-1)
   ).map(({ text }) => text);
 
-  const faqs = [...new Set(texts.flatMap((text) => findMatchingFaq(text, prompt.faqs) ?? []))];
-  const faqAnswers = faqs.map(({ answer }) => answer).join('\n\n');
-  const reply =
-    faqAnswers ||
-    (answerFromBusinessFacts(texts.join('\n'), prompt) ?? CANNED_REPLIES[prompt.language]);
-  return { reply, isUncertain: false, faqIds: faqs.map(({ id }) => id), action: null };
+  const bookingAnswer = answerBookingRequest(prompt);
+  // "Book a haircut" shares a word with the FAQ about its price, but does not ask for the price.
+  const questions = bookingAnswer ? texts.filter((text) => /how much/i.test(text)) : texts;
+  const faqs = [...new Set(questions.flatMap((text) => findMatchingFaq(text, prompt.faqs) ?? []))];
+
+  if (faqs.length === 0 && !bookingAnswer) {
+    const reply =
+      answerFromBusinessFacts(texts.join('\n'), prompt) ?? CANNED_REPLIES[prompt.language];
+    return { reply, isUncertain: false, faqIds: [], action: null };
+  }
+  return {
+    reply: [...faqs.map(({ answer }) => answer), bookingAnswer?.reply ?? ''].join('\n\n').trim(),
+    isUncertain: false,
+    faqIds: faqs.map(({ id }) => id),
+    action: bookingAnswer?.action ?? null,
+  };
 }
 
 function createSuggestionOutput({ userPrompt }: ModelRequest): object {

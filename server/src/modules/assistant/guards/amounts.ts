@@ -11,10 +11,14 @@ export interface Amount {
 const NUMBER = String.raw`\d+(?:[.,'’ ]\d{3}(?!\d))*(?:[.,]\d{1,2}(?!\d))?`;
 const TOKEN = String.raw`[A-Z]{0,2}\p{Sc}|\p{L}+(?:["״]\p{L})?`;
 const THOUSANDS = String.raw`(?:[kK]|mil|bin|rb|ribu|tys|тыс|тис|мың)(?!\p{L})`;
+// A spaced dash is a range only before a currency symbol, because "$45 - 30 minutes" is not one.
+const RANGE_SEPARATOR = String.raw`[-–—]| (?:to|a|à|bis|do|до) | [-–—] (?=${NUMBER} ?\p{Sc})`;
+
+/** The preceding token, a number or range, a multiplier or German ",-", and the following token. */
 const AMOUNT_PATTERN = new RegExp(
   [
     String.raw`(?:(?<!\p{L})(?<prefix>${TOKEN})(?: is|[.:])? ?)?`,
-    String.raw`(?<start>${NUMBER})(?:(?:[-–—]| [-–—] (?=${NUMBER} ?\p{Sc}))(?<end>${NUMBER}))?`,
+    String.raw`(?<start>${NUMBER})(?:(?:${RANGE_SEPARATOR})(?<end>${NUMBER}))?`,
     String.raw`(?:[.,][-–]| ?(?<thousands>${THOUSANDS})\.?)?`,
     String.raw`(?: ?(?<suffix>${TOKEN})(?![\d\p{L}\p{Sc}]))?`,
   ].join(''),

@@ -1,6 +1,6 @@
 import { detectAll } from 'tinyld/heavy';
 import { REPLY_LANGUAGES } from '../../../i18n/languages.ts';
-import { SHORT_PHRASES } from './short-phrases.ts';
+import { COMMON_WORDS } from './common-words.ts';
 
 const MIN_RELIABLE_WORD_COUNT = 3;
 const MIN_RELIABLE_SCORE = 0.5;
@@ -11,9 +11,12 @@ const WORD_PATTERN = /\p{L}[\p{L}\p{M}'’]*/gu;
 const CAPITALIZED_WORD_PATTERN = /^\p{Lu}\p{Ll}/u;
 const LANGUAGE_NEUTRAL_WORDS = new Set(['ok', 'okay', 'okey', 'ок', 'k', 'am', 'pm', 'h']);
 
-const LANGUAGE_BY_PHRASE = new Map(
+/** Latin and constructed languages, which the detector reports for the names of treatments. */
+const IGNORED_LANGUAGES = new Set(['la', 'eo', 'vo', 'tlh']);
+
+const LANGUAGE_BY_WORD = new Map(
   REPLY_LANGUAGES.flatMap((language) =>
-    SHORT_PHRASES[language].split(', ').map((phrase) => [phrase, language]),
+    COMMON_WORDS[language].split(/\s+/).map((word) => [word, language]),
   ),
 );
 
@@ -32,6 +35,23 @@ function isPersonalName(words: string[]): boolean {
   );
 }
 
+function detectStatistically(sample: string, words: string[]): LanguageDetection | null {
+  if (words.length === 0 || isPersonalName(words)) return null;
+
+  const topResult = detectAll(sample).find(({ lang }) => !IGNORED_LANGUAGES.has(lang));
+  if (!topResult) return null;
+  return {
+    language: topResult.lang,
+    isReliable: words.length >= MIN_RELIABLE_WORD_COUNT && topResult.accuracy >= MIN_RELIABLE_SCORE,
+  };
+}
+
+/** The last common word decides, because a greeting is often borrowed from another language. */
+function detectByCommonWords(words: string[]): LanguageDetection | null {
+  const language = words.flatMap((word) => LANGUAGE_BY_WORD.get(word.toLowerCase()) ?? []).at(-1);
+  return language ? { language, isReliable: false } : null;
+}
+
 /** Returns null for text that has no language, such as "ok", a time, a link or a full name. */
 export function detectLanguage(text: string): LanguageDetection | null {
   const sample = text.slice(0, MAX_SAMPLE_LENGTH).normalize('NFC').replace(ADDRESS_PATTERN, ' ');
@@ -39,14 +59,6 @@ export function detectLanguage(text: string): LanguageDetection | null {
     (word) => !LANGUAGE_NEUTRAL_WORDS.has(word.toLowerCase()),
   );
 
-  const phraseLanguage = LANGUAGE_BY_PHRASE.get(words.join(' ').toLowerCase());
-  if (phraseLanguage) return { language: phraseLanguage, isReliable: false };
-  if (words.length === 0 || isPersonalName(words)) return null;
-
-  const [topResult] = detectAll(sample);
-  if (!topResult) return null;
-  return {
-    language: topResult.lang,
-    isReliable: words.length >= MIN_RELIABLE_WORD_COUNT && topResult.accuracy >= MIN_RELIABLE_SCORE,
-  };
+  const detection = detectStatistically(sample, words);
+  return detection?.isReliable ? detection : (detectByCommonWords(words) ?? detection);
 }

@@ -1,18 +1,9 @@
 import type { AssistantTone } from '../../../db/schema/assistant.ts';
 import type { Business, WeeklyHours } from '../../../db/schema/businesses.ts';
+import { WEEKDAY_NAMES } from '../../../zoned-time.ts';
 import { BOOKING_INSTRUCTIONS } from '../../booking/ai/booking-prompt.ts';
 import { formatDataSection } from '../prompt-section.ts';
 import type { ReplyContext } from './reply-types.ts';
-
-export const WEEKDAY_NAMES = [
-  'Sunday',
-  'Monday',
-  'Tuesday',
-  'Wednesday',
-  'Thursday',
-  'Friday',
-  'Saturday',
-];
 
 const RULES = `You are the AI assistant of a small service business. You answer its customers in a messenger.
 

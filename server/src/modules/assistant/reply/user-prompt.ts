@@ -1,10 +1,9 @@
-import { getWeekday, toLocalDate, toLocalTime } from '../../../zoned-time.ts';
+import { getWeekday, toLocalDate, toLocalTime, WEEKDAY_NAMES } from '../../../zoned-time.ts';
 import { describeBookingContext } from '../../booking/ai/booking-prompt.ts';
 import { describeLanguage } from '../language/describe-language.ts';
 import { formatDataSection } from '../prompt-section.ts';
 import { needsGreeting } from './greeting.ts';
 import type { HistoryMessage, ReplyContext } from './reply-types.ts';
-import { WEEKDAY_NAMES } from './system-prompt.ts';
 
 const TASK_INSTRUCTIONS: Record<ReplyContext['task'], string> = {
   reply: 'Write the next reply to the customer.',
