@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { toggleItem } from '../../utils/toggleItem';
 import { Chip, ChipRow, Section } from '../ui';
 
 interface MultiSelectChipsProps {
@@ -16,6 +15,10 @@ export function MultiSelectChips({
   value,
   onChange,
 }: MultiSelectChipsProps): ReactElement | null {
+  function toggleOption(id: string): void {
+    onChange(value.includes(id) ? value.filter((otherId) => otherId !== id) : [...value, id]);
+  }
+
   if (options.length === 0) return null;
   return (
     <Section label={label} className="gap-1.5">
@@ -27,7 +30,7 @@ export function MultiSelectChips({
             label={name}
             icon={value.includes(id) ? 'checkmark' : 'add'}
             isSelected={value.includes(id)}
-            onPress={() => onChange(toggleItem(value, id))}
+            onPress={() => toggleOption(id)}
           />
         ))}
       </ChipRow>

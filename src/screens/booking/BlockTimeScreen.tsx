@@ -11,13 +11,13 @@ import {
 import { EditorHeader } from '../../components/booking/calendar/EditorHeader';
 import { TimeOffPeriodFields } from '../../components/booking/calendar/TimeOffPeriodFields';
 import { SpecialistChips } from '../../components/booking/SpecialistChips';
-import { SubmitFooter } from '../../components/booking/SubmitFooter';
 import {
   FieldMessage,
   FormScreen,
   FormTextField,
   Section,
   showToast,
+  SubmitButton,
   useUnsavedChangesGuard,
 } from '../../components/ui';
 import { useDateRange } from '../../hooks/booking/useBusinessTime';
@@ -56,7 +56,7 @@ export function BlockTimeScreen({ route }: RootScreenProps<'BlockTime'>): ReactE
   const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
   const period = getTimeOffPeriod(periodField.value, timezone);
 
-  const formSubmit = useFormSubmit(form, async ({ specialistId, note }) => {
+  const submission = useFormSubmit(form, async ({ specialistId, note }) => {
     if (period === null) return;
     await mutation.mutateAsync({ specialistId, note, startsAt: period.from, endsAt: period.to });
     showToast(t('timeOff.saved'));
@@ -66,7 +66,7 @@ export function BlockTimeScreen({ route }: RootScreenProps<'BlockTime'>): ReactE
   return (
     <FormScreen
       header={<EditorHeader title={t('timeOff.add')} />}
-      footer={<SubmitFooter label={t('timeOff.add')} disabled={period === null} {...formSubmit} />}
+      footer={<SubmitButton label={t('timeOff.add')} submission={submission} />}
     >
       {specialists.length > 1 && (
         <Section label={t('timeOff.who')} className="-mb-1 gap-1.5">

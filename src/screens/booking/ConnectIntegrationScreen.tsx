@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import { zConnectExternalIntegrationRequest } from '../../api/generated/zod.gen';
 import { ProviderTile } from '../../components/booking/providers/ProviderTile';
-import { SubmitFooter } from '../../components/booking/SubmitFooter';
 import {
   FormBody,
   FormTextField,
@@ -15,6 +14,7 @@ import {
   Screen,
   ScreenHeader,
   showToast,
+  SubmitButton,
   useUnsavedChangesGuard,
 } from '../../components/ui';
 import { useConnectIntegration, useIntegrations } from '../../hooks/booking/useIntegrations';
@@ -44,7 +44,7 @@ export function ConnectIntegrationScreen({
   });
   const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
 
-  const formSubmit = useFormSubmit(form, async (values) => {
+  const submission = useFormSubmit(form, async (values) => {
     await mutation.mutateAsync(values);
     triggerHaptic('success');
     showToast(t('integration.connected', { name }));
@@ -54,7 +54,9 @@ export function ConnectIntegrationScreen({
   return (
     <Screen header={<ScreenHeader />}>
       <OfflineBanner />
-      <FormBody footer={<SubmitFooter label={t('integrations:actions.connect')} {...formSubmit} />}>
+      <FormBody
+        footer={<SubmitButton label={t('integrations:actions.connect')} submission={submission} />}
+      >
         <PageHeading
           tile={<ProviderTile provider={provider} size={56} />}
           title={t('connect.title', { name })}
@@ -100,7 +102,7 @@ export function ConnectIntegrationScreen({
             hasPasteButton
             autoComplete="off"
             returnKeyType="go"
-            onSubmitEditing={formSubmit.submitForm}
+            onSubmitEditing={submission.submitForm}
           />
         </GuideStep>
       </FormBody>

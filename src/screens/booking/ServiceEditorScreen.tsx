@@ -6,23 +6,12 @@ import { View } from 'react-native';
 
 import type { Service, Specialist } from '../../api/generated';
 import { serviceFormSchema } from '../../components/booking/calendar/calendarForms';
+import { CatalogItemEditor } from '../../components/booking/calendar/CatalogItemEditor';
 import { CatalogLoader } from '../../components/booking/calendar/CatalogLoader';
-import { DeleteButton } from '../../components/booking/calendar/DeleteButton';
-import { EditorHeader } from '../../components/booking/calendar/EditorHeader';
 import { MultiSelectChips } from '../../components/booking/MultiSelectChips';
-import { SubmitFooter } from '../../components/booking/SubmitFooter';
-import {
-  Chip,
-  ChipRow,
-  FormScreen,
-  FormTextField,
-  Stepper,
-  Text,
-  useUnsavedChangesGuard,
-} from '../../components/ui';
+import { Chip, ChipRow, FormTextField, Stepper, Text } from '../../components/ui';
 import { useDeleteService, useSaveService } from '../../hooks/booking/useCalendarMutations';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
 import type { RootScreenProps } from '../../navigation/types';
 import { getServiceSpecialists } from '../../utils/catalog';
 
@@ -70,7 +59,7 @@ function ServiceForm({
   service?: Service;
   specialists: Specialist[];
 }): ReactElement {
-  const { t } = useTranslation(['booking', 'common']);
+  const { t } = useTranslation('booking');
   const { formatMoney } = useFormatters();
   const saveMutation = useSaveService(service?.id);
   const deleteMutation = useDeleteService();
@@ -94,30 +83,14 @@ function ServiceForm({
     control: form.control,
     name: 'specialistIds',
   });
-  const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
 
-  const formSubmit = useFormSubmit(form, async (values) => {
-    await saveMutation.mutateAsync(values);
-    leaveScreen();
-  });
-
-  const deleteButton = service && (
-    <DeleteButton
-      item={service}
-      consequence={t('services.deleteMessage')}
-      mutation={deleteMutation}
-      onDeleted={leaveScreen}
-    />
-  );
   return (
-    <FormScreen
-      header={
-        <EditorHeader
-          title={service ? t('services.editTitle') : t('services.newTitle')}
-          trailing={deleteButton}
-        />
-      }
-      footer={<SubmitFooter label={t('common:actions.save')} {...formSubmit} />}
+    <CatalogItemEditor
+      kind="services"
+      item={service}
+      form={form}
+      onSave={saveMutation.mutateAsync}
+      deleteMutation={deleteMutation}
     >
       <FormTextField
         control={form.control}
@@ -140,7 +113,7 @@ function ServiceForm({
         value={specialistsField.value}
         onChange={specialistsField.onChange}
       />
-    </FormScreen>
+    </CatalogItemEditor>
   );
 }
 

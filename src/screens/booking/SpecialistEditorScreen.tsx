@@ -5,21 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { Service, Specialist } from '../../api/generated';
 import { specialistFormSchema } from '../../components/booking/calendar/calendarForms';
+import { CatalogItemEditor } from '../../components/booking/calendar/CatalogItemEditor';
 import { CatalogLoader } from '../../components/booking/calendar/CatalogLoader';
-import { DeleteButton } from '../../components/booking/calendar/DeleteButton';
-import { EditorHeader } from '../../components/booking/calendar/EditorHeader';
 import { MultiSelectChips } from '../../components/booking/MultiSelectChips';
-import { SubmitFooter } from '../../components/booking/SubmitFooter';
-import {
-  FormScreen,
-  FormTextField,
-  Section,
-  useUnsavedChangesGuard,
-  WeeklyHoursEditor,
-} from '../../components/ui';
+import { FormTextField, Section, WeeklyHoursEditor } from '../../components/ui';
 import { useBookingSettings } from '../../hooks/booking/useCalendar';
 import { useDeleteSpecialist, useSaveSpecialist } from '../../hooks/booking/useCalendarMutations';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
 import type { RootScreenProps } from '../../navigation/types';
 
 function SpecialistForm({
@@ -29,7 +20,7 @@ function SpecialistForm({
   specialist?: Specialist;
   services: Service[];
 }): ReactElement {
-  const { t } = useTranslation(['booking', 'common']);
+  const { t } = useTranslation('booking');
   const { data: settings } = useBookingSettings();
   const saveMutation = useSaveSpecialist(specialist?.id);
   const deleteMutation = useDeleteSpecialist();
@@ -43,30 +34,14 @@ function SpecialistForm({
   });
   const { field: servicesField } = useController({ control: form.control, name: 'serviceIds' });
   const { field: hoursField } = useController({ control: form.control, name: 'workingHours' });
-  const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
 
-  const formSubmit = useFormSubmit(form, async (values) => {
-    await saveMutation.mutateAsync(values);
-    leaveScreen();
-  });
-
-  const deleteButton = specialist && (
-    <DeleteButton
-      item={specialist}
-      consequence={t('specialists.deleteMessage')}
-      mutation={deleteMutation}
-      onDeleted={leaveScreen}
-    />
-  );
   return (
-    <FormScreen
-      header={
-        <EditorHeader
-          title={specialist ? t('specialists.editTitle') : t('specialists.newTitle')}
-          trailing={deleteButton}
-        />
-      }
-      footer={<SubmitFooter label={t('common:actions.save')} {...formSubmit} />}
+    <CatalogItemEditor
+      kind="specialists"
+      item={specialist}
+      form={form}
+      onSave={saveMutation.mutateAsync}
+      deleteMutation={deleteMutation}
     >
       <FormTextField
         control={form.control}
@@ -88,7 +63,7 @@ function SpecialistForm({
           closedLabel={t('specialists.dayOff')}
         />
       </Section>
-    </FormScreen>
+    </CatalogItemEditor>
   );
 }
 

@@ -16,11 +16,11 @@ import {
   PageHeading,
   Section,
   showToast,
+  SubmitButton,
   useUnsavedChangesGuard,
   WeeklyHoursEditor,
 } from '../../ui';
 import { MultiSelectChips } from '../MultiSelectChips';
-import { SubmitFooter } from '../SubmitFooter';
 import { setupFormSchema } from './calendarForms';
 
 interface CalendarSetupFormProps {
@@ -56,7 +56,7 @@ export function CalendarSetupForm({
   }));
   useUnsavedChangesGuard(form.formState.isDirty);
 
-  const formSubmit = useFormSubmit(form, async ({ serviceNames, ...specialist }) => {
+  const submission = useFormSubmit(form, async ({ serviceNames, ...specialist }) => {
     onStart();
     await mutation.mutateAsync({
       specialist,
@@ -67,7 +67,10 @@ export function CalendarSetupForm({
   });
 
   return (
-    <FormBody className="gap-6" footer={<SubmitFooter label={t('setup.submit')} {...formSubmit} />}>
+    <FormBody
+      className="gap-6"
+      footer={<SubmitButton label={t('setup.submit')} submission={submission} />}
+    >
       <PageHeading title={t('setup.title')} description={t('setup.description')} />
       <View className="gap-1">
         <MultiSelectChips
