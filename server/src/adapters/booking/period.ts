@@ -19,7 +19,10 @@ export function getDayPeriod(date: string, timezone: string): Period {
 }
 
 export function arePeriodsOverlapping(first: Period, second: Period): boolean {
-  return first.startsAt < second.endsAt && second.startsAt < first.endsAt;
+  return (
+    first.startsAt.getTime() < second.endsAt.getTime() &&
+    second.startsAt.getTime() < first.endsAt.getTime()
+  );
 }
 
 export function isWithinPeriod(instant: Date, { startsAt, endsAt }: Period): boolean {

@@ -4,7 +4,7 @@ import { CONNECTION_STATUSES } from '../../db/schema/channels.ts';
 import { INTEGRATION_PROVIDERS } from '../../db/schema/integrations.ts';
 import { timestampInputSchema, timestampSchema } from '../../http/schemas.ts';
 import { weeklyHoursSchema } from '../businesses/weekly-hours.ts';
-import { localDateSchema } from '../calendar/schemas.ts';
+import { isSupportedYear, localDateSchema } from '../calendar/schemas.ts';
 
 /** Large enough that one day of a business fits on a page. */
 export const VISIT_PAGE_SIZE = 200;
@@ -60,7 +60,7 @@ const notifyCustomerSchema = z.boolean().default(true);
 export const moveVisitRequestSchema = z
   .object({
     specialistId: z.uuid(),
-    startsAt: timestampInputSchema,
+    startsAt: timestampInputSchema.refine((startsAt) => isSupportedYear(startsAt.getUTCFullYear())),
     notifyCustomer: notifyCustomerSchema,
   })
   .meta({ id: 'MoveVisitRequest' });

@@ -19,20 +19,21 @@ interface VisitPageQuery {
   businessId: string;
   condition: SQL | undefined;
   order: 'oldest_first' | 'newest_first';
+  sortKey?: 'startsAt' | 'endsAt';
   cursor?: string;
 }
 
 function isAfterCursor(
   database: Database,
-  { businessId, order, cursor }: VisitPageQuery,
+  { businessId, order, sortKey = 'startsAt', cursor }: VisitPageQuery,
 ): SQL | undefined {
   if (cursor === undefined) return undefined;
   const cursorVisit = alias(visits, 'cursor_visit');
   const cursorKey = database
-    .select({ startsAt: cursorVisit.startsAt, id: cursorVisit.id })
+    .select({ time: cursorVisit[sortKey], id: cursorVisit.id })
     .from(cursorVisit)
     .where(and(eq(cursorVisit.id, cursor), eq(cursorVisit.businessId, businessId)));
-  const key = sql`(${visits.startsAt}, ${visits.id})`;
+  const key = sql`(${visits[sortKey]}, ${visits.id})`;
   return order === 'oldest_first' ? sql`${key} > ${cursorKey}` : sql`${key} < ${cursorKey}`;
 }
 
@@ -69,7 +70,7 @@ async function loadVisitPage(
         isAfterCursor(database, query),
       ),
     )
-    .orderBy(direction(visits.startsAt), direction(visits.id))
+    .orderBy(direction(visits[query.sortKey ?? 'startsAt']), direction(visits.id))
     .limit(VISIT_PAGE_SIZE + 1);
 
   const pageRows = rows.slice(0, VISIT_PAGE_SIZE);
@@ -77,10 +78,10 @@ async function loadVisitPage(
   const upcomingVisitIds = pageRows
     .filter((row) => hasActiveStatus(row) && row.startsAt > now)
     .map(({ id }) => id);
-  const undeliverableVisitIds = await findUndeliverableReminderVisitIds(
-    dependencies,
-    upcomingVisitIds,
-  );
+  const undeliverableVisitIds =
+    upcomingVisitIds.length > 0
+      ? await findUndeliverableReminderVisitIds(dependencies, upcomingVisitIds)
+      : new Set();
   return {
     items: pageRows.map((row) => ({
       ...row,
@@ -125,7 +126,14 @@ export function listUnmarkedVisits(
   cursor: string | undefined,
 ): Promise<Page<VisitView>> {
   const condition = and(isActiveVisit, lte(visits.endsAt, dependencies.clock.now()));
-  return loadVisitPage(dependencies, { businessId, condition, order: 'newest_first', cursor });
+  // Sorting by endsAt reads visits_active_ends_at_index instead of the whole history.
+  return loadVisitPage(dependencies, {
+    businessId,
+    condition,
+    order: 'newest_first',
+    sortKey: 'endsAt',
+    cursor,
+  });
 }
 
 export async function listCustomerVisits(

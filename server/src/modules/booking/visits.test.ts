@@ -91,6 +91,12 @@ describe('the notice to the customer', () => {
   });
 });
 
+it('refuses a start time in an unsupported year', async ({ calendar }) => {
+  const response = await calendar.postVisit({ startsAt: '9999-12-31T23:59:59Z' });
+
+  expect(response.body).toHaveProperty('fieldErrors.startsAt');
+});
+
 describe('visit statuses', () => {
   it.for(['confirmed', 'completed', 'no_show'])(
     'lets staff mark a visit %s',

@@ -14,8 +14,15 @@ const END_BEFORE_START_TEXT: LocalizedText = {
   de: 'Das Ende muss nach dem Beginn liegen.',
 };
 
+/** Date arithmetic near the ends of the four-digit years would overflow. */
+export function isSupportedYear(year: number): boolean {
+  return year >= 2000 && year < 2200;
+}
+
 /** A day in the business's time zone. */
-export const localDateSchema = z.iso.date().refine((date) => date >= '2000' && date < '2200');
+export const localDateSchema = z.iso
+  .date()
+  .refine((date) => isSupportedYear(Number(date.slice(0, 4))));
 
 const nameSchema = z.string().trim().min(1).max(80);
 
