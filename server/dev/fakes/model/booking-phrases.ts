@@ -63,6 +63,9 @@ const ORDINALS = [
   ['3', 'third', 'last'],
 ];
 
+/** In a longer sentence, "first" or "last" rarely names a position. */
+const MAX_CHOICE_WORD_COUNT = 5;
+
 const TIME_PATTERN = /\b(\d{1,2})(?::(\d\d))?\s?([ap])m\b|\b(\d{1,2}):(\d\d)\b|\bat (\d{1,2})\b/i;
 const PHONE_PATTERN = /\+?\(?\d[\d\s().-]{4,}\d/;
 const INTRODUCTION_PATTERN =
@@ -114,6 +117,7 @@ export function parseDate(
 
 /** Returns -1 if the text names no position in a list of three. */
 export function parseChoiceIndex(text: string): number {
+  if (foldText(text).split(' ').length > MAX_CHOICE_WORD_COUNT) return -1;
   return ORDINALS.findIndex((words) => words.some((word) => containsPhrase(text, word)));
 }
 
