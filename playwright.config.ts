@@ -4,9 +4,7 @@ import {
   APP_PORT,
   APP_URL,
   findChromiumPath,
-  getDatabaseUrl,
   SERVER_PORT,
-  SERVER_URL,
   USES_RUNNING_SERVERS,
 } from './e2e/support/environment';
 
@@ -17,11 +15,10 @@ const webServer: PlaywrightTestConfig['webServer'] = [
     timeout: 900_000,
   },
   {
-    command: 'npm run dev:reset && npm run dev',
+    command: 'node --import tsx dev/e2e-main.ts',
     cwd: 'server',
-    env: { PORT: String(SERVER_PORT), DATABASE_URL: getDatabaseUrl(), MODEL_BASE_URL: '' },
-    // The server prints the simulator's address once it has seeded the database.
-    wait: { stdout: /Simulator/ },
+    env: { HOST: '127.0.0.1', PORT: String(SERVER_PORT), APP_URL: `${APP_URL}/` },
+    wait: { stdout: /Ready on port/ },
     timeout: 180_000,
   },
 ];

@@ -5,6 +5,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
+import { queryClient } from './api/queryClient';
 import { AppProviders } from './components/app/AppProviders';
 import { useLanguagePreference } from './hooks/app/useLanguagePreference';
 import { useSessionPersistence } from './hooks/app/useSessionPersistence';
@@ -33,6 +34,13 @@ function AppContent(): ReactElement | null {
       SplashScreen.hide();
     }
   }, [isReady]);
+
+  // Runs after a sign-out, and for a cache that a phone's backup restored without its token.
+  useEffect(() => {
+    if (isReady && !hasSession) {
+      queryClient.clear();
+    }
+  }, [isReady, hasSession]);
 
   function reportRenderError(error: unknown): void {
     writeAppLog('error', 'The error boundary caught a render error');

@@ -21,10 +21,3 @@ export function findChromiumPath(): string {
   }
   return chromiumPath;
 }
-
-/** Returns the address of the tests' own database on the server that DATABASE_URL names. */
-export function getDatabaseUrl(): string {
-  const url = new URL(process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432');
-  url.pathname = 'foyer_e2e';
-  return url.href;
-}

@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 
-import { queryClient } from '../../api/queryClient';
 import { persistOptions } from '../../api/queryPersistence';
 import { useServices } from '../../services/services';
 import type { TokenStorage } from '../../services/tokenStorage';
@@ -14,12 +13,11 @@ async function storeSession(tokenStorage: TokenStorage, token: string): Promise<
 }
 
 async function deleteSessionData(tokenStorage: TokenStorage): Promise<void> {
-  queryClient.clear();
   clearAppLog();
   await Promise.all([tokenStorage.deleteToken(), persistOptions.persister.removeClient()]);
 }
 
-/** Stores the token when a session starts, and deletes it and the cached data when it ends. */
+/** Stores the token when a session starts, and deletes it and the stored cache when it ends. */
 export function useSessionPersistence(): void {
   const { tokenStorage, crashReporter } = useServices();
 
