@@ -3,7 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { FollowUpOptions, FollowUpRule, FollowUpTrigger } from '../../api/generated';
+import type {
+  CreateFollowUpRuleRequest,
+  FollowUpOptions,
+  FollowUpRule,
+  FollowUpTrigger,
+} from '../../api/generated';
 import { zFollowUpRule } from '../../api/generated/zod.gen';
 import { useRequestApproval } from '../../hooks/followUps/useApproval';
 import { useCreateRule, useUpdateRule } from '../../hooks/followUps/useFollowUpSetup';
@@ -42,6 +47,7 @@ export function RuleForm({ options, rule, initialTrigger }: RuleFormProps): Reac
   const { mutateAsync: createRule } = useCreateRule();
   const { mutateAsync: updateRule } = useUpdateRule();
   const { mutateAsync: requestApproval } = useRequestApproval();
+  const [isNewRule] = useState(rule === undefined);
   const [savedRule, setSavedRule] = useState(rule);
 
   const form = useForm<RuleContent>({
@@ -62,7 +68,7 @@ export function RuleForm({ options, rule, initialTrigger }: RuleFormProps): Reac
     (channel) => !channel.supportsTemplates,
   );
 
-  async function saveRule(content: RuleContent): Promise<FollowUpRule> {
+  async function saveRule(content: CreateFollowUpRuleRequest): Promise<FollowUpRule> {
     const result = savedRule
       ? await updateRule({ id: savedRule.id, ...content })
       : await createRule(content);
@@ -72,12 +78,13 @@ export function RuleForm({ options, rule, initialTrigger }: RuleFormProps): Reac
   }
 
   const saving = useFormSubmit(form, async (content) => {
-    await saveRule(content);
+    await saveRule(isNewRule ? { ...content, enabled: true } : content);
     showToast(t('editor.saved'));
     leaveScreen();
   });
   const approvalRequest = useFormSubmit(form, async (content) => {
-    await requestApproval(await saveRule(content));
+    // A new rule stays off until the owner presses "Save and turn on".
+    await requestApproval(await saveRule(isNewRule ? { ...content, enabled: false } : content));
     showToast(t('approval.requested'));
   });
 
@@ -112,13 +119,13 @@ export function RuleForm({ options, rule, initialTrigger }: RuleFormProps): Reac
       }
       footer={
         <SubmitButton
-          label={savedRule ? t('common:actions.save') : t('editor.create')}
+          label={isNewRule ? t('editor.create') : t('common:actions.save')}
           submission={saving}
         />
       }
     >
       <Section label={t('editor.when')} className="gap-2">
-        <ChipRow>
+        <ChipRow wraps>
           {TRIGGERS.map((option) => (
             <Chip
               key={option}

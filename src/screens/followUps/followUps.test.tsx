@@ -140,6 +140,18 @@ describe('the rule editor', () => {
     expect(await screen.findByText('Send for approval')).toBeOnTheScreen();
   });
 
+  it('leaves a new rule off when it is only sent for approval', async () => {
+    await renderApp({ path: 'follow-up-editor' });
+
+    await userEvent.press(await screen.findByText('Send for approval'));
+
+    await waitFor(() =>
+      expect(fakeServer.getRequests('POST /follow-up-rules')).toMatchObject([
+        { body: { enabled: false } },
+      ]),
+    );
+  });
+
   it("shows the server's refusal of a variable", async () => {
     const message = 'Foyer can’t fill in {nickname}.';
     fakeServer.stubError('PATCH /follow-up-rules/:id', 400, {
