@@ -6,6 +6,8 @@ import { waitForMailText } from './support/mailbox';
 
 const CONNECT_PROMPT = 'Connect a channel to start receiving chats.';
 
+test.use({ timezoneId: 'America/Los_Angeles' });
+
 test('Acceptance check 1: sign-up lands on an empty Chats', async ({ page, openApp }) => {
   await openApp(null);
 

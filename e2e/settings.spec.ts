@@ -60,6 +60,7 @@ test('deleting the account returns to Sign in', async ({ page, openApp }) => {
   await page.getByRole('button', { name: 'Delete my account' }).click();
   await page.getByRole('button', { name: 'Delete everything' }).click();
 
+  await expect(page.getByText('Your account was deleted')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
   await expect(getCurrentUser({ client: account.client })).rejects.toMatchObject({ status: 401 });
 });

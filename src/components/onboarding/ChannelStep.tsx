@@ -2,10 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ChannelKind } from '../../api/generated';
+import { useChannels } from '../../hooks/integrations/useChannels';
 import { useUpdateBusiness } from '../../hooks/useUpdateBusiness';
 import { ChannelChoiceList } from '../integrations/ChannelChoiceList';
 import { ChannelConnectGuide } from '../integrations/ChannelConnectGuide';
-import { FormBody, PageHeading, showErrorToast } from '../ui';
+import { Button, FormBody, PageHeading, showErrorToast } from '../ui';
 import { OnboardingLayout } from './OnboardingLayout';
 
 interface ChannelStepProps {
@@ -14,9 +15,10 @@ interface ChannelStepProps {
 }
 
 export function ChannelStep({ onBack, onComplete }: ChannelStepProps): ReactElement {
-  const { t } = useTranslation('onboarding');
+  const { t } = useTranslation(['onboarding', 'common']);
   const [selectedKind, setSelectedKind] = useState<ChannelKind | null>(null);
   const updateBusiness = useUpdateBusiness();
+  const hasConnectedChannel = useChannels().data?.some(({ status }) => status === 'connected');
 
   function completeStep(): void {
     updateBusiness.mutate(
@@ -36,7 +38,17 @@ export function ChannelStep({ onBack, onComplete }: ChannelStepProps): ReactElem
       }}
     >
       {selectedKind === null ? (
-        <FormBody>
+        <FormBody
+          footer={
+            hasConnectedChannel && (
+              <Button
+                label={t('common:actions.continue')}
+                isLoading={updateBusiness.isPending}
+                onPress={completeStep}
+              />
+            )
+          }
+        >
           <PageHeading title={t('channel.title')} description={t('channel.description')} />
           <ChannelChoiceList onSelect={setSelectedKind} />
         </FormBody>

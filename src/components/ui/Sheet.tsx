@@ -5,7 +5,9 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { NavigationContext } from '@react-navigation/native';
 import {
+  useContext,
   useEffect,
   useRef,
   useState,
@@ -71,10 +73,14 @@ function OpenSheet({
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
   const [footerHeight, setFooterHeight] = useState(0);
+  const navigation = useContext(NavigationContext);
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
 
   useHardwareBack(onClose);
+
+  // A sheet is drawn above the navigator, so it would cover a screen that a notification opens.
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
 
   useEffect(() => {
     isMountedRef.current = true;

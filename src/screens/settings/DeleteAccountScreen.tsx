@@ -16,6 +16,7 @@ import {
   PageHeading,
   Screen,
   ScreenHeader,
+  showToast,
   SubmitButton,
   Text,
   useConfirm,
@@ -46,7 +47,9 @@ export function DeleteAccountScreen(): ReactElement {
       confirmLabel: t('deleteAccount.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed) await deleteAccount.mutateAsync(values);
+    if (!isConfirmed) return;
+    await deleteAccount.mutateAsync(values);
+    showToast(t('deleteAccount.done'));
   });
 
   return (

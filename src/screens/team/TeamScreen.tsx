@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,10 +15,10 @@ import {
 } from '../../components/ui';
 import { useTeam } from '../../hooks/team/useTeam';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import type { RootScreenProps } from '../../navigation/types';
 
-export function TeamScreen({ navigation }: RootScreenProps<'Team'>): ReactElement {
+export function TeamScreen(): ReactElement {
   const { t } = useTranslation('team');
+  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const teamQuery = useTeam();
   const [selectedId, setSelectedId] = useState<string | null>(null);
