@@ -11,7 +11,7 @@ export function FaqCard({ faq, onPress }: { faq: Faq; onPress: () => void }): Re
   return (
     <Card onPress={onPress} className="mb-2.5 gap-1">
       <View className="flex-row items-center gap-3">
-        <Text variant="bubble" weight="medium" numberOfLines={2} className="flex-1">
+        <Text variant="bubble" weight="medium" numberOfLines={2} className="min-w-0 flex-1">
           {faq.question}
         </Text>
         <Icon name="chevron-forward" size={16} tone="muted" />

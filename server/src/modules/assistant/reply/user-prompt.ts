@@ -51,6 +51,6 @@ export function appendCorrection(userPrompt: string, unverifiedContent: string[]
   return [
     userPrompt,
     formatDataSection('rejected', unverifiedContent),
-    'Your previous reply was rejected because these amounts or links are in none of your sources. Write it again, quoting prices and links exactly as the sources give them, or set isUncertain to true.',
+    'Your previous reply was rejected because these amounts, links or times are in none of your sources. Write it again, quoting only what the sources give and leaving free times and bookings to an action, or set isUncertain to true.',
   ].join('\n\n');
 }

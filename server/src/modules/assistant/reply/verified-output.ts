@@ -1,4 +1,5 @@
 import type { LanguageModel } from '../../../adapters/model/language-model.ts';
+import { findUnverifiedTimes } from '../../booking/ai/written-times.ts';
 import { findUnverifiedContent } from '../guards/unverified-content.ts';
 import { requestStructuredOutput } from '../structured-output.ts';
 import {
@@ -29,6 +30,19 @@ function listSourceTexts({
   ];
 }
 
+function listUnverifiedContent(context: ReplyContext, output: ReplyOutput): string[] {
+  const { reply, action, isUncertain } = output;
+  // The text of an uncertain output is discarded, so it needs no check.
+  if (isUncertain) return [];
+
+  const { booking } = context;
+  const { openingHours } = context.knowledge.business;
+  const texts = listSourceTexts(context);
+  const times =
+    booking && !action ? findUnverifiedTimes(reply, { texts, openingHours, booking }) : [];
+  return [...findUnverifiedContent(reply, texts), ...times];
+}
+
 /** Staff review a draft, so an uncertain one is kept. It may look up slots, but changes no visit. */
 function toDraftOutput(output: ReplyOutput): ReplyOutput {
   return {
@@ -51,18 +65,12 @@ async function requestOutput(
   };
   const modelOutput = await requestStructuredOutput(languageModel, request, replyOutputSchema);
   const output = context.task === 'draft' ? toDraftOutput(modelOutput) : modelOutput;
-  // The text of an uncertain output is discarded, so it needs no check.
-  return {
-    output,
-    unverifiedContent: output.isUncertain
-      ? []
-      : findUnverifiedContent(output.reply, listSourceTexts(context)),
-  };
+  return { output, unverifiedContent: listUnverifiedContent(context, output) };
 }
 
 /**
- * Requests a reply whose money amounts and links all come from the business. It regenerates once,
- * and returns null if the second reply fails that check too.
+ * Requests a reply whose money amounts, links and times all come from the business. It regenerates
+ * once, and returns null if the second reply fails that check too.
  */
 export async function requestVerifiedOutput(
   languageModel: LanguageModel,
