@@ -84,6 +84,15 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "booking_clients" (
+	"integration_id" uuid NOT NULL,
+	"external_id" text NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"phone" text,
+	CONSTRAINT "booking_clients_integration_id_external_id_pk" PRIMARY KEY("integration_id","external_id")
+);
+--> statement-breakpoint
 CREATE TABLE "booking_policies" (
 	"business_id" uuid PRIMARY KEY NOT NULL,
 	"minimum_notice_minutes" integer NOT NULL,
@@ -144,7 +153,6 @@ CREATE TABLE "visits" (
 	"booked_by" "visit_source" NOT NULL,
 	"is_imported_history" boolean DEFAULT false NOT NULL,
 	"external_id" text,
-	"external_client_id" text,
 	"seat_index" integer,
 	"moved_visit_id" uuid,
 	"notifies_customer" boolean DEFAULT true NOT NULL,
@@ -413,6 +421,8 @@ ALTER TABLE "faq_suggestions" ADD CONSTRAINT "faq_suggestions_business_id_busine
 ALTER TABLE "faqs" ADD CONSTRAINT "faqs_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_clients" ADD CONSTRAINT "booking_clients_integration_id_integrations_id_fk" FOREIGN KEY ("integration_id") REFERENCES "public"."integrations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_clients" ADD CONSTRAINT "booking_clients_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "booking_policies" ADD CONSTRAINT "booking_policies_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "services" ADD CONSTRAINT "services_integration_id_integrations_id_fk" FOREIGN KEY ("integration_id") REFERENCES "public"."integrations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "specialist_services" ADD CONSTRAINT "specialist_services_specialist_id_specialists_id_fk" FOREIGN KEY ("specialist_id") REFERENCES "public"."specialists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -464,6 +474,7 @@ CREATE UNIQUE INDEX "faq_suggestions_source_index" ON "faq_suggestions" USING bt
 CREATE INDEX "faqs_business_index" ON "faqs" USING btree ("business_id","created_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_business_index" ON "users" USING btree ("business_id");--> statement-breakpoint
+CREATE INDEX "booking_clients_customer_id_index" ON "booking_clients" USING btree ("customer_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "services_external_id_unique" ON "services" USING btree ("integration_id","external_id");--> statement-breakpoint
 CREATE INDEX "specialist_services_service_id_index" ON "specialist_services" USING btree ("service_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "specialists_external_id_unique" ON "specialists" USING btree ("integration_id","external_id");--> statement-breakpoint
