@@ -218,6 +218,7 @@ CREATE TABLE "chats" (
 	"last_customer_message_at" timestamp (3) with time zone,
 	"unread_count" integer DEFAULT 0 NOT NULL,
 	"is_hidden" boolean DEFAULT false NOT NULL,
+	"is_profile_pending" boolean DEFAULT false NOT NULL,
 	"ai_paused_until" timestamp (3) with time zone,
 	"needs_human" boolean DEFAULT false NOT NULL,
 	"handoff_reason" "handoff_reason",
@@ -385,6 +386,7 @@ CREATE TABLE "messages" (
 	"idempotency_key" uuid,
 	"status" "message_status" NOT NULL,
 	"failure_code" "send_failure_code",
+	"is_failure_reported" boolean DEFAULT false NOT NULL,
 	"send_started_at" timestamp (3) with time zone,
 	"retry_at" timestamp (3) with time zone,
 	"send_deadline" timestamp (3) with time zone,
@@ -498,6 +500,7 @@ CREATE INDEX "secrets_business_index" ON "secrets" USING btree ("business_id");-
 CREATE UNIQUE INDEX "chats_external_id_index" ON "chats" USING btree ("channel_id","external_chat_id");--> statement-breakpoint
 CREATE INDEX "chats_list_index" ON "chats" USING btree ("business_id","last_message_at","id");--> statement-breakpoint
 CREATE INDEX "chats_channel_index" ON "chats" USING btree ("channel_id","last_message_at","id");--> statement-breakpoint
+CREATE INDEX "chats_profile_pending_index" ON "chats" USING btree ("created_at") WHERE "chats"."is_profile_pending";--> statement-breakpoint
 CREATE INDEX "chats_customer_index" ON "chats" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "chats_reply_deadline_index" ON "chats" USING btree ("reply_deadline") WHERE "chats"."reply_deadline" is not null;--> statement-breakpoint
 CREATE INDEX "chats_paused_index" ON "chats" USING btree ("business_id","ai_paused_until") WHERE "chats"."ai_paused_until" is not null;--> statement-breakpoint
@@ -530,7 +533,7 @@ CREATE INDEX "messages_thread_index" ON "messages" USING btree ("chat_id","seque
 CREATE UNIQUE INDEX "messages_external_id_index" ON "messages" USING btree ("chat_id","external_message_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_idempotency_key_index" ON "messages" USING btree ("chat_id","idempotency_key") WHERE "messages"."idempotency_key" is not null;--> statement-breakpoint
 CREATE INDEX "messages_pending_index" ON "messages" USING btree ("chat_id","sequence") WHERE "messages"."status" = 'pending';--> statement-breakpoint
-CREATE INDEX "messages_send_deadline_index" ON "messages" USING btree ("send_deadline") WHERE "messages"."send_deadline" is not null;--> statement-breakpoint
+CREATE INDEX "messages_unreported_failure_index" ON "messages" USING btree ("chat_id") WHERE "messages"."status" = 'failed' and not "messages"."is_failure_reported";--> statement-breakpoint
 CREATE INDEX "messages_statistics_index" ON "messages" USING btree ("business_id","created_at","chat_id","sender","reply_duration_ms") WHERE "messages"."sender" in ('ai', 'staff') and "messages"."status" in ('sent', 'delivered');--> statement-breakpoint
 CREATE INDEX "messages_failed_index" ON "messages" USING btree ("business_id") WHERE "messages"."status" = 'failed';--> statement-breakpoint
 CREATE INDEX "messages_file_index" ON "messages" USING btree ("file_id") WHERE "messages"."file_id" is not null;--> statement-breakpoint
