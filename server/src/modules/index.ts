@@ -12,7 +12,9 @@ import { deliveryModule } from './delivery/index.ts';
 import { filesModule } from './files/index.ts';
 import { followUpDispatchModule } from './follow-up-dispatch/index.ts';
 import { followUpsModule } from './follow-ups/index.ts';
+import { handoffsModule } from './handoffs/index.ts';
 import { healthModule } from './health/index.ts';
+import { inboundModule } from './inbound/index.ts';
 import { integrationsModule } from './integrations/index.ts';
 import { issuesModule } from './issues/index.ts';
 import { messagesModule } from './messages/index.ts';
@@ -39,7 +41,9 @@ export const modules: Module[] = [
   filesModule,
   followUpDispatchModule,
   followUpsModule,
+  handoffsModule,
   healthModule,
+  inboundModule,
   integrationsModule,
   issuesModule,
   messagesModule,
