@@ -20,7 +20,12 @@ export const expoDeviceFiles: DeviceFiles = {
     await new File(uri).copy(savedFile);
   },
 
-  getSavedFileUri: (key) => Promise.resolve(getSavedFile(key).uri),
+  getSavedFileUri(key) {
+    const { exists, uri } = getSavedFile(key);
+    return exists
+      ? Promise.resolve(uri)
+      : Promise.reject(new Error(`no saved file has key ${key}`));
+  },
 
   deleteSavedFile(key) {
     const savedFile = getSavedFile(key);

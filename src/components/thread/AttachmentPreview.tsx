@@ -14,7 +14,7 @@ const IMAGE_STYLE = { width: 56, height: 56, borderRadius: 10 };
 
 function ImagePreview({ attachment }: { attachment: Attachment }): ReactElement {
   const source = useSavedFileSource(attachment.key);
-  return <Image source={source} alt={attachment.name} style={IMAGE_STYLE} />;
+  return <Image source={source} accessibilityLabel={attachment.name} style={IMAGE_STYLE} />;
 }
 
 interface AttachmentPreviewProps {

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { Message } from '../../api/generated';
-import type { IconName } from '../ui';
+import { getBubbleTone, Text, type IconName } from '../ui';
 import { FileAttachment } from './FileAttachment';
 import { MediaSummary } from './FileSummary';
 import { MessageText } from './MessageText';
@@ -44,6 +45,19 @@ function MediaPlaceholder({
   );
 }
 
+/** The body of a sticker is the emoji that it stands for. */
+function StickerEmoji({ message: { sender, body } }: { message: Message }): ReactElement {
+  const { t } = useTranslation('thread');
+  return (
+    <View className="items-center px-4 py-2.5">
+      <Text className="text-[40px] leading-[50px]">{body}</Text>
+      <Text variant="caption" tone={getBubbleTone(sender)} className="opacity-70">
+        {t('kinds.sticker')}
+      </Text>
+    </View>
+  );
+}
+
 interface MessageContentProps {
   message: Message;
   onLongPress: () => void;
@@ -51,6 +65,8 @@ interface MessageContentProps {
 
 export function MessageContent({ message, onLongPress }: MessageContentProps): ReactElement {
   const { kind, file, sender, body } = message;
+  if (kind === 'sticker' && body !== '') return <StickerEmoji message={message} />;
+
   const hasPlaceholder = file === null && kind !== 'text';
   return (
     <>

@@ -85,7 +85,8 @@ export function MessageList({
     nativeEvent: { contentOffset, contentSize, layoutMeasurement },
   }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
-    const isAtLatest = !hasNewerMessages && distanceToEnd <= layoutMeasurement.height / 2;
+    const isAtLatest =
+      !hasNewerMessages && distanceToEnd <= layoutMeasurement.height * FOLLOW_THRESHOLD;
     setLastSeenSequence((sequence) =>
       isAtLatest ? null : (sequence ?? messages.at(-1)?.sequence ?? 0),
     );

@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Chat } from '../../api/generated';
 import type { AiStatus } from '../../hooks/thread/useAiStatus';
 import { mergeClassNames } from '../../utils/mergeClassNames';
 import { CustomerAvatar } from '../customers/CustomerAvatar';
 import { Icon, IconButton, Text, Touchable } from '../ui';
+
+/** On a narrower window the name needs the avatar's space. */
+const MIN_WIDTH_WITH_AVATAR = 360;
 
 const AI_STATUS_STYLES = {
   on: { icon: 'sparkles', tone: 'accent', className: 'bg-accentSurface' },
@@ -50,6 +53,7 @@ export function ThreadHeader({
 }: ThreadHeaderProps): ReactElement {
   const { t } = useTranslation(['thread', 'ui', 'integrations']);
   const navigation = useNavigation();
+  const { width } = useWindowDimensions();
   const channelName = t(`integrations:kinds.${channel.kind}.platform`);
   const subtitle =
     customer.visitCount === 0
@@ -68,7 +72,7 @@ export function ThreadHeader({
         onPress={() => navigation.navigate('CustomerProfile', { customerId: customer.id, chatId })}
         className="min-h-11 flex-1 flex-row items-center gap-2.5 pr-2"
       >
-        <CustomerAvatar customer={customer} size={38} />
+        {width >= MIN_WIDTH_WITH_AVATAR && <CustomerAvatar customer={customer} size={38} />}
         <View className="flex-1">
           <View className="flex-row items-center gap-0.5">
             <Text weight="semibold" numberOfLines={1} className="shrink">

@@ -35,7 +35,7 @@ export function Thumbnail({ source, width, height }: ThumbnailProps): ReactEleme
       ) : (
         <Image
           source={source}
-          alt={t('kinds.image')}
+          accessibilityLabel={t('kinds.image')}
           transition={150}
           onError={() => setHasFailed(true)}
           style={StyleSheet.absoluteFill}

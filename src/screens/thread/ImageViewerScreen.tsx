@@ -35,7 +35,7 @@ export function ImageViewerScreen({
       <ResumableZoom extendGestures maxScale={MAX_ZOOM_SCALE} onSwipe={closeOnSwipeDown}>
         <Image
           source={source}
-          alt={file.name}
+          accessibilityLabel={file.name}
           contentFit="contain"
           style={fitContainer(aspectRatio, { width, height })}
         />
