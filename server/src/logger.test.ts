@@ -13,3 +13,12 @@ it('omits the parameters of a failed query', () => {
 
   expect(lines).toEqual([expect.not.stringContaining('confidential')]);
 });
+
+it('omits the input that a syntax error quotes', () => {
+  const lines: string[] = [];
+  const logger = createLogger('error', { write: (line) => lines.push(line) });
+
+  logger.error({ err: new SyntaxError('"confidential" is not valid JSON') }, 'request failed');
+
+  expect(lines).toEqual([expect.not.stringContaining('confidential')]);
+});

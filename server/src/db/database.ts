@@ -14,6 +14,10 @@ export function createPool(connectionString: string, maxSize: number, logger: Lo
     // Closing an idle connection would discard its prepared statements.
     idleTimeoutMillis: 0,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    // These keep an unreachable database or a frozen process's locks from blocking a task forever.
+    connectionTimeoutMillis: 30_000,
+    idle_in_transaction_session_timeout: 30_000,
     // JIT compilation takes longer than any of our queries.
     options: '-c jit=off',
   });

@@ -30,6 +30,12 @@ export function addToDatabaseTime(offsetMs: number | Placeholder): SQL {
   return sql`(now() + ${offsetMs} * interval '1 millisecond')`;
 }
 
+/**
+ * Selecting this lets a statement commit without waiting for the disk. Use it only outside a
+ * transaction, for a write that may be lost in a database crash; any later commit flushes it.
+ */
+export const commitAsynchronously = sql`set_config('synchronous_commit', 'off', true)`;
+
 export function isConstraintViolation(error: unknown, constraintName: string): boolean {
   return (
     error instanceof DrizzleQueryError &&

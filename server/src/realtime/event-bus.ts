@@ -1,12 +1,16 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
+import pRetry from 'p-retry';
 import { z } from 'zod';
 import type { Database } from '../db/database.ts';
+import { commitAsynchronously, definePreparedQuery } from '../db/queries.ts';
 import type { BackgroundTasks } from '../jobs/background-tasks.ts';
 
 export const EVENT_CHANNEL = 'foyer_events';
 
 // A NOTIFY payload must stay under 8,000 bytes, and an event takes at most 130.
 const MAX_BATCH_SIZE = 60;
+const BATCH_INTERVAL_MS = 8;
 
 export const resourceSchema = z
   .enum([
@@ -47,7 +51,15 @@ export interface EventPublisher {
   publish(event: BusEvent): void;
 }
 
-/** Publishes to every server process, in order. Events raised during a NOTIFY share the next. */
+// NOTIFY holds a global lock until its commit, so that commit must not wait for the disk.
+const getNotifyQuery = definePreparedQuery((database) =>
+  database
+    .select({ commitAsynchronously })
+    .from(sql`pg_notify(${EVENT_CHANNEL}, ${sql.placeholder('payload')})`)
+    .prepare('publish_events'),
+);
+
+/** Publishes to every server process, in order. Events in quick succession share one NOTIFY. */
 export function createEventPublisher(
   database: Database,
   backgroundTasks: BackgroundTasks,
@@ -59,10 +71,11 @@ export function createEventPublisher(
     try {
       while (queuedEvents.length > 0) {
         const payload = JSON.stringify(queuedEvents.splice(0, MAX_BATCH_SIZE));
-        // NOTIFY holds a global lock until its commit, so that commit must not wait for the disk.
-        await database.execute(
-          sql`select pg_notify(${EVENT_CHANNEL}, ${payload}), set_config('synchronous_commit', 'off', true)`,
-        );
+        await pRetry(() => getNotifyQuery(database).execute({ payload }), {
+          retries: 4,
+          minTimeout: 50,
+        });
+        if (queuedEvents.length < MAX_BATCH_SIZE) await sleep(BATCH_INTERVAL_MS);
       }
     } finally {
       isFlushing = false;

@@ -9,7 +9,7 @@ import { busEventSchema, EVENT_CHANNEL, type BusEvent } from './event-bus.ts';
 export const LISTENER_APPLICATION_NAME = 'foyer-event-listener';
 const RECONNECT_DELAY_MS = 500;
 
-const payloadSchema = z.array(busEventSchema);
+const payloadSchema = z.array(z.unknown());
 
 interface EventHandlers {
   onEvent(event: BusEvent): void;
@@ -27,9 +27,11 @@ export async function startEventListener(
   const { signal } = stopController;
 
   function dispatchNotification({ payload = '[]' }: pg.Notification): void {
-    // During an upgrade, a newer process can publish an event type that this one does not know.
-    const { data: events = [] } = payloadSchema.safeParse(JSON.parse(payload));
-    for (const event of events) handlers.onEvent(event);
+    for (const item of payloadSchema.parse(JSON.parse(payload))) {
+      // During an upgrade, a newer process can publish an event type that this one does not know.
+      const { data: event } = busEventSchema.safeParse(item);
+      if (event) handlers.onEvent(event);
+    }
   }
 
   async function openConnection(): Promise<pg.Client> {

@@ -58,7 +58,9 @@ function createPlausibleValue(
         name,
         createChild(field, name),
       ]);
-      return fc.record(Object.fromEntries(fields), { requiredKeys: schema.required ?? [] });
+      return fc.record<Record<string, unknown>, string>(Object.fromEntries(fields), {
+        requiredKeys: schema.required ?? [],
+      });
     }
     case 'array':
       return fc.array(fc.oneof(...[schema.items ?? true].flat().map((item) => createChild(item))), {

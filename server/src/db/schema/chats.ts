@@ -51,6 +51,8 @@ export const chats = pgTable(
     unreadCount: integer().notNull().default(0),
     /** Set by "Not a customer": the chat is not listed, and its messages are not stored. */
     isHidden: boolean().notNull().default(false),
+    /** True for a new chat until its profile fetch and CRM sync are enqueued. */
+    isProfilePending: boolean().notNull().default(false),
     aiPausedUntil: createTimestampColumn(),
     needsHuman: boolean().notNull().default(false),
     handoffReason: handoffReason(),
@@ -71,6 +73,9 @@ export const chats = pgTable(
     uniqueIndex('chats_external_id_index').on(table.channelId, table.externalChatId),
     index('chats_list_index').on(table.businessId, table.lastMessageAt, table.id),
     index('chats_channel_index').on(table.channelId, table.lastMessageAt, table.id),
+    index('chats_profile_pending_index')
+      .on(table.createdAt)
+      .where(sql`${table.isProfilePending}`),
     index('chats_customer_index').on(table.customerId),
     index('chats_reply_deadline_index')
       .on(table.replyDeadline)

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import {
   bigint,
+  boolean,
   index,
   integer,
   jsonb,
@@ -95,10 +96,11 @@ export const messages = pgTable(
     idempotencyKey: uuid(),
     status: messageStatus().notNull(),
     failureCode: sendFailureCode(),
+    isFailureReported: boolean().notNull().default(false),
     /** Committed before the platform call. This and the next two columns use database time. */
     sendStartedAt: createTimestampColumn(),
     retryAt: createTimestampColumn(),
-    /** Set on an AI reply until it is sent or its chat is handed off. */
+    /** An AI reply that is still pending at this time fails. */
     sendDeadline: createTimestampColumn(),
     sendAttemptCount: integer().notNull().default(0),
     editedAt: createTimestampColumn(),
@@ -113,9 +115,9 @@ export const messages = pgTable(
     index('messages_pending_index')
       .on(table.chatId, table.sequence)
       .where(sql`${table.status} = 'pending'`),
-    index('messages_send_deadline_index')
-      .on(table.sendDeadline)
-      .where(sql`${table.sendDeadline} is not null`),
+    index('messages_unreported_failure_index')
+      .on(table.chatId)
+      .where(sql`${table.status} = 'failed' and not ${table.isFailureReported}`),
     index('messages_statistics_index')
       .on(table.businessId, table.createdAt, table.chatId, table.sender, table.replyDurationMs)
       .where(sql`${table.sender} in ('ai', 'staff') and ${table.status} in ('sent', 'delivered')`),

@@ -76,6 +76,7 @@ export async function requeueMessage(
     .set({
       status: 'pending',
       failureCode: null,
+      isFailureReported: false,
       sendStartedAt: null,
       retryAt: null,
       sendDeadline: null,

@@ -20,6 +20,9 @@ const REASONS_WITHOUT_NOTICE = new Set<HandoffReason>([
   'staff_request',
 ]);
 
+/** How many pooled connections a periodic task uses for handoffs. */
+export const HANDOFF_CONCURRENCY = 8;
+
 export interface HandoffRequest {
   chatId: string;
   reason: HandoffReason;

@@ -1,15 +1,17 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { InboundMessage } from '../../adapters/messengers/messenger.ts';
-import type { Database, Transaction } from '../../db/database.ts';
-import { definePreparedQuery, getOnlyRow, isConstraintViolation } from '../../db/queries.ts';
+import type { Database } from '../../db/database.ts';
+import {
+  commitAsynchronously,
+  definePreparedQuery,
+  getOnlyRow,
+  isConstraintViolation,
+} from '../../db/queries.ts';
 import { assistantConfigs } from '../../db/schema/assistant.ts';
 import type { Channel } from '../../db/schema/channels.ts';
 import { chats, type Chat } from '../../db/schema/chats.ts';
 import { customers } from '../../db/schema/customers.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { enqueueJob } from '../../jobs/job.ts';
-import { enqueueCrmSync } from '../crm/enqueue-crm-sync.ts';
-import { fetchCustomerProfileJob } from '../customers/fetch-customer-profile.ts';
 import type { AiState } from '../replies/eligibility.ts';
 
 type ChannelReference = Pick<Channel, 'id' | 'businessId'>;
@@ -68,43 +70,52 @@ async function rekeyChatByPhone(
   return true;
 }
 
-async function createChat(
-  transaction: Transaction,
-  { id: channelId, businessId }: ChannelReference,
-  message: InboundMessage,
-  now: Date,
-): Promise<void> {
-  const { sender, externalChatId } = message;
-  // A start command has no words to detect a language from, so the messenger's setting stands in.
-  const language = message.isStartCommand ? sender.languageHint?.slice(0, 2).toLowerCase() : null;
-  const customer = getOnlyRow(
-    await transaction
+const getCreateChatQuery = definePreparedQuery((database) => {
+  const { placeholder } = sql;
+  const sharedValues = { businessId: placeholder('businessId'), createdAt: placeholder('now') };
+  const customer = database.$with('customer').as(
+    database
       .insert(customers)
       .values({
-        businessId,
-        name: sender.name ?? sender.handle ?? sender.phone ?? externalChatId,
-        phone: sender.phone,
-        language,
-        createdAt: now,
+        ...sharedValues,
+        name: placeholder('name'),
+        phone: placeholder('phone'),
+        language: placeholder('language'),
       })
       .returning({ id: customers.id }),
   );
-  const chat = getOnlyRow(
-    await transaction
-      .insert(chats)
-      .values({
-        businessId,
-        channelId,
-        customerId: customer.id,
-        externalChatId,
-        handle: sender.handle,
-        lastMessageAt: now,
-        createdAt: now,
-      })
-      .returning({ id: chats.id }),
-  );
-  await enqueueJob(transaction, fetchCustomerProfileJob, { chatId: chat.id });
-  await enqueueCrmSync(transaction, { businessId, customerId: customer.id });
+  return database
+    .with(customer)
+    .insert(chats)
+    .values({
+      ...sharedValues,
+      customerId: sql`(select id from ${customer})`,
+      channelId: placeholder('channelId'),
+      externalChatId: placeholder('externalChatId'),
+      handle: placeholder('handle'),
+      lastMessageAt: placeholder('now'),
+      isProfilePending: true,
+    })
+    .returning({ commitAsynchronously })
+    .prepare('create_chat');
+});
+
+async function createChat(
+  database: Database,
+  { id: channelId, businessId }: ChannelReference,
+  { sender, externalChatId, isStartCommand }: InboundMessage,
+  now: Date,
+): Promise<void> {
+  await getCreateChatQuery(database).execute({
+    ...sender,
+    name: sender.name ?? sender.handle ?? sender.phone ?? externalChatId,
+    // A start command has no words to detect a language from, so the messenger's setting is used.
+    language: isStartCommand ? sender.languageHint?.slice(0, 2).toLowerCase() : null,
+    businessId,
+    channelId,
+    externalChatId,
+    now,
+  });
 }
 
 export async function findOrCreateChat(
@@ -118,9 +129,7 @@ export async function findOrCreateChat(
 
   try {
     if (!(await rekeyChatByPhone(database, channel, message))) {
-      await database.transaction((transaction) =>
-        createChat(transaction, channel, message, clock.now()),
-      );
+      await createChat(database, channel, message, clock.now());
     }
   } catch (error) {
     // A concurrent webhook for the same customer created the chat first.

@@ -19,12 +19,13 @@ import { chooseResponse, type InboundResponse } from './choose-response.ts';
 import { findOrCreateChat, type InboundChat } from './find-or-create-chat.ts';
 import { storeCustomerMessage } from './store-customer-message.ts';
 
-async function updateSenderDetails(
+/** Idempotent, because it runs before a repeated delivery is recognized. */
+async function updateCustomer(
   dependencies: ReplyDependencies,
   chat: InboundChat,
-  { sender }: InboundMessage,
+  { sender, text }: InboundMessage,
 ): Promise<void> {
-  const { database } = dependencies;
+  const { database, clock, events } = dependencies;
   if (sender.handle !== null && sender.handle !== chat.handle) {
     await database.update(chats).set({ handle: sender.handle }).where(eq(chats.id, chat.id));
   }
@@ -36,12 +37,24 @@ async function updateSenderDetails(
     await linkCustomerByPhone(dependencies, chat.customerId);
     await enqueueCrmSync(database, chat);
   }
+  if (isStopKeyword(text)) {
+    await setFollowUpsEnabled(database, {
+      customerId: chat.customerId,
+      isEnabled: false,
+      now: clock.now(),
+    });
+    events.publish({
+      type: 'resource.changed',
+      businessId: chat.businessId,
+      resource: 'customers',
+    });
+  }
 }
 
 /** Commits the message together with whatever must not be lost once the webhook is acknowledged. */
 async function commitMessage(
   { database, clock, settings }: ReplyDependencies,
-  { id: chatId, businessId, customerId }: InboundChat,
+  { id: chatId, businessId }: InboundChat,
   message: InboundMessage,
   response: InboundResponse,
 ): Promise<{ storedMessage?: MessageReference; handoff?: Handoff }> {
@@ -51,8 +64,7 @@ async function commitMessage(
     now,
     replyDeadlineMs: response.type === 'ai_reply' ? settings.timing.replyDeadlineMs : null,
   };
-  const isOptOut = isStopKeyword(message.text);
-  if (response.type === 'ai_reply' && !message.media && !isOptOut) {
+  if (response.type === 'ai_reply' && !message.media) {
     return { storedMessage: await storeCustomerMessage(database, message, context) };
   }
 
@@ -64,7 +76,6 @@ async function commitMessage(
         messageId: storedMessage.id,
         media: message.media,
       });
-    if (isOptOut) await setFollowUpsEnabled(transaction, { customerId, isEnabled: false, now });
     if (response.type === 'notify_staff')
       await notifyMembers(transaction, { businessId, event: 'unanswered_message', chatId });
     if (response.type !== 'handoff') return { storedMessage };
@@ -83,7 +94,7 @@ export async function receiveCustomerMessage(
 ): Promise<void> {
   const chat = await findOrCreateChat(dependencies, channel, message);
   if (chat.isHidden) return;
-  await updateSenderDetails(dependencies, chat, message);
+  await updateCustomer(dependencies, chat, message);
 
   const response = chooseResponse(message, chat, channel.status, dependencies.clock.now());
   const { storedMessage, handoff } = await commitMessage(dependencies, chat, message, response);

@@ -1,4 +1,5 @@
-import { and, eq, gt, ne } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, ne } from 'drizzle-orm';
+import type { Database } from '../../db/database.ts';
 import { addToDatabaseTime } from '../../db/queries.ts';
 import { assistantConfigs } from '../../db/schema/assistant.ts';
 import { channels } from '../../db/schema/channels.ts';
@@ -34,6 +35,23 @@ export async function resumeAi(
   events.publish({ type: 'chat.updated', businessId, id });
 }
 
+/** A reply that failed to send has answered nothing, although storing it advanced answeredSequence. */
+async function findAnsweredSequence(database: Database, chat: Chat): Promise<number> {
+  const [lastReply] = await database
+    .select({ sequence: messages.sequence })
+    .from(messages)
+    .where(
+      and(
+        eq(messages.chatId, chat.id),
+        inArray(messages.sender, ['ai', 'staff']),
+        ne(messages.status, 'failed'),
+      ),
+    )
+    .orderBy(desc(messages.sequence))
+    .limit(1);
+  return Math.min(chat.answeredSequence, lastReply?.sequence ?? 0);
+}
+
 /** Ends a handoff and any pause. An unanswered message gets a reply, with a new deadline. */
 export async function handBackToAi(
   dependencies: ReplyDependencies,
@@ -55,19 +73,20 @@ export async function handBackToAi(
       .where(eq(channels.id, chat.channelId));
     if (!source || !canAiReply({ ...chat, ...source }, source.channelStatus, clock.now())) return;
 
+    const answeredSequence = await findAnsweredSequence(transaction, chat);
     const unansweredCount = await transaction.$count(
       messages,
       and(
         eq(messages.chatId, id),
         eq(messages.sender, 'customer'),
-        gt(messages.sequence, chat.answeredSequence),
+        gt(messages.sequence, answeredSequence),
         ne(messages.body, ''),
       ),
     );
     if (unansweredCount === 0) return;
     await transaction
       .update(chats)
-      .set({ replyDeadline: addToDatabaseTime(settings.timing.replyDeadlineMs) })
+      .set({ answeredSequence, replyDeadline: addToDatabaseTime(settings.timing.replyDeadlineMs) })
       .where(eq(chats.id, id));
   });
   events.publish({ type: 'chat.updated', businessId, id });

@@ -4,6 +4,7 @@ import { it } from '../../../test/fixtures.ts';
 import { sendStaffMessage, startDraft } from '../../../test/replies.ts';
 import { chats } from '../../db/schema/chats.ts';
 import { getHandoffNotice } from '../handoffs/handoff-notice.ts';
+import { reportFailedSendsTask } from '../handoffs/report-failed-sends.ts';
 import { recoverRepliesTask } from './recover-replies.ts';
 
 const NOTICE = getHandoffNotice('other', 'en');
@@ -148,8 +149,36 @@ describe('recovery', () => {
     await chat.postCustomerMessage('Are you open today?');
     await server.runPendingJobs();
 
-    await server.runPeriodicTasks([recoverRepliesTask]);
+    await server.runPeriodicTasks([reportFailedSendsTask]);
 
     expect(await chat.loadRow()).toMatchObject({ needsHuman: true, handoffReason: 'send_failed' });
+  });
+
+  it('answers again when a chat whose reply failed is handed back', async ({
+    server,
+    staff,
+    channel,
+    chat,
+  }) => {
+    server.fakes.messengers.failNextSend(channel, 'rejected');
+    await chat.postCustomerMessage('Are you open today?');
+    await server.runPendingJobs();
+    await server.runPeriodicTasks([reportFailedSendsTask]);
+
+    await staff.api.patch(`/chats/${chat.id}`).send({ needsHuman: false });
+    await server.runPendingJobs();
+
+    expect(chat.getSentTexts()).toHaveLength(1);
+  });
+
+  it('clears an overdue deadline of a chat that already needs a human', async ({
+    server,
+    chat,
+  }) => {
+    await server.database.update(chats).set({ needsHuman: true, replyDeadline: new Date(0) });
+
+    await server.runPeriodicTasks([recoverRepliesTask]);
+
+    expect((await chat.loadRow()).replyDeadline).toBeNull();
   });
 });

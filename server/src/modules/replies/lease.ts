@@ -1,6 +1,6 @@
 import { and, eq, gt, isNull, lt, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
-import { addToDatabaseTime, definePreparedQuery } from '../../db/queries.ts';
+import { addToDatabaseTime, commitAsynchronously, definePreparedQuery } from '../../db/queries.ts';
 import { channels, type Channel } from '../../db/schema/channels.ts';
 import { chats, type Chat } from '../../db/schema/chats.ts';
 import { customers, type Customer } from '../../db/schema/customers.ts';
@@ -78,6 +78,7 @@ const getClaimQuery = definePreparedQuery((database) =>
       },
       channelStatus: channels.status,
       remainingMs: sql<number>`(extract(epoch from ${chats.replyDeadline} - now()) * 1000)::integer`,
+      commitAsynchronously,
     })
     .prepare('claim_reply_lease'),
 );

@@ -71,11 +71,13 @@ async function sendReply(
   dependencies.metrics.replySeconds.observe(storedReply.replyDurationMs / 1000);
   await recordFaqUses(dependencies, reply.sources);
   if (storedReply.isAnotherReplyOwed) return 'repeat';
-  await restartNoReplyJobs(dependencies.database, {
-    businessId,
-    chatId,
-    now: dependencies.clock.now(),
-  });
+  if (storedReply.hasNoReplyRule) {
+    await restartNoReplyJobs(dependencies.database, {
+      businessId,
+      chatId,
+      now: dependencies.clock.now(),
+    });
+  }
   return 'done';
 }
 
@@ -110,7 +112,8 @@ async function runTurn(dependencies: ReplyDependencies, lease: Lease): Promise<T
     });
   }
 
-  // An action cannot be discarded like a draft, so the check comes first and its result is always sent.
+  // An action cannot be discarded like a draft, so the check comes first. If its confirmation is
+  // discarded all the same, the booking module tells the customer.
   if (!(await isDraftCurrent(database, lease))) return discardDraft(dependencies, lease);
   const outcome = await performBookingAction(dependencies, {
     business: knowledge.business,

@@ -3,6 +3,7 @@ import type { Database } from '../../db/database.ts';
 import { definePreparedQuery } from '../../db/queries.ts';
 import { assistantConfigs } from '../../db/schema/assistant.ts';
 import { chats } from '../../db/schema/chats.ts';
+import { followUpRules } from '../../db/schema/follow-ups.ts';
 import { messages, type MessageSources } from '../../db/schema/messages.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { isLeaseHeld, type Lease } from './lease.ts';
@@ -22,6 +23,8 @@ export interface StoredReply {
   replyDurationMs: number;
   /** The customer wrote again while this reply was drafted. */
   isAnotherReplyOwed: boolean;
+  /** Spares the caller a query for a business that has none. */
+  hasNoReplyRule: boolean;
 }
 
 /** A pause, a handoff and a staff reply each revoke the lease, so holding it rules them out. */
@@ -78,6 +81,12 @@ const getStoreReplyQuery = definePreparedQuery((database) => {
       ${placeholder('replyDeadlineMs')} - extract(epoch from reply_deadline - now()) * 1000
     from ${lockedChat}
     returning id, chat_id, reply_duration_ms`);
+  const noReplyRules = database
+    .select({ id: followUpRules.id })
+    .from(followUpRules)
+    .where(
+      and(eq(followUpRules.businessId, chats.businessId), eq(followUpRules.trigger, 'no_reply')),
+    );
   return database
     .with(lockedChat, reply)
     .update(chats)
@@ -94,6 +103,7 @@ const getStoreReplyQuery = definePreparedQuery((database) => {
       id: reply.id,
       replyDurationMs: sql<number>`${reply.replyDurationMs}`,
       isAnotherReplyOwed: sql<boolean>`${chats.replyDeadline} is not null`,
+      hasNoReplyRule: exists(noReplyRules).mapWith(Boolean),
     })
     .prepare('store_reply');
 });
