@@ -74,6 +74,7 @@ describe('storeChat', () => {
     const staleRequest = queryClient.fetchInfiniteQuery({
       queryKey: chatQueryKeys.list({}),
       initialPageParam: '',
+      getNextPageParam: () => null,
       queryFn: () => ({ items: [createChat(0)], nextCursor: null }),
     });
 

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import type { Chat } from '../../api/generated';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
-import { isIndefinitePause } from '../../utils/chatPause';
+import { isAiPaused, isIndefinitePause } from '../../utils/chatPause';
 import { NextVisitBadge } from '../customers/NextVisitBadge';
 import { Badge } from '../ui';
 
@@ -22,10 +22,12 @@ function NeedsHumanBadge({ handedOffAt }: Pick<Chat, 'handedOffAt'>): ReactEleme
   return <Badge variant="danger" icon="hand-left" label={label} />;
 }
 
-function PauseBadge({ aiPausedUntil }: { aiPausedUntil: string }): ReactElement {
+function PauseBadge({ aiPausedUntil }: { aiPausedUntil: string }): ReactElement | null {
   const { t } = useTranslation('chats');
   const { formatDate, formatTime, getDayOffset } = useFormatters();
   const now = useNow();
+  // Offline, no event reports the end of the pause.
+  if (!isAiPaused({ aiPausedUntil }, now)) return null;
   if (isIndefinitePause(aiPausedUntil)) return <Badge icon="pause" label={t('badges.paused')} />;
 
   const endsToday = getDayOffset(aiPausedUntil, now) === 0;

@@ -22,8 +22,9 @@ export function useMarkChatRead(chat: Chat | undefined): void {
     retry: 2,
   });
 
-  const { id: chatId, unreadCount = 0 } = chat ?? {};
+  const { id: chatId, unreadCount = 0, lastMessageAt } = chat ?? {};
+  // A message that arrives during the request can leave unreadCount unchanged, hence lastMessageAt.
   useEffect(() => {
     if (chatId && unreadCount > 0 && isFocused && isInForeground && isOnline) markRead(chatId);
-  }, [chatId, unreadCount, isFocused, isInForeground, isOnline, markRead]);
+  }, [chatId, unreadCount, lastMessageAt, isFocused, isInForeground, isOnline, markRead]);
 }

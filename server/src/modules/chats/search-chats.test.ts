@@ -5,7 +5,7 @@ import { createChat, type TestChat } from '../../../test/chats.ts';
 import { it } from '../../../test/fixtures.ts';
 import { TEST_START_TIME, type TestServer } from '../../../test/test-server.ts';
 import { chats } from '../../db/schema/chats.ts';
-import { RECENT_CHAT_COUNT } from './search-chats.ts';
+import { SCAN_BATCH_SIZE } from './search-chats.ts';
 
 const OLD_CHAT = { lastMessageAt: subDays(TEST_START_TIME, 400) };
 
@@ -14,17 +14,15 @@ async function fillRecentChats(
   { database }: TestServer,
   { businessId, customerId, channel }: TestChat,
 ): Promise<void> {
-  await database
-    .insert(chats)
-    .values(
-      Array.from({ length: RECENT_CHAT_COUNT }, (_, index) => ({
-        businessId,
-        customerId,
-        channelId: channel.id,
-        externalChatId: String(index),
-        lastMessageAt: subDays(TEST_START_TIME, 1),
-      })),
-    );
+  await database.insert(chats).values(
+    Array.from({ length: SCAN_BATCH_SIZE }, (_, index) => ({
+      businessId,
+      customerId,
+      channelId: channel.id,
+      externalChatId: `${customerId}:${index}`,
+      lastMessageAt: subDays(TEST_START_TIME, 1),
+    })),
+  );
 }
 
 describe('chat search', () => {
@@ -129,6 +127,22 @@ describe('chat search', () => {
     const oldChat = await createChat(server, channel, { customer: { name: 'Wu' }, chat: OLD_CHAT });
 
     expect(await listAllIds(owner, '/chats', { search: 'wu' })).toEqual([oldChat.id]);
+  });
+
+  it('pages through matches in several scan batches without a gap or a repeat', async ({
+    server,
+    owner,
+    channel,
+    chat,
+  }) => {
+    const otherChat = await createChat(server, channel, { customer: { name: 'Tom Becker' } });
+    await fillRecentChats(server, chat);
+    await fillRecentChats(server, otherChat);
+
+    const ids = await listAllIds(owner, '/chats', { search: 'becker', limit: 70 });
+
+    expect(ids).toHaveLength(SCAN_BATCH_SIZE + 1);
+    expect(new Set(ids).size).toBe(ids.length);
   });
 
   it('lists every chat for a blank search', async ({ owner, chat }) => {

@@ -1,4 +1,15 @@
-import { and, desc, eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  inArray,
+  isNotNull,
+  isNull,
+  notInArray,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
 import { chats } from '../../db/schema/chats.ts';
 import { customers } from '../../db/schema/customers.ts';
@@ -8,7 +19,11 @@ import { isAtLeastAsRecentAs, isOlderThan, selectChatKeys, type Condition } from
 import type { ChatKey, ChatPosition } from './cursor.ts';
 import { createExcerpt, type Excerpt } from './excerpt.ts';
 
-export const RECENT_CHAT_COUNT = 300;
+export const SCAN_BATCH_SIZE = 100;
+const MAX_SCAN_BATCH_COUNT = 10;
+
+/** Below this many matches per batch, the index fills a page sooner than further batches. */
+const MIN_BATCH_MATCH_COUNT = 3;
 
 /** pg_trgm can use its index only for a term with three consecutive letters or digits. */
 const TRIGRAM_PATTERN = /[\p{L}\p{N}]{3}/u;
@@ -25,9 +40,9 @@ export interface ChatSearch {
 /** Two conditions on `chats` that select the same rows by different query plans. */
 interface MatchConditions {
   /** Reads the rows of one chat at a time. Fast if many chats match. */
-  byScan: SQL;
-  /** Collects every match from a trigram index. Fast if few chats match. */
-  byIndex: SQL | undefined;
+  byScan: Condition;
+  /** Collects every match from a trigram index. Undefined if no index can serve the term. */
+  byIndex: Condition;
 }
 
 /** The concatenation keeps the planner from reading the trigram index once for every chat. */
@@ -35,11 +50,18 @@ function excludeFromIndex(column: SQLWrapper): SQL {
   return sql`(${column} || '')`;
 }
 
-function createCustomerConditions(
+function isOwnMatchingMessage(term: string): Condition {
+  return and(
+    eq(messages.chatId, chats.id),
+    containsText(excludeFromIndex(messages.searchText), term),
+  );
+}
+
+function createMatchConditions(
   database: Database,
   { businessId, term }: ChatSearch,
-): MatchConditions {
-  const ownMatch = database
+): Record<ChatPosition['section'], MatchConditions> {
+  const ownCustomer = database
     .select({ id: customers.id })
     .from(customers)
     .where(
@@ -48,89 +70,87 @@ function createCustomerConditions(
         matchesCustomer(excludeFromIndex(customers.searchText), term),
       ),
     );
-  const allMatches = database
+  const allCustomers = database
     .select({ id: customers.id })
     .from(customers)
     .where(and(eq(customers.businessId, businessId), matchesCustomer(customers.searchText, term)));
-  return {
-    byScan: sql`${ownMatch} is not null`,
-    byIndex: sql`${chats.customerId} = any(array${allMatches})`,
-  };
-}
-
-function createMessageConditions(
-  database: Database,
-  { businessId, term }: ChatSearch,
-): MatchConditions {
-  const ownMatch = database
+  const ownMessage = database
     .select({ id: messages.id })
     .from(messages)
-    .where(
-      and(eq(messages.chatId, chats.id), containsText(excludeFromIndex(messages.searchText), term)),
-    )
+    .where(isOwnMatchingMessage(term))
     .limit(1);
-  const allMatches = database
+  const allMessages = database
     .select({ chatId: messages.chatId })
     .from(messages)
     .where(and(eq(messages.businessId, businessId), containsText(messages.searchText, term)));
+
+  // Unlike EXISTS and IN, scalar and array subqueries cannot be rewritten into another plan.
   return {
-    byScan: sql`${ownMatch} is not null`,
-    byIndex: TRIGRAM_PATTERN.test(term) ? sql`${chats.id} = any(array${allMatches})` : undefined,
+    customer: {
+      byScan: isNotNull(ownCustomer),
+      byIndex: sql`${chats.customerId} = any(array${allCustomers})`,
+    },
+    message: {
+      byScan: and(isNotNull(ownMessage), isNull(ownCustomer)),
+      byIndex: TRIGRAM_PATTERN.test(term)
+        ? and(
+            sql`${chats.id} = any(array${allMessages})`,
+            notInArray(chats.customerId, allCustomers),
+          )
+        : undefined,
+    },
   };
 }
 
-/** Scans the most recent chats, and uses the index only if they do not fill the page. */
+/** Scans recent chats in batches for as long as matches are frequent, and then uses the index. */
 async function findMatchingChats(
   database: Database,
   scope: Condition[],
   { byScan, byIndex }: MatchConditions,
   limit: number,
 ): Promise<ChatKey[]> {
-  const [boundary] = await selectChatKeys(database, scope, 1, RECENT_CHAT_COUNT - 1);
-  const recentKeys = await selectChatKeys(
-    database,
-    [...scope, boundary && isAtLeastAsRecentAs(boundary), byScan],
-    limit,
-  );
-  if (!boundary || !byIndex || recentKeys.length === limit) return recentKeys;
+  const keys: ChatKey[] = [];
+  let unscannedScope = scope;
 
-  const olderKeys = await selectChatKeys(
-    database,
-    [...scope, isOlderThan(boundary), byIndex],
-    limit - recentKeys.length,
-  );
-  return [...recentKeys, ...olderKeys];
+  for (let batchNumber = 1; batchNumber <= MAX_SCAN_BATCH_COUNT; batchNumber++) {
+    const [batchEnd] = await selectChatKeys(database, unscannedScope, 1, SCAN_BATCH_SIZE - 1);
+    const batchKeys = await selectChatKeys(
+      database,
+      [...unscannedScope, batchEnd && isAtLeastAsRecentAs(batchEnd), byScan],
+      limit - keys.length,
+    );
+    keys.push(...batchKeys);
+    if (!batchEnd || keys.length === limit) return keys;
+
+    unscannedScope = [...scope, isOlderThan(batchEnd)];
+    if (byIndex && keys.length / batchNumber < MIN_BATCH_MATCH_COUNT) break;
+  }
+
+  if (!byIndex) return keys;
+  return [
+    ...keys,
+    ...(await selectChatKeys(database, [...unscannedScope, byIndex], limit - keys.length)),
+  ];
 }
 
 /** Returns the chats that match by name or phone, then those that match only by message text. */
 export async function searchChats(database: Database, search: ChatSearch): Promise<ChatPosition[]> {
   const { filters, cursor, limit } = search;
-  const positions: ChatPosition[] = [];
+  const conditions = createMatchConditions(database, search);
 
-  async function appendSection(
+  async function searchSection(
     section: ChatPosition['section'],
-    conditions: MatchConditions,
-    exclusion?: SQL,
-  ): Promise<void> {
-    const scope = [
-      ...filters,
-      exclusion,
-      cursor?.section === section ? isOlderThan(cursor) : undefined,
-    ];
-    const keys = await findMatchingChats(database, scope, conditions, limit - positions.length);
-    positions.push(...keys.map((key) => ({ ...key, section })));
+    sectionLimit: number,
+  ): Promise<ChatPosition[]> {
+    const scope = [...filters, cursor?.section === section ? isOlderThan(cursor) : undefined];
+    const keys = await findMatchingChats(database, scope, conditions[section], sectionLimit);
+    return keys.map((key) => ({ ...key, section }));
   }
 
-  const customerConditions = createCustomerConditions(database, search);
-  if (cursor?.section !== 'message') await appendSection('customer', customerConditions);
-  if (positions.length < limit) {
-    await appendSection(
-      'message',
-      createMessageConditions(database, search),
-      sql`not (${customerConditions.byScan})`,
-    );
-  }
-  return positions;
+  const customerMatches =
+    cursor?.section === 'message' ? [] : await searchSection('customer', limit);
+  if (customerMatches.length === limit) return customerMatches;
+  return [...customerMatches, ...(await searchSection('message', limit - customerMatches.length))];
 }
 
 /** Returns, by chat id, the excerpt of each chat's latest message that contains `term`. */
@@ -140,21 +160,22 @@ export async function loadExcerpts(
   term: string,
 ): Promise<Map<string, Excerpt>> {
   if (chatIds.length === 0) return new Map();
-  const rows = await database
-    .selectDistinctOn([messages.chatId], {
-      chatId: messages.chatId,
-      body: messages.body,
-      foldedBody: sql<string>`${messages.searchText}`,
-    })
+  const latestMatch = database
+    .select({ body: messages.body, searchText: messages.searchText })
     .from(messages)
-    .where(
-      and(
-        inArray(messages.chatId, chatIds),
-        containsText(excludeFromIndex(messages.searchText), term),
-      ),
-    )
-    .orderBy(desc(messages.chatId), desc(messages.sequence));
+    .where(isOwnMatchingMessage(term))
+    .orderBy(desc(messages.sequence))
+    .limit(1)
+    .as('latest_match');
+  const rows = await database
+    .select({ chatId: chats.id, body: latestMatch.body, searchText: latestMatch.searchText })
+    .from(chats)
+    .crossJoinLateral(latestMatch)
+    .where(inArray(chats.id, chatIds));
   return new Map(
-    rows.map(({ chatId, body, foldedBody }) => [chatId, createExcerpt(body, foldedBody, term)]),
+    rows.map(({ chatId, body, searchText }) => [
+      chatId,
+      createExcerpt(body, searchText ?? '', term),
+    ]),
   );
 }

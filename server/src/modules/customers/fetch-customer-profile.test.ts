@@ -8,6 +8,7 @@ import { it } from '../../../test/fixtures.ts';
 import type { TestServer } from '../../../test/test-server.ts';
 import type { Channel } from '../../db/schema/channels.ts';
 import { customers } from '../../db/schema/customers.ts';
+import { enqueueProfileFetchesTask } from '../inbound/enqueue-profile-fetches.ts';
 
 async function sendFirstMessage(
   { fakes }: TestServer,
@@ -24,7 +25,7 @@ describe('fetchCustomerProfileJob', () => {
   it('stores the photo from the messenger as the avatar', async ({ server, owner, channel }) => {
     await sendFirstMessage(server, channel, { photo: SAMPLE_FILES.image });
 
-    await server.runPendingJobs();
+    await server.runPeriodicTasks([enqueueProfileFetchesTask]);
 
     const [customer] = await loadCustomers(server);
     const response = await owner.api.get(`/files/${customer?.avatarFileId ?? ''}`);
@@ -36,7 +37,7 @@ describe('fetchCustomerProfileJob', () => {
       name: 'Mei Chen',
     });
 
-    await server.runPendingJobs();
+    await server.runPeriodicTasks([enqueueProfileFetchesTask]);
 
     expect(await loadCustomers(server)).toMatchObject([{ name: 'Mei Chen' }]);
   });
@@ -47,7 +48,7 @@ describe('fetchCustomerProfileJob', () => {
     });
     await server.database.update(customers).set({ name: 'Mei (bangs)' });
 
-    await server.runPendingJobs();
+    await server.runPeriodicTasks([enqueueProfileFetchesTask]);
 
     expect(await loadCustomers(server)).toMatchObject([{ name: 'Mei (bangs)' }]);
   });

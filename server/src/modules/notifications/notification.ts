@@ -5,7 +5,7 @@ const visitChangeSchema = z.enum(['booked', 'moved', 'confirmed', 'cancelled']);
 /** An event that members are told about. It is stored as a job payload, so times are ISO 8601. */
 export const memberNotificationSchema = z.discriminatedUnion('event', [
   z.object({
-    event: z.enum(['handoff', 'handoff_reminder', 'unanswered_message']),
+    event: z.enum(['handoff', 'handoff_reminder', 'unanswered_message', 'send_failed']),
     businessId: z.string(),
     chatId: z.string(),
   }),

@@ -15,6 +15,7 @@ import { preferenceColumns } from './preferences.ts';
 const PREFERENCE_BY_EVENT: Record<MemberNotification['event'], keyof NotificationPreferences> = {
   handoff: 'handoffs',
   handoff_reminder: 'handoffs',
+  send_failed: 'handoffs',
   unanswered_message: 'unansweredMessages',
   visit_change: 'visitChanges',
   channel_error: 'channelErrors',

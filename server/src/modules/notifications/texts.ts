@@ -20,6 +20,12 @@ export const CHAT_EVENT_TEXTS = {
     pt: 'Enviou uma mensagem que a IA não vai responder.',
     de: 'Hat eine Nachricht geschickt, die die KI nicht beantwortet.',
   },
+  send_failed: {
+    en: 'A message from your team wasn’t sent.',
+    es: 'No se envió un mensaje de tu equipo.',
+    pt: 'Uma mensagem da sua equipe não foi enviada.',
+    de: 'Eine Nachricht deines Teams wurde nicht gesendet.',
+  },
 } satisfies Record<string, LocalizedText>;
 
 export const VISIT_CHANGE_TEXTS: Record<VisitChange, LocalizedText> = {
