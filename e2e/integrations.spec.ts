@@ -22,11 +22,15 @@ async function finishGuide(page: Page, kind: string): Promise<void> {
   await expect(page.getByTestId(`channel-card-${kind}`)).toContainText('Connected');
 }
 
-test('Acceptance check 2: a connected channel delivers into Chats', async ({ page, openApp }) => {
+test('Acceptance check 2: a connected channel delivers into Chats', async ({
+  page,
+  openApp,
+  t,
+}) => {
   const account = await createAccount();
   const channel = await connectTelegramBot(account);
   await openApp(account, '/chats');
-  await expect(page.getByRole('button', { name: 'Menu', exact: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: t('ui:menu') })).toBeVisible();
 
   const customer = await sendCustomerMessage(
     { channelId: channel.id, name: 'Priya Nair' },

@@ -54,7 +54,7 @@ defineScene('integrations/channel-error', async ({ page, openApp, t }) => {
   await captureScreen(page, 'integrations/banner');
 
   await fixButton.click();
-  await expect(page.getByText(t('integrations:status.error'))).toBeVisible();
+  await expect(page.getByText(t('integrations:status.error'), { exact: true })).toBeVisible();
 });
 
 defineScene('integrations/loading', async ({ page, openApp, t }) => {

@@ -46,7 +46,8 @@ export function createFakePages(store: FakeStore): Router {
     account.name = username;
     if (action === 'allow') query.set('code', createFakeLoginCode(account.id));
     else query.set('error', 'access_denied');
-    response.redirect(`${redirectUrl}?${query.toString()}`);
+    // redirect_uri has the dev server's loopback address, which a phone cannot reach.
+    response.redirect(`${new URL(redirectUrl).pathname}?${query.toString()}`);
   });
 
   router.get('/telegram/:username', (request, response) => {

@@ -8,6 +8,7 @@ import { it as baseIt } from '../../../test/fixtures.ts';
 import { CHANNEL_KINDS } from '../../adapters/messengers/messenger.ts';
 import { secrets, type Channel } from '../../db/schema/channels.ts';
 import { openStoredFile } from '../files/open-stored-file.ts';
+import { enqueueProfileFetchesTask } from '../inbound/enqueue-profile-fetches.ts';
 import { getActiveBusinessChannel } from './connections.ts';
 
 describe.for(CHANNEL_KINDS)('a %s channel', (kind) => {
@@ -53,6 +54,7 @@ describe.for(CHANNEL_KINDS)('a %s channel', (kind) => {
       text: 'Are you open today?',
     });
     await server.runPendingJobs();
+    await server.runPeriodicTasks([enqueueProfileFetchesTask]);
 
     expect((await owner.api.get('/chats')).body).toMatchObject({
       items: [{ customer: { name: 'Priya Nair' }, lastMessage: { sender: 'ai', status: 'sent' } }],

@@ -3,16 +3,15 @@ import type { SentMessageKey } from '../../adapters/messengers/channel-adapter.t
 import type { MessengerError } from '../../adapters/messengers/messenger.ts';
 import { messages, type Message } from '../../db/schema/messages.ts';
 import { reportChannelError } from '../channels/channel-errors.ts';
-import type { DeliveryDependencies } from '../delivery/deliver-messages.ts';
+import type { StateDependencies } from '../channels/channel-state.ts';
 import { publishMessageEvent } from '../delivery/message-events.ts';
-import { handOffChat } from '../handoffs/hand-off-chat.ts';
 import { findChannelMessage } from './find-message.ts';
 
 type StatusChange = Pick<Message, 'status' | 'failureCode'>;
 
-/** Statuses arrive in any order, so `delivered` and `deleted` are final. Returns false if it was. */
+/** Statuses arrive in any order, so `delivered` and `deleted` are final. Returns false for those. */
 async function updateStatus(
-  { database, events }: DeliveryDependencies,
+  { database, events }: StateDependencies,
   message: Message,
   change: StatusChange,
 ): Promise<boolean> {
@@ -40,7 +39,7 @@ function isEarlierAttempt(message: Message, externalMessageId: string): boolean 
 }
 
 export async function applyDeliveredStatus(
-  dependencies: DeliveryDependencies,
+  dependencies: StateDependencies,
   channelId: string,
   key: SentMessageKey,
 ): Promise<void> {
@@ -51,22 +50,18 @@ export async function applyDeliveredStatus(
 
 /** A platform can accept a send and report its failure later. */
 export async function applyFailedStatus(
-  dependencies: DeliveryDependencies,
+  dependencies: StateDependencies,
   channelId: string,
   key: SentMessageKey,
   error: MessengerError,
 ): Promise<void> {
   const message = await findChannelMessage(dependencies.database, channelId, key);
-  if (
-    !message ||
-    isEarlierAttempt(message, key.externalMessageId) ||
-    message.failureCode === error.kind
-  )
-    return;
-  if (!(await updateStatus(dependencies, message, { status: 'failed', failureCode: error.kind })))
-    return;
+  if (!message || message.failureCode === error.kind) return;
+  if (isEarlierAttempt(message, key.externalMessageId)) return;
 
-  if (message.sender === 'ai')
-    await handOffChat(dependencies, { chatId: message.chatId, reason: 'send_failed' });
-  await reportChannelError(dependencies, channelId, error);
+  const isUpdated = await updateStatus(dependencies, message, {
+    status: 'failed',
+    failureCode: error.kind,
+  });
+  if (isUpdated) await reportChannelError(dependencies, channelId, error);
 }

@@ -9,6 +9,7 @@ import { getOnlyRow } from '../../db/queries.ts';
 import type { Channel } from '../../db/schema/channels.ts';
 import { customers } from '../../db/schema/customers.ts';
 import { messages, type Message } from '../../db/schema/messages.ts';
+import { reportFailedSendsTask } from '../handoffs/report-failed-sends.ts';
 
 const it = baseIt.extend<{ channel: Channel }>({
   channel: async ({ server, owner }, use) =>
@@ -147,6 +148,7 @@ describe('a status', () => {
     const reply = getOnlyRow((await chat.loadMessages()).filter(({ sender }) => sender === 'ai'));
 
     await postStatus(server, chat.channel, reply, 'failed', 131026);
+    await server.runPeriodicTasks([reportFailedSendsTask]);
 
     expect(await chat.loadRow()).toMatchObject({ needsHuman: true, handoffReason: 'send_failed' });
   });
