@@ -7,3 +7,9 @@ input:focus,
 textarea:focus {
   outline: none;
 }
+
+/* Tailwind's base styles would override placeholderTextColor with a low-contrast gray. */
+input::placeholder,
+textarea::placeholder {
+  color: var(--textMuted);
+}

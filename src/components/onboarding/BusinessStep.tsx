@@ -10,7 +10,7 @@ import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useUpdateBusiness } from '../../hooks/useUpdateBusiness';
 import { BusinessFields } from '../settings/BusinessFields';
-import { FormBody, PageHeading, SubmitButton } from '../ui';
+import { FormBody, IconButton, PageHeading, SubmitButton } from '../ui';
 import { OnboardingLayout } from './OnboardingLayout';
 
 /** Until this step has been saved, the time zone and language are the phone's. */
@@ -27,7 +27,7 @@ function getInitialValues(business: Business): BusinessFormValues {
 }
 
 export function BusinessStep({ onComplete }: { onComplete: () => void }): ReactElement {
-  const { t } = useTranslation(['onboarding', 'common']);
+  const { t } = useTranslation(['onboarding', 'settings', 'common']);
   const { business } = useCurrentUser();
   const { confirmSignOut, isSigningOut } = useSignOut();
   const updateBusiness = useUpdateBusiness();
@@ -40,7 +40,15 @@ export function BusinessStep({ onComplete }: { onComplete: () => void }): ReactE
   return (
     <OnboardingLayout
       stepNumber={1}
-      headerAction={{ label: t('signOut'), onPress: confirmSignOut, disabled: isSigningOut }}
+      headerAction={
+        <IconButton
+          icon="log-out-outline"
+          tone="muted"
+          accessibilityLabel={t('settings:signOut.action')}
+          isLoading={isSigningOut}
+          onPress={confirmSignOut}
+        />
+      }
     >
       <FormBody
         footer={<SubmitButton label={t('common:actions.continue')} submission={submission} />}

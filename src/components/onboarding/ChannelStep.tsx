@@ -31,11 +31,16 @@ export function ChannelStep({ onBack, onComplete }: ChannelStepProps): ReactElem
     <OnboardingLayout
       stepNumber={2}
       onBack={selectedKind === null ? onBack : () => setSelectedKind(null)}
-      headerAction={{
-        label: t('skip'),
-        onPress: completeStep,
-        isLoading: updateBusiness.isPending,
-      }}
+      headerAction={
+        <Button
+          variant="link"
+          size="small"
+          label={t('skip')}
+          disabled={updateBusiness.isPending}
+          onPress={completeStep}
+          className="px-2.5"
+        />
+      }
     >
       {selectedKind === null ? (
         <FormBody

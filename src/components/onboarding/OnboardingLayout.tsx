@@ -4,14 +4,14 @@ import { View } from 'react-native';
 
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { mergeClassNames } from '../../utils/mergeClassNames';
-import { Button, OfflineBanner, Screen, ScreenHeader, type ButtonProps } from '../ui';
+import { OfflineBanner, Screen, ScreenHeader } from '../ui';
 
 const STEP_NUMBERS = [1, 2, 3];
 
 interface OnboardingLayoutProps extends PropsWithChildren {
   stepNumber: number;
   onBack?: () => void;
-  headerAction?: ButtonProps;
+  headerAction?: ReactElement;
 }
 
 export function OnboardingLayout({
@@ -29,11 +29,7 @@ export function OnboardingLayout({
         <ScreenHeader
           leading={onBack ? 'back' : 'none'}
           onLeadingPress={onBack}
-          trailing={
-            headerAction && (
-              <Button variant="link" size="small" className="px-2.5" {...headerAction} />
-            )
-          }
+          trailing={headerAction}
         />
         <View
           accessible

@@ -36,7 +36,6 @@ export function TeamList({
           {members.map(({ id, name, email, role }) => (
             <ListRow
               key={id}
-              hasChevron
               numberOfLines={1}
               leading={<Avatar name={name} size={40} />}
               title={id === currentUser.id ? t('ownName', { name }) : name}

@@ -25,10 +25,7 @@ export function BaseTextInput({ className, ...inputProps }: BaseTextInputProps):
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textMuted}
       // A line height would shift single-line text off center on iOS.
-      className={mergeClassNames(
-        'min-w-0 flex-1 font-light text-[16px] text-text placeholder:text-textMuted',
-        className,
-      )}
+      className={mergeClassNames('min-w-0 flex-1 font-light text-[16px] text-text', className)}
       {...inputProps}
     />
   );

@@ -23,7 +23,7 @@ import { useCurrentUser, useIsOwner } from '../../hooks/useCurrentUser';
 import type { RootScreenProps } from '../../navigation/types';
 
 export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): ReactElement {
-  const { t } = useTranslation(['settings', 'common']);
+  const { t } = useTranslation(['settings', 'assistant', 'common']);
   const { name, email, business } = useCurrentUser();
   const isOwner = useIsOwner();
   const { confirmSignOut, isSigningOut } = useSignOut();
@@ -51,6 +51,17 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
               title={business.name}
               subtitle={t('business.summary')}
               onPress={() => navigation.navigate('BusinessSettings')}
+              className="py-3"
+            />
+          )}
+          {isOwner && (
+            <ListRow
+              hasChevron
+              leading={<IconTile icon="time-outline" variant="success" size={44} />}
+              title={t('assistant:facts.title')}
+              subtitle={business.address ?? undefined}
+              numberOfLines={1}
+              onPress={() => navigation.navigate('BusinessFacts')}
               className="py-3"
             />
           )}
