@@ -17,7 +17,11 @@ function createProject(platform) {
     roots: ['<rootDir>/src', '<rootDir>/test'],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/mockNativeModules.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/resetAppState.ts'],
-    moduleNameMapper: { '\\.css$': '<rootDir>/test/emptyModule.ts' },
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/test/emptyModule.ts',
+      // A worklet of the package's CommonJS build captures all of react-native. Metro also uses src.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    },
     transformIgnorePatterns: [
       packagePattern.replace('(?!(', `(?!(${TRANSFORMED_PACKAGES.join('|')}|`),
       ...otherPatterns,

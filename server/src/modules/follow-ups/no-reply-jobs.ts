@@ -1,27 +1,12 @@
 import { subDays } from 'date-fns';
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { and, eq, lt, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
-import { definePreparedQuery } from '../../db/queries.ts';
 import { followUpJobs } from '../../db/schema/follow-ups.ts';
 import { listEnabledRules, type EnabledRule } from './enabled-rules.ts';
 import { isScheduled, PLANNED_COLUMNS, saveJobs } from './job-rows.ts';
 import { planDelayedJob } from './timing.ts';
 
 const CANCELLED_JOB_RETENTION_DAYS = 30;
-
-const getCancelQuery = definePreparedQuery((database) =>
-  database
-    .update(followUpJobs)
-    .set({ state: 'cancelled', reason: 'customer_replied' })
-    .where(
-      and(
-        eq(followUpJobs.chatId, sql.placeholder('chatId')),
-        eq(followUpJobs.trigger, 'no_reply'),
-        isScheduled,
-      ),
-    )
-    .prepare('cancel_no_reply_jobs'),
-);
 
 /** Call for each staff or AI message, and never for a system message. */
 export async function restartNoReplyJobs(
@@ -51,9 +36,19 @@ export async function restartNoReplyJobs(
     });
 }
 
-/** Call for each customer message. */
+/** Await the result, or embed it in the statement that stores a customer message. */
+export function buildNoReplyCancellation(
+  database: Database,
+  chatId: string | SQLWrapper,
+): SQLWrapper & PromiseLike<unknown> {
+  return database
+    .update(followUpJobs)
+    .set({ state: 'cancelled', reason: 'customer_replied' })
+    .where(and(eq(followUpJobs.chatId, chatId), eq(followUpJobs.trigger, 'no_reply'), isScheduled));
+}
+
 export async function cancelNoReplyJobs(database: Database, chatId: string): Promise<void> {
-  await getCancelQuery(database).execute({ chatId });
+  await buildNoReplyCancellation(database, chatId);
 }
 
 /** Recomputes when the rule's scheduled jobs are due. It creates none, so old chats get no message. */
