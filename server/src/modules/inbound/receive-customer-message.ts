@@ -8,7 +8,6 @@ import { linkCustomerByPhone } from '../booking/link-customers.ts';
 import { enqueueCrmSync } from '../crm/enqueue-crm-sync.ts';
 import { publishMessageEvent, type MessageReference } from '../delivery/message-events.ts';
 import { downloadMediaJob } from '../files/download-media.ts';
-import { cancelNoReplyJobs } from '../follow-ups/no-reply-jobs.ts';
 import { setFollowUpsEnabled } from '../follow-ups/opt-out.ts';
 import { isStopKeyword } from '../follow-ups/stop-keywords.ts';
 import { announceHandoff, recordHandoff, type Handoff } from '../handoffs/hand-off-chat.ts';
@@ -101,7 +100,6 @@ export async function receiveCustomerMessage(
   if (!storedMessage) return;
 
   publishMessageEvent(dependencies.events, 'message.created', storedMessage);
-  await cancelNoReplyJobs(dependencies.database, chat.id);
   if (handoff) announceHandoff(dependencies, handoff);
   if (response.type === 'ai_reply') startReply(dependencies, chat);
 }

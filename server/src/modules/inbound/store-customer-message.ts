@@ -6,6 +6,7 @@ import { addToDatabaseTime, definePreparedQuery } from '../../db/queries.ts';
 import { chats } from '../../db/schema/chats.ts';
 import { messages } from '../../db/schema/messages.ts';
 import type { MessageReference } from '../delivery/message-events.ts';
+import { buildNoReplyCancellation } from '../follow-ups/no-reply-jobs.ts';
 
 /** Keeps an earlier deadline. A null replyDeadlineMs leaves the column as it is. */
 function startDeadline(column: PgColumn): SQL {
@@ -30,8 +31,11 @@ const getStoreQuery = definePreparedQuery((database) => {
     from ${lockedChat}
     on conflict (chat_id, external_message_id) do nothing
     returning id, chat_id`);
+  const cancelledFollowUps = database
+    .$with('cancelled_follow_ups', {})
+    .as(buildNoReplyCancellation(database, sql`(select chat_id from ${message})`).getSQL());
   return database
-    .with(lockedChat, message)
+    .with(lockedChat, message, cancelledFollowUps)
     .update(chats)
     .set({
       lastMessageAt: sql`${placeholder('now')}`,
@@ -47,8 +51,8 @@ const getStoreQuery = definePreparedQuery((database) => {
 });
 
 /**
- * Stores the message and updates its chat in one statement. Returns undefined for a repeated
- * delivery. replyDeadlineMs is null if the AI will not answer.
+ * In one statement: stores the message, updates its chat and cancels the no-reply follow-ups.
+ * Returns undefined for a repeated delivery. replyDeadlineMs is null if the AI will not answer.
  */
 export async function storeCustomerMessage(
   database: Database,
