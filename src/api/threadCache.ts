@@ -5,15 +5,21 @@ import { queryClient } from './queryClient';
 
 export const THREAD_PAGE_SIZE = 50;
 
-/** The cache holds a window of a thread. Scrolling beyond it drops the page at its other end. */
-export const MAX_THREAD_PAGES = 10;
+/** The cache holds a window of a thread. Scrolling beyond it drops pages at its other end. */
+const MAX_THREAD_PAGES = 10;
+
+// FlashList keeps its scroll position only when the row count changes. Dropping one page for each
+// page that loads would leave the count as it was.
+const DROPPED_PAGE_COUNT = 2;
 
 const CLOSED_THREAD_PAGES = 2;
+
+export type PageDirection = 'older' | 'newer';
 
 /** Without a cursor it selects the newest page. */
 export interface ThreadPageParam {
   cursor?: string;
-  direction?: 'older' | 'newer';
+  direction?: PageDirection;
 }
 
 /** The pages, and the messages in each, are newest first. */
@@ -99,6 +105,29 @@ export function insertCachedMessageIfAbsent(message: Message): void {
   });
 }
 
+function slicePages(
+  { pages, pageParams }: ThreadData,
+  startIndex: number,
+  endIndex?: number,
+): ThreadData {
+  return {
+    pages: pages.slice(startIndex, endIndex),
+    pageParams: pageParams.slice(startIndex, endIndex),
+  };
+}
+
+/** If the window is full, drops the pages farthest from the one about to load in `direction`. */
+export function dropDistantPages(chatId: string, direction: PageDirection): void {
+  queryClient.setQueryData<ThreadData>(getThreadQueryKey(chatId), (data) => {
+    if (!data || data.pages.length < MAX_THREAD_PAGES) {
+      return undefined;
+    }
+    return direction === 'older'
+      ? slicePages(data, DROPPED_PAGE_COUNT)
+      : slicePages(data, 0, -DROPPED_PAGE_COUNT);
+  });
+}
+
 /** Keeps the newest pages of a closed thread, so that it reopens at its latest message. */
 export function trimCachedThread(chatId: string): void {
   const queryKey = getThreadQueryKey(chatId);
@@ -106,10 +135,7 @@ export function trimCachedThread(chatId: string): void {
   if (data?.pages[0]?.previousCursor) {
     queryClient.removeQueries({ queryKey });
   } else if (data) {
-    queryClient.setQueryData<ThreadData>(queryKey, {
-      pages: data.pages.slice(0, CLOSED_THREAD_PAGES),
-      pageParams: data.pageParams.slice(0, CLOSED_THREAD_PAGES),
-    });
+    queryClient.setQueryData<ThreadData>(queryKey, slicePages(data, 0, CLOSED_THREAD_PAGES));
   }
 }
 

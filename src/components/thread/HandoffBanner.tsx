@@ -18,8 +18,7 @@ export function HandoffBanner({ chat }: { chat: Chat }): ReactElement {
   const waitMinutes = Math.max(1, differenceInMinutes(now, chat.handedOffAt ?? chat.lastMessageAt));
 
   function handBackToAi(): void {
-    // A paused AI would leave the customer waiting, so handing back also ends a pause.
-    updateChat({ needsHuman: false, aiPausedUntil: null }, { onError: showErrorToast });
+    updateChat({ needsHuman: false }, { onError: showErrorToast });
   }
 
   return (

@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 
 import { resetCachedThread } from '../../api/threadCache';
-import type { ThreadQuery } from '../../hooks/thread/useThreadMessages';
+import { loadAdjacentPage, type ThreadQuery } from '../../hooks/thread/useThreadMessages';
 import type { ThreadRow } from '../../utils/threadRows';
 import { Button, Spinner } from '../ui';
 import { JumpToLatestButton } from './JumpToLatestButton';
@@ -42,18 +42,19 @@ function getRowType(row: ThreadRow): string {
 }
 
 /** Has one height in every state, so that a change of state does not move the rows below it. */
-function OlderMessagesIndicator({ query }: { query: ThreadQuery }): ReactElement {
+function OlderMessagesIndicator({
+  query,
+  onLoad,
+}: {
+  query: ThreadQuery;
+  onLoad: () => void;
+}): ReactElement {
   const { t } = useTranslation('thread');
   return (
     <View className="h-11 items-center justify-center">
       {query.isFetchingNextPage && <Spinner />}
       {query.hasNextPage && !query.isFetchingNextPage && (
-        <Button
-          variant="link"
-          size="small"
-          label={t('list.loadOlder')}
-          onPress={() => query.fetchNextPage()}
-        />
+        <Button variant="link" size="small" label={t('list.loadOlder')} onPress={onLoad} />
       )}
     </View>
   );
@@ -73,6 +74,9 @@ export function MessageList({
   const unseenCount = messages.filter(
     ({ sender, sequence }) => sender === 'customer' && sequence > (lastSeenSequence ?? Infinity),
   ).length;
+
+  const loadOlderPage = (): void => void loadAdjacentPage(chatId, query, 'older');
+  const loadNewerPage = (): void => void loadAdjacentPage(chatId, query, 'newer');
 
   function showLatestMessage(): void {
     if (hasNewerMessages) void resetCachedThread(chatId);
@@ -121,13 +125,9 @@ export function MessageList({
           startRenderingFromBottom: true,
           autoscrollToBottomThreshold: hasNewerMessages ? undefined : FOLLOW_THRESHOLD,
         }}
-        onStartReached={
-          query.hasNextPage ? () => void query.fetchNextPage({ cancelRefetch: false }) : null
-        }
+        onStartReached={query.hasNextPage ? loadOlderPage : null}
         onStartReachedThreshold={1}
-        onEndReached={
-          hasNewerMessages ? () => void query.fetchPreviousPage({ cancelRefetch: false }) : null
-        }
+        onEndReached={hasNewerMessages ? loadNewerPage : null}
         onEndReachedThreshold={1}
         onScroll={trackScrollPosition}
       />

@@ -3,10 +3,11 @@ import { useEffect } from 'react';
 
 import { listMessages, type Message, type MessagePage } from '../../api/generated';
 import {
+  dropDistantPages,
   getThreadQueryKey,
-  MAX_THREAD_PAGES,
   THREAD_PAGE_SIZE,
   trimCachedThread,
+  type PageDirection,
   type ThreadData,
   type ThreadPageParam,
 } from '../../api/threadCache';
@@ -27,6 +28,19 @@ function selectMessages({ pages }: ThreadData): Message[] {
   return pages.flatMap((page) => page.items).reverse();
 }
 
+/** Extends the cached window by one page, unless a fetch is in progress. */
+export async function loadAdjacentPage(
+  chatId: string,
+  query: ThreadQuery,
+  direction: PageDirection,
+): Promise<void> {
+  const fetchPage = direction === 'older' ? query.fetchNextPage : query.fetchPreviousPage;
+  if (!query.isFetching) {
+    dropDistantPages(chatId, direction);
+    await fetchPage();
+  }
+}
+
 /** Returns the loaded messages, oldest first. The query's next page is the older one. */
 export function useThreadMessages(chatId: string): ThreadQuery {
   const query = useInfiniteQuery({
@@ -42,7 +56,6 @@ export function useThreadMessages(chatId: string): ThreadQuery {
     initialPageParam: NEWEST_PAGE,
     getNextPageParam: getOlderPageParam,
     getPreviousPageParam: getNewerPageParam,
-    maxPages: MAX_THREAD_PAGES,
     select: selectMessages,
     // Structural sharing compares by index, so one insertion would copy, and re-render, every message.
     structuralSharing: false,

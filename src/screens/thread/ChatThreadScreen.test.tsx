@@ -13,6 +13,7 @@ import {
 } from '../../../test/thread';
 import type { Message } from '../../api/generated';
 import { updateDraft } from '../../stores/draftsStore';
+import { addOutboxEntry } from '../../stores/outboxStore';
 
 const STAFF_MESSAGE = createMessage(1, { sender: 'staff', staffName: 'Ines', status: 'sent' });
 
@@ -176,6 +177,30 @@ describe('composer', () => {
     expect(await screen.findByTestId('outbox-row')).toHaveTextContent(
       /On my way.*Sends when you’re online/,
     );
+  });
+
+  it('hides the unsent message of another user', async () => {
+    addOutboxEntry({
+      idempotencyKey: 'key-1',
+      userId: 'another-user',
+      chatId: THREAD_CHAT.id,
+      body: 'Private',
+      attachment: null,
+      createdAt: new Date().toISOString(),
+    });
+
+    await renderThread();
+
+    expect(screen.queryByText('Private')).toBeNull();
+  });
+
+  it('puts the AI’s draft in the composer', async () => {
+    fakeServer.stubResponse('POST /chats/:id/draft', { text: 'We open at 9.' });
+    await renderThread();
+
+    await pressButton('Draft a reply with AI');
+
+    expect(await screen.findByDisplayValue('We open at 9.')).toBeOnTheScreen();
   });
 
   it('names the limit of a text that is too long', async () => {
