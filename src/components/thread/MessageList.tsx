@@ -12,11 +12,11 @@ import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-n
 
 import { resetCachedThread } from '../../api/threadCache';
 import { loadAdjacentPage, type ThreadQuery } from '../../hooks/thread/useThreadMessages';
-import type { ThreadRow } from '../../utils/threadRows';
 import { Button, Spinner } from '../ui';
 import { JumpToLatestButton } from './JumpToLatestButton';
 import { MessageRow } from './MessageRow';
 import { OutboxRow } from './OutboxRow';
+import type { ThreadRow } from './threadRows';
 
 /** Within this fraction of its height from the end, the list follows new messages. */
 const FOLLOW_THRESHOLD = 0.2;
@@ -120,7 +120,7 @@ export function MessageList({
         renderItem={renderRow}
         keyExtractor={getRowKey}
         getItemType={getRowType}
-        ListHeaderComponent={<OlderMessagesIndicator query={query} />}
+        ListHeaderComponent={<OlderMessagesIndicator query={query} onLoad={loadOlderPage} />}
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,
           autoscrollToBottomThreshold: hasNewerMessages ? undefined : FOLLOW_THRESHOLD,

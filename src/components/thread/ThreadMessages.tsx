@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useOutboxEntries } from '../../hooks/thread/useOutboxEntries';
 import { useThreadMessages } from '../../hooks/thread/useThreadMessages';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { buildThreadRows } from '../../utils/threadRows';
 import { Banner, EmptyState, QueryContent } from '../ui';
 import { AudioPlaybackProvider } from './AudioPlaybackProvider';
 import { MessageList, type MessageListHandle } from './MessageList';
 import { ThreadSkeleton } from './ThreadSkeleton';
+import { buildThreadRows } from './threadRows';
 
 interface ThreadMessagesProps {
   listRef: Ref<MessageListHandle>;

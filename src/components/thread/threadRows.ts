@@ -1,7 +1,7 @@
 import { differenceInMinutes, isSameDay } from 'date-fns';
 
-import type { Message } from '../api/generated';
-import type { OutboxEntry } from '../stores/outboxStore';
+import type { Message } from '../../api/generated';
+import type { OutboxEntry } from '../../stores/outboxStore';
 
 const MAX_GROUP_GAP_MINUTES = 5;
 

@@ -1,5 +1,5 @@
-import { CHAT_ID, createMessage } from '../../test/thread';
-import type { Message } from '../api/generated';
+import { CHAT_ID, createMessage } from '../../../test/thread';
+import type { Message } from '../../api/generated';
 import { buildThreadRows } from './threadRows';
 
 function createMessageAt(
