@@ -7,7 +7,6 @@ import { View } from 'react-native';
 import type { ServiceSuggestion, WeeklyHours } from '../../../api/generated';
 import { useSetUpCalendar } from '../../../hooks/booking/useSetUpCalendar';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
-import { useFormatters } from '../../../hooks/useFormatters';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import {
   FieldMessage,
@@ -37,7 +36,6 @@ export function CalendarSetupForm({
   onDone,
 }: CalendarSetupFormProps): ReactElement {
   const { t } = useTranslation('booking');
-  const { formatDuration } = useFormatters();
   const currentUser = useCurrentUser();
   const mutation = useSetUpCalendar();
   const form = useForm({
@@ -50,10 +48,7 @@ export function CalendarSetupForm({
   });
   const { field: servicesField } = useController({ control: form.control, name: 'serviceNames' });
   const { field: hoursField } = useController({ control: form.control, name: 'workingHours' });
-  const serviceOptions = suggestions.map(({ name, durationMinutes }) => ({
-    id: name,
-    name: `${name} · ${formatDuration(durationMinutes)}`,
-  }));
+  const serviceOptions = suggestions.map(({ name }) => ({ id: name, name }));
   useUnsavedChangesGuard(form.formState.isDirty);
 
   const submission = useFormSubmit(form, async ({ serviceNames, ...specialist }) => {

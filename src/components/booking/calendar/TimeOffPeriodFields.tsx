@@ -54,20 +54,20 @@ export function TimeOffPeriodFields({
         />
       </ListGroup>
       {values.isAllDay ? (
-        <View className="flex-row gap-3">
+        <View className="flex-row flex-wrap gap-3">
           <DateField
             label={t('timeOff.firstDay')}
             range={range}
             value={values.firstDate}
             onChange={selectFirstDate}
-            className="flex-1"
+            className="grow basis-40"
           />
           <DateField
             label={t('timeOff.lastDay')}
             range={{ ...range, firstDate: values.firstDate }}
             value={values.lastDate}
             onChange={(lastDate) => onChange({ ...values, lastDate })}
-            className="flex-1"
+            className="grow basis-40"
           />
         </View>
       ) : (
