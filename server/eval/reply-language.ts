@@ -68,7 +68,7 @@ function sampleChats(rows: Row[]): SampleChat[] {
       { minLength: MESSAGES_PER_CHAT, maxLength: MESSAGES_PER_CHAT },
     );
     return fc
-      .sample(chatRows, { numRuns: CHATS_PER_LANGUAGE, seed, unbiased: true })
+      .sample(fc.noBias(chatRows), { numRuns: CHATS_PER_LANGUAGE, seed })
       .map((sample) => toSampleChat(language, sample));
   });
 }

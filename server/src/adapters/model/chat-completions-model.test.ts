@@ -135,7 +135,9 @@ describe('createChatCompletionsModel', () => {
   it('rejects with the abort reason while the server is still generating', async () => {
     const controller = new AbortController();
     const reason = new Error('deadline exceeded');
-    const { model } = await startModelServer(() => controller.abort(reason));
+    const { model } = await startModelServer(() => {
+      controller.abort(reason);
+    });
 
     await expect(model.createCompletion({ ...REQUEST, signal: controller.signal })).rejects.toBe(
       reason,

@@ -12,7 +12,9 @@ const PRICE_FAQ = buildFaq('How much is a haircut?', 'A haircut is $55.');
 const VALID_JSON = JSON.stringify({ reply: 'Yes.', isUncertain: false, faqIds: [], action: null });
 
 const model = createFakeModel();
-beforeEach(() => model.reset());
+beforeEach(() => {
+  model.reset();
+});
 
 type RequestOverrides = Partial<ReplyRequest> & {
   earlierMessages?: Parameters<typeof buildHistory>[0];
