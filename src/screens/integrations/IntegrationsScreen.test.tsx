@@ -27,7 +27,7 @@ describe('Integrations', () => {
     const { emitServerEvent } = await renderApp({ path: 'integrations' });
     await screen.findByText('Connected');
 
-    await emitServerEvent({ type: 'channel.status', channel: REVOKED_BOT });
+    emitServerEvent({ type: 'channel.status', channel: REVOKED_BOT });
 
     expect(await screen.findByText(/Telegram signed Foyer out/)).toBeOnTheScreen();
   });
@@ -64,7 +64,7 @@ describe('Integrations', () => {
     await renderApp({ path: 'integrations' });
     await screen.findByText('WhatsApp');
 
-    await setOnline(false);
+    setOnline(false);
 
     expect(screen.getByRole('button', { name: 'Connect WhatsApp' })).toBeDisabled();
   });
