@@ -7,7 +7,7 @@ CREATE TYPE "public"."onboarding_step" AS ENUM('business', 'channel', 'tone', 'd
 CREATE TYPE "public"."channel_kind" AS ENUM('telegram_bot', 'telegram_business', 'whatsapp', 'instagram');--> statement-breakpoint
 CREATE TYPE "public"."connection_status" AS ENUM('disconnected', 'connecting', 'connected', 'error');--> statement-breakpoint
 CREATE TYPE "public"."handoff_reason" AS ENUM('keyword', 'uncertain', 'unverified_content', 'reply_limit', 'timeout', 'model_error', 'send_failed', 'channel_error', 'attachment', 'booking_unavailable', 'booking_cutoff', 'visit_not_found', 'staff_request');--> statement-breakpoint
-CREATE TYPE "public"."follow_up_reason" AS ENUM('customer_replied', 'upcoming_visit', 'needs_human', 'opted_out', 'rule_disabled', 'rule_changed', 'rule_deleted', 'visit_cancelled', 'visit_started', 'visit_not_completed', 'calendar_disconnected', 'booked_too_late', 'quiet_hours', 'overdue', 'already_sent', 'no_chat', 'channel_error', 'recipient_unreachable', 'window_closed', 'transient', 'unknown_outcome', 'rejected', 'expired');--> statement-breakpoint
+CREATE TYPE "public"."follow_up_reason" AS ENUM('customer_replied', 'chat_hidden', 'upcoming_visit', 'needs_human', 'opted_out', 'rule_disabled', 'rule_changed', 'rule_deleted', 'visit_cancelled', 'visit_started', 'visit_not_completed', 'calendar_disconnected', 'booked_too_late', 'quiet_hours', 'overdue', 'already_sent', 'no_chat', 'channel_error', 'recipient_unreachable', 'window_closed', 'transient', 'unknown_outcome', 'rejected', 'expired');--> statement-breakpoint
 CREATE TYPE "public"."follow_up_state" AS ENUM('scheduled', 'sent', 'cancelled', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."follow_up_trigger" AS ENUM('no_reply', 'reminder', 'post_visit');--> statement-breakpoint
 CREATE TYPE "public"."integration_kind" AS ENUM('booking', 'crm');--> statement-breakpoint
@@ -307,6 +307,7 @@ CREATE TABLE "follow_up_rules" (
 	"template" text NOT NULL,
 	"translations" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"enabled" boolean DEFAULT true NOT NULL,
+	"planned_timezone" text,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
