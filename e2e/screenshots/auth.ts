@@ -42,6 +42,9 @@ test('accepting an invitation', async ({ page, openApp, t }) => {
     client,
     body: { email: 'leo@example.com', role: 'staff' },
   });
+  await page.goto(data.invitation.url);
+  await captureScreen(page, 'auth/invitation-page');
+
   await openApp(null, '/invitation?code=WRONG-CODE');
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'auth/invitation-invalid');

@@ -62,3 +62,10 @@ test('reporting an issue', async ({ page, openApp, t }) => {
   await expect(page.getByText(t('settings:report.sentTitle'))).toBeVisible();
   await captureScreen(page, 'report/sent');
 });
+
+defineScene('settings/time-picker', async ({ page, openApp, t }) => {
+  await openApp(await createAccount(), '/settings');
+  await page.getByRole('button', { name: t('assistant:facts.title') }).click();
+  await page.getByRole('button', { name: /\d:00/ }).first().click();
+  await expect(page.getByRole('radio', { name: ':55' })).toBeInViewport();
+});

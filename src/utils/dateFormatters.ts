@@ -35,7 +35,7 @@ export interface DateFormatters {
   formatTime: (value: DateInput) => string;
   /** Formats a wall-clock time given as `HH:mm`. */
   formatTimeOfDay: (timeOfDay: string) => string;
-  /** Formats an hour from 0 to 23 without minutes. */
+  /** Formats an hour from 0 to 23 in its shortest form: 3 PM, or 15. */
   formatHour: (hour: number) => string;
   /** Formats a weekday from 0 (Sunday) to 6. */
   formatWeekday: (weekday: number, style?: WeekdayStyle) => string;
@@ -90,14 +90,20 @@ export function createDateFormatters({
     return usDate.replace(/(\d+)\/(\d+)\/(\d+)/, '$3-$1-$2');
   }
 
+  function formatHour(hour: number): string {
+    const options = { ...hourOptions, timeZone: 'UTC' };
+    const is24HourClock = formatInZone('2023-01-01T13:00:00Z', options).includes('13');
+    if (is24HourClock) return String(hour).padStart(2, '0');
+    return formatInZone(new Date(Date.UTC(2023, 0, 1, hour)), options);
+  }
+
   return {
     toCalendarDate,
     formatDate: (value, style = 'medium') => formatInZone(value, DATE_STYLES[style]),
     formatTime: (value) => formatInZone(value, timeOptions),
     formatTimeOfDay: (timeOfDay) =>
       formatInZone(`2023-01-01T${timeOfDay}:00Z`, { ...timeOptions, timeZone: 'UTC' }),
-    formatHour: (hour) =>
-      formatInZone(new Date(Date.UTC(2023, 0, 1, hour)), { ...hourOptions, timeZone: 'UTC' }),
+    formatHour,
     // 1 January 2023 is a Sunday.
     formatWeekday: (weekday, style = 'weekday') =>
       formatInZone(new Date(Date.UTC(2023, 0, 1 + weekday)), {
