@@ -37,7 +37,7 @@ export async function* transcodeOpusToMp3(
     if (samplesDecoded > 0) yield encoder.encode(channelData.slice(0, 1)).slice();
     yield encoder.finalize().slice();
   } finally {
-    await decoder.free();
+    decoder.free();
   }
 }
 
