@@ -143,16 +143,14 @@ export async function connectCalendar(
   const specialistId = getId('Nora');
 
   const postVisit = (fields = {}): Promise<Response> =>
-    api
-      .post('/visits')
-      .send({
-        customerId,
-        serviceId,
-        specialistId,
-        startsAt: getFridayTime('10:00'),
-        notifyCustomer: false,
-        ...fields,
-      });
+    api.post('/visits').send({
+      customerId,
+      serviceId,
+      specialistId,
+      startsAt: getFridayTime('10:00'),
+      notifyCustomer: false,
+      ...fields,
+    });
   return {
     integrationId,
     serviceId,

@@ -168,8 +168,9 @@ export async function seedBooking(context: SeedContext): Promise<void> {
   const site = fakes.easyAppointments.getSite(SEEDED_SITE_NAME, business.timezone);
   const seedVisits = listSeedVisits(toLocalDate(clock.now(), business.timezone));
   const appointmentIds: number[] = [];
-  for (const seedVisit of seedVisits)
+  for (const seedVisit of seedVisits) {
     appointmentIds.push(await addSeedAppointment(context, site, seedVisit));
+  }
 
   await connectIntegration(dependencies, business.id, {
     provider: 'easy_appointments',
@@ -196,7 +197,8 @@ export async function seedBooking(context: SeedContext): Promise<void> {
         ),
       )
       .returning();
-    if (customerName === 'Sofia Alvarez' && marks.bookedBy === 'ai')
+    if (customerName === 'Sofia Alvarez' && marks.bookedBy === 'ai') {
       await attachToConfirmationMessage(context, getOnlyRow(rows));
+    }
   }
 }

@@ -67,13 +67,13 @@ function createAccessCheck(site: FakeSite, clock: Clock): RequestHandler {
       ...site.requests.filter(({ receivedAt }) => receivedAt > windowStart),
       { url: request.url, receivedAt: clock.now() },
     ];
+    const isAuthorized =
+      site.mode !== 'refuses_key' &&
+      request.headers.authorization === `Bearer ${FAKE_EASY_APPOINTMENTS_API_KEY}`;
     if (site.mode === 'down') response.sendStatus(503);
     else if (site.requests.length > RATE_LIMIT.requestCount) response.sendStatus(429);
-    else if (
-      site.mode === 'refuses_key' ||
-      request.headers.authorization !== `Bearer ${FAKE_EASY_APPOINTMENTS_API_KEY}`
-    )
-      response.status(401).send('You are not authorized to use the API.');
+    else if (!isAuthorized) response.status(401).send('You are not authorized to use the API.');
+    else if (site.mode === 'hangs') site.heldRequests.push(next);
     else next();
   };
 }
@@ -97,6 +97,10 @@ function saveAppointment(
 
   const fault = site.nextWriteFault;
   site.nextWriteFault = null;
+  if (fault === 'rejected') {
+    sendValidationError(response);
+    return;
+  }
   if (fault === 'request_lost') {
     response.destroy();
     return;
@@ -111,6 +115,7 @@ function saveAppointment(
     addAppointment(site, { ...input, customerId: otherClient.id, notes: null });
   }
   const appointment = existing ? Object.assign(existing, input) : addAppointment(site, input);
+  if (fault === 'hangs_afterwards') site.mode = 'hangs';
   if (fault === 'response_lost') response.destroy();
   else response.status(existing ? 200 : 201).json(appointment);
 }
@@ -136,12 +141,13 @@ export function createSiteApi(site: FakeSite, clock: Clock): Router {
     const { providerId, serviceId, date } = querySchema.parse(request.query);
     const provider = site.providers.find(({ id }) => id === providerId);
     const service = site.services.find(({ id }) => id === serviceId);
-    if (provider && service && date)
+    if (provider && service && date) {
       response.json(listAvailableHours(site, service, provider, date, clock.now()));
-    else
+    } else {
       response
         .status(500)
         .json({ success: false, message: 'The provided ID was not found in the database.' });
+    }
   });
 
   router.post('/customers', (request, response) => {

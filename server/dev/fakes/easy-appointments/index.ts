@@ -42,6 +42,7 @@ export async function startFakeEasyAppointments({
       baseUrl: `http://127.0.0.1:${port}/${name}`,
       mode: 'normal',
       nextWriteFault: null,
+      heldRequests: [],
       requests: [],
     };
     sites.set(name, site);
@@ -49,16 +50,24 @@ export async function startFakeEasyAppointments({
   }
 
   function saveState(): void {
-    if (stateFile)
+    if (stateFile) {
       writeFileSync(
         stateFile,
         JSON.stringify({ port, sites: { ...state.sites, ...Object.fromEntries(sites) } }),
       );
+    }
   }
 
   app.use('/:name/index.php/api/v1', (request, response, next) => {
     response.once('close', saveState);
     createSiteApi(getSite(request.params.name), clock)(request, response, next);
   });
-  return { getSite, close: () => closeHttpServer(httpServer) };
+  return {
+    getSite,
+    close() {
+      // A site in mode `hangs` would never end its requests.
+      httpServer.closeAllConnections();
+      return closeHttpServer(httpServer);
+    },
+  };
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { toInstant } from '../../../src/zoned-time.ts';
 
 export const FAKE_EASY_APPOINTMENTS_API_KEY = 'fake-easy-appointments-key';
-export const FAKE_SITE_MODES = ['normal', 'down', 'refuses_key'] as const;
+export const FAKE_SITE_MODES = ['normal', 'down', 'hangs', 'refuses_key'] as const;
 
 export const localDateTimeSchema = z.string().regex(/^\d{4}-\d\d-\d\d \d\d:\d\d:\d\d$/);
 
@@ -69,8 +69,14 @@ type SiteRecords = z.infer<typeof siteRecordsSchema>;
 export interface FakeSite extends SiteRecords {
   baseUrl: string;
   mode: (typeof FAKE_SITE_MODES)[number];
-  /** Applies once: another client takes the slot first, or the connection drops before or after the write. */
-  nextWriteFault: 'slot_taken' | 'request_lost' | 'response_lost' | null;
+  /**
+   * Applies once: another client takes the slot first, the site rejects the write, the connection
+   * drops before or after it, or the site goes into mode `hangs` after it.
+   */
+  nextWriteFault:
+    'slot_taken' | 'rejected' | 'request_lost' | 'response_lost' | 'hangs_afterwards' | null;
+  /** Each function resumes one request that arrived in mode `hangs`. */
+  heldRequests: (() => void)[];
   /** The requests of the current rate-limit window. */
   requests: { url: string; receivedAt: Date }[];
 }

@@ -125,8 +125,9 @@ function answerDetailsQuestion(dialogue: Dialogue): BookingAnswer | null {
   if (
     openQuestion !== 'book' ||
     !isDetailsQuestion(dialogue, getLastBusinessMessage(dialogue)?.text)
-  )
+  ) {
     return null;
+  }
   if (text.includes('?') || hasKeyword(text, 'no')) return null;
   return requestAction({
     type: 'book',
@@ -139,17 +140,19 @@ function answerOpenQuestion(dialogue: Dialogue): BookingAnswer | null {
   const { text, openQuestion, offeredSlots, services } = dialogue;
   if (openQuestion === null) return null;
   const visitId = openQuestion === 'book' ? undefined : findVisitId(dialogue);
-  if (openQuestion === 'cancel' && hasKeyword(text, 'yes') && !hasKeyword(text, 'no'))
+  if (openQuestion === 'cancel' && hasKeyword(text, 'yes') && !hasKeyword(text, 'no')) {
     return requestAction({ type: 'cancel', visitId });
+  }
 
   const slotId = findChosenSlotId(dialogue);
-  if (slotId)
+  if (slotId) {
     return requestAction({
       type: openQuestion,
       slotId,
       visitId,
       ...collectCustomerDetails(dialogue),
     });
+  }
   if (hasPreferences(dialogue)) {
     const service =
       findByName(text, services) ?? services.find(({ name }) => name === offeredSlots[0]?.service);
@@ -168,12 +171,13 @@ function answerOpenQuestion(dialogue: Dialogue): BookingAnswer | null {
 function answerVisitRequest(dialogue: Dialogue): BookingAnswer | null {
   const { text } = dialogue;
   const visitId = findVisitId(dialogue);
-  if (hasKeyword(text, 'move'))
+  if (hasKeyword(text, 'move')) {
     return requestAction({
       type: visitId ? 'find_slots' : 'move',
       visitId,
       ...parsePreferences(dialogue),
     });
+  }
   if (hasKeyword(text, 'cancel')) return requestAction({ type: 'cancel', visitId });
 
   const isAnswerToReminder = getLastBusinessMessage(dialogue)?.sender === 'system';

@@ -21,6 +21,7 @@ export const bookingControls: SimulatorControl[] = [
     options: [
       { value: 'normal', label: 'Works' },
       { value: 'down', label: 'Down' },
+      { value: 'hangs', label: 'Never answers' },
       { value: 'refuses_key', label: 'Refuses the key' },
     ],
     getValue: (context) => getSeededSite(context).mode,

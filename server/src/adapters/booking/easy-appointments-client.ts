@@ -7,6 +7,7 @@ import {
   type ExternalBookingConnection,
 } from './booking-provider.ts';
 
+/** For the whole request, so that a response that arrives in slow chunks ends too. */
 const REQUEST_TIMEOUT_MS = 5000;
 const PAGE_SIZE = 2000;
 /** Ends the paging of a server that ignores the `page` parameter. */
@@ -22,23 +23,23 @@ interface ApiResponse {
 
 /** The REST API of one Easy!Appointments site. Every method rejects with BookingProviderError. */
 export interface EasyAppointmentsClient {
-  get<Body>(path: string, schema: z.ZodType<Body>, query: Query): Promise<Body>;
+  getJson<Body>(path: string, schema: z.ZodType<Body>, query: Query): Promise<Body>;
   /** Returns null for status 404. */
-  find<Item>(path: string, schema: z.ZodType<Item>): Promise<Item | null>;
+  findRecord<Item>(path: string, schema: z.ZodType<Item>): Promise<Item | null>;
   /** Reads every page, and requests only the fields of itemSchema. */
-  list<Item>(
+  listRecords<Item>(
     path: string,
     itemSchema: z.ZodObject & z.ZodType<Item>,
     query?: Query,
   ): Promise<Item[]>;
-  save<Item>(
+  saveRecord<Item>(
     method: 'POST' | 'PUT',
     path: string,
     schema: z.ZodType<Item>,
     json: unknown,
   ): Promise<Item>;
   /** Succeeds if the record does not exist. */
-  delete(path: string): Promise<void>;
+  deleteRecord(path: string): Promise<void>;
 }
 
 function getErrorKind(statusCode: number): BookingProviderErrorKind {
@@ -85,7 +86,7 @@ export function createEasyAppointmentsClient(
       const { statusCode, body } = await httpClient.sendRequest(url, {
         ...request,
         headers: { authorization: `Bearer ${apiKey}` },
-        timeoutMs: REQUEST_TIMEOUT_MS,
+        signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
       });
       return { path, statusCode, text: await body.text() };
     } catch (error) {
@@ -97,16 +98,20 @@ export function createEasyAppointmentsClient(
   }
 
   return {
-    async get(path, schema, query) {
+    async getJson(path, schema, query) {
       return parseBody(await sendApiRequest(path, query), schema);
     },
 
-    async find(path, schema) {
+    async findRecord(path, schema) {
       const response = await sendApiRequest(path);
       return response.statusCode === 404 ? null : parseBody(response, schema);
     },
 
-    async list<Item>(path: string, itemSchema: z.ZodObject & z.ZodType<Item>, query: Query = {}) {
+    async listRecords<Item>(
+      path: string,
+      itemSchema: z.ZodObject & z.ZodType<Item>,
+      query: Query = {},
+    ) {
       // Without `fields`, a provider record includes its Google token and CalDAV password.
       const pageQuery = {
         ...query,
@@ -130,11 +135,11 @@ export function createEasyAppointmentsClient(
       );
     },
 
-    async save(method, path, schema, json) {
+    async saveRecord(method, path, schema, json) {
       return parseBody(await sendApiRequest(path, {}, { method, json }), schema);
     },
 
-    async delete(path) {
+    async deleteRecord(path) {
       const response = await sendApiRequest(path, {}, { method: 'DELETE' });
       if (response.statusCode !== 404) assertSuccess(response);
     },

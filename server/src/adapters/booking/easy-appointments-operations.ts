@@ -26,8 +26,9 @@ export function getExternalId({
   id: string;
   externalId: string | null;
 }): string {
-  if (externalId === null)
+  if (externalId === null) {
     throw new BookingProviderError('rejected', `row ${id} has no externalId`);
+  }
   return externalId;
 }
 
@@ -55,7 +56,7 @@ export async function fetchStartTimes(
   specialist: Specialist,
   date: string,
 ): Promise<Date[]> {
-  const times = await client.get('availabilities', availabilitySchema, {
+  const times = await client.getJson('availabilities', availabilitySchema, {
     providerId: getExternalId(specialist),
     serviceId: getExternalId(service),
     date,
@@ -67,7 +68,7 @@ export async function fetchStartTimes(
  * The slot grid restarts after each appointment, and the endpoint cannot exclude the one being
  * moved. So a time is free if the listed slots and ownPeriods together cover it.
  */
-export async function isAvailable(
+export async function isTimeAvailable(
   client: EasyAppointmentsClient,
   time: AppointmentTime,
   ownPeriods: Period[],
@@ -91,7 +92,7 @@ async function hasConflict(
   record: AppointmentRecord,
   { service, specialist }: AppointmentTime,
 ): Promise<boolean> {
-  const dayRecords = await client.list('appointments', appointmentRecordSchema, {
+  const dayRecords = await client.listRecords('appointments', appointmentRecordSchema, {
     providerId: getExternalId(specialist),
     date: record.start.slice(0, 10),
   });
@@ -110,9 +111,10 @@ export async function verifyCreation(
   record: AppointmentRecord,
   time: AppointmentTime,
 ): Promise<AppointmentIds | null> {
-  if (!(await hasConflict(client, record, time)))
+  if (!(await hasConflict(client, record, time))) {
     return { externalId: record.id, externalClientId: record.customerId };
-  await client.delete(`appointments/${record.id}`);
+  }
+  await client.deleteRecord(`appointments/${record.id}`);
   return null;
 }
 
@@ -124,7 +126,12 @@ export async function verifyMove(
   formerFields: Partial<AppointmentRecord>,
 ): Promise<boolean> {
   if (!(await hasConflict(client, record, time))) return true;
-  await client.save('PUT', `appointments/${record.id}`, appointmentRecordSchema, formerFields);
+  await client.saveRecord(
+    'PUT',
+    `appointments/${record.id}`,
+    appointmentRecordSchema,
+    formerFields,
+  );
   return false;
 }
 
@@ -134,15 +141,15 @@ export async function findOrCreateClientId(
 ): Promise<string> {
   if (
     customer.bookingClientId !== null &&
-    (await client.find(`customers/${customer.bookingClientId}`, customerRecordSchema))
+    (await client.findRecord(`customers/${customer.bookingClientId}`, customerRecordSchema))
   ) {
     return customer.bookingClientId;
   }
   const fields = toCustomerFields(customer);
-  const [existingRecord] = await client.list('customers', customerRecordSchema, {
+  const [existingRecord] = await client.listRecords('customers', customerRecordSchema, {
     q: fields.email,
   });
   const record =
-    existingRecord ?? (await client.save('POST', 'customers', customerRecordSchema, fields));
+    existingRecord ?? (await client.saveRecord('POST', 'customers', customerRecordSchema, fields));
   return record.id;
 }

@@ -8,6 +8,7 @@ import {
   SlotUnavailableError,
   UnconfirmedWriteError,
   type AppointmentTime,
+  type BookingProviderErrorKind,
   type ExternalBookingConnection,
   type ExternalBookingProvider,
   type ExternalBookingSystem,
@@ -23,7 +24,7 @@ import {
   findOrCreateClientId,
   getExternalId,
   getTimezone,
-  isAvailable,
+  isTimeAvailable,
   toTimeFields,
   verifyCreation,
   verifyMove,
@@ -44,6 +45,11 @@ import { compareStarts, isWithinPeriod, listLocalDates, type Period } from './pe
 /** A site allows 100 requests in 120 s. The remainder is left for writes and the sync. */
 const AVAILABILITY_BUDGET = { requestCount: 60, windowSeconds: 120 };
 const MAX_CACHED_SITE_COUNT = 1000;
+const REFUSAL_KINDS = new Set<BookingProviderErrorKind>([
+  'unauthorized',
+  'rate_limited',
+  'rejected',
+]);
 
 function createProvider(
   client: EasyAppointmentsClient,
@@ -53,7 +59,7 @@ function createProvider(
   let externalSpecialists: ExternalSpecialist[] | undefined;
 
   async function listSpecialists(): Promise<ExternalSpecialist[]> {
-    externalSpecialists ??= (await client.list('providers', providerRecordSchema)).map(
+    externalSpecialists ??= (await client.listRecords('providers', providerRecordSchema)).map(
       toExternalSpecialist,
     );
     return externalSpecialists;
@@ -70,15 +76,28 @@ function createProvider(
     return startTimes.map((startsAt) => ({ specialist, startsAt }));
   }
 
-  async function assertAvailable(time: AppointmentTime, ownPeriods: Period[]): Promise<void> {
-    if (await isAvailable(client, time, ownPeriods)) return;
+  async function assertTimeAvailable(time: AppointmentTime, ownPeriods: Period[]): Promise<void> {
+    if (await isTimeAvailable(client, time, ownPeriods)) return;
     cache.clear();
     throw new SlotUnavailableError(time);
   }
 
-  async function runWrite<Result>(write: () => Promise<Result>): Promise<Result> {
+  /** Only the site's refusal proves that a write had no effect. */
+  async function sendWrite<Result>(write: () => Promise<Result>): Promise<Result> {
     try {
       return await write();
+    } catch (error) {
+      const isUnconfirmed = error instanceof BookingProviderError && !REFUSAL_KINDS.has(error.kind);
+      throw isUnconfirmed ? new UnconfirmedWriteError(error) : error;
+    } finally {
+      cache.clear();
+    }
+  }
+
+  /** The write has taken effect, so any failure leaves its verification to the recovery. */
+  async function verifyWrite<Result>(verify: () => Promise<Result>): Promise<Result> {
+    try {
+      return await verify();
     } catch (error) {
       throw error instanceof BookingProviderError ? new UnconfirmedWriteError(error) : error;
     } finally {
@@ -98,7 +117,7 @@ function createProvider(
     },
 
     async createAppointment(visitId, time, customer) {
-      await assertAvailable(time, []);
+      await assertTimeAvailable(time, []);
       const customerId = await findOrCreateClientId(client, customer);
       const fields = {
         ...toTimeFields(time),
@@ -107,48 +126,44 @@ function createProvider(
         status: 'Booked',
         notes: formatVisitNote(visitId),
       };
-      const ids = await runWrite(async () =>
-        verifyCreation(
-          client,
-          await client.save('POST', 'appointments', appointmentRecordSchema, fields),
-          time,
-        ),
+      const record = await sendWrite(() =>
+        client.saveRecord('POST', 'appointments', appointmentRecordSchema, fields),
       );
+      const ids = await verifyWrite(() => verifyCreation(client, record, time));
       if (!ids) throw new SlotUnavailableError(time);
       return ids;
     },
 
     async moveAppointment(visit, time) {
       const path = `appointments/${getExternalId(visit)}`;
-      const formerRecord = await client.find(path, appointmentRecordSchema);
-      if (!formerRecord)
+      const formerRecord = await client.findRecord(path, appointmentRecordSchema);
+      if (!formerRecord) {
         throw new BookingProviderError(
           'rejected',
           `Easy!Appointments path ${path} no longer exists`,
         );
-      await assertAvailable(
+      }
+      await assertTimeAvailable(
         time,
         formerRecord.providerId === time.specialist.externalId ? [visit] : [],
       );
       const fields = { ...toTimeFields(time), status: 'Booked' };
-      const isMoved = await runWrite(async () =>
-        verifyMove(
-          client,
-          await client.save('PUT', path, appointmentRecordSchema, fields),
-          time,
-          formerRecord,
-        ),
+      const record = await sendWrite(() =>
+        client.saveRecord('PUT', path, appointmentRecordSchema, fields),
       );
+      const isMoved = await verifyWrite(() => verifyMove(client, record, time, formerRecord));
       if (!isMoved) throw new SlotUnavailableError(time);
     },
 
     // The status "Cancelled" would leave the slot occupied.
     async cancelAppointment({ externalId }) {
-      if (externalId !== null) await runWrite(() => client.delete(`appointments/${externalId}`));
+      if (externalId !== null) {
+        await sendWrite(() => client.deleteRecord(`appointments/${externalId}`));
+      }
     },
 
     async getCatalog() {
-      const serviceRecords = await client.list('services', serviceRecordSchema);
+      const serviceRecords = await client.listRecords('services', serviceRecordSchema);
       return {
         services: serviceRecords.map(toExternalService),
         specialists: await listSpecialists(),
@@ -156,7 +171,7 @@ function createProvider(
     },
 
     async listClients() {
-      const records = await client.list('customers', customerRecordSchema);
+      const records = await client.listRecords('customers', customerRecordSchema);
       return records.map((record) =>
         toExternalClient(record, connection.normalizePhone(record.phone)),
       );
@@ -164,7 +179,7 @@ function createProvider(
 
     async listAppointments(from) {
       // `from` is compared with local dates, and no zone is behind UTC-12.
-      const records = await client.list('appointments', appointmentRecordSchema, {
+      const records = await client.listRecords('appointments', appointmentRecordSchema, {
         from: toLocalDate(from, 'Etc/GMT+12'),
       });
       const specialists = await listSpecialists();
@@ -172,20 +187,22 @@ function createProvider(
     },
 
     async getAppointment(externalId) {
-      const record = await client.find(`appointments/${externalId}`, appointmentRecordSchema);
+      const record = await client.findRecord(`appointments/${externalId}`, appointmentRecordSchema);
       return record && toExternalAppointment(record, await listSpecialists());
     },
 
     async recoverCreation(visitId, time) {
       const note = formatVisitNote(visitId);
       // `q` also searches the clients' names, so the notes are compared again.
-      const records = await client.list('appointments', appointmentRecordSchema, { q: note });
+      const records = await client.listRecords('appointments', appointmentRecordSchema, {
+        q: note,
+      });
       const record = records.find(({ notes }) => notes.includes(note));
       return record ? verifyCreation(client, record, time) : null;
     },
 
     async recoverMove(visit, time) {
-      const record = await client.find(
+      const record = await client.findRecord(
         `appointments/${getExternalId(visit)}`,
         appointmentRecordSchema,
       );

@@ -11,6 +11,10 @@ export function createPeriod(startsAt: Date, durationMinutes: number): Period {
   return { startsAt, endsAt: addMinutes(startsAt, durationMinutes) };
 }
 
+export function extendPeriod({ startsAt, endsAt }: Period, minutes: number): Period {
+  return { startsAt, endsAt: addMinutes(endsAt, minutes) };
+}
+
 export function getDayPeriod(date: string, timezone: string): Period {
   return {
     startsAt: toInstant(date, '00:00', timezone),
@@ -26,7 +30,7 @@ export function arePeriodsOverlapping(first: Period, second: Period): boolean {
 }
 
 export function isWithinPeriod(instant: Date, { startsAt, endsAt }: Period): boolean {
-  return startsAt <= instant && instant < endsAt;
+  return startsAt.getTime() <= instant.getTime() && instant.getTime() < endsAt.getTime();
 }
 
 export function compareStarts(first: { startsAt: Date }, second: { startsAt: Date }): number {

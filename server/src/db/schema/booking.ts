@@ -23,7 +23,7 @@ import { integrations } from './integrations.ts';
 export const VISIT_STATUSES = ['booked', 'confirmed', 'completed', 'cancelled', 'no_show'] as const;
 /** The statuses of a visit that is still expected to take place. */
 export const ACTIVE_VISIT_STATUSES = ['booked', 'confirmed'] as const;
-export const VISIT_CHANGES = ['booked', 'moved', 'confirmed', 'cancelled'] as const;
+const VISIT_CHANGES = ['booked', 'moved', 'confirmed', 'cancelled'] as const;
 export const VISIT_SOURCES = ['ai', 'staff', 'provider'] as const;
 
 export type VisitStatus = (typeof VISIT_STATUSES)[number];
@@ -116,6 +116,26 @@ export const timeOff = pgTable(
   (table) => [index('time_off_ends_at_index').on(table.integrationId, table.endsAt)],
 );
 
+/** An external provider's client as it was last read. A merged customer can have several. */
+export const bookingClients = pgTable(
+  'booking_clients',
+  {
+    integrationId: uuid()
+      .notNull()
+      .references(() => integrations.id, { onDelete: 'cascade' }),
+    externalId: text().notNull(),
+    customerId: uuid()
+      .notNull()
+      .references(() => customers.id, { onDelete: 'cascade' }),
+    name: text().notNull(),
+    phone: text(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.integrationId, table.externalId] }),
+    index('booking_clients_customer_id_index').on(table.customerId),
+  ],
+);
+
 /**
  * The exclusion constraint `visits_no_overlap`, which Drizzle cannot express, is in the constraints
  * migration. It refuses two overlapping rows with the same specialistId and seatIndex.
@@ -148,7 +168,6 @@ export const visits = pgTable(
     /** True for a visit that had already ended when it was first read from the provider. */
     isImportedHistory: boolean().notNull().default(false),
     externalId: text(),
-    externalClientId: text(),
     /** Below the service's capacity. Null exempts a time that the provider set, which may overlap. */
     seatIndex: integer(),
     /** Set on a pending row that reserves the new time of the visit being moved. */
@@ -192,5 +211,5 @@ export const visits = pgTable(
 
 export type Service = typeof services.$inferSelect;
 export type Specialist = typeof specialists.$inferSelect;
-export type TimeOff = typeof timeOff.$inferSelect;
+export type BookingClient = typeof bookingClients.$inferSelect;
 export type Visit = typeof visits.$inferSelect;

@@ -14,7 +14,6 @@ export const INTEGRATION_ERROR_CODES = [
   'rejected',
 ] as const;
 
-export type IntegrationKind = (typeof INTEGRATION_KINDS)[number];
 export type IntegrationProvider = (typeof INTEGRATION_PROVIDERS)[number];
 export type IntegrationErrorCode = (typeof INTEGRATION_ERROR_CODES)[number];
 

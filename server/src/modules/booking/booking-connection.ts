@@ -114,8 +114,9 @@ export async function callProvider<Result>(
   try {
     return await call();
   } catch (error) {
-    if (error instanceof BookingProviderError)
+    if (error instanceof BookingProviderError) {
       await reportProviderError(dependencies, integration, error);
+    }
     throw error;
   }
 }

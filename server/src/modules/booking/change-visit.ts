@@ -57,8 +57,9 @@ async function getAppointmentTime(
   const catalog = await loadCatalog(database, integration.id);
   const service = getCatalogEntry(catalog.services, serviceId);
   const specialist = getCatalogEntry(catalog.specialists, specialistId);
-  if (startsAt < clock.now() || !specialist.serviceIds.includes(serviceId))
+  if (startsAt < clock.now() || !specialist.serviceIds.includes(serviceId)) {
     throw new SlotUnavailableError({ specialist, startsAt });
+  }
   return { service, specialist, ...createPeriod(startsAt, service.durationMinutes) };
 }
 
@@ -135,8 +136,9 @@ export async function moveVisit(
   const { database } = dependencies;
   const visit = await getVisit(database, businessId, visitId);
   const connection = await getConnectionForChange(dependencies, visit);
-  if (visit.specialistId === specialistId && isEqual(visit.startsAt, startsAt))
+  if (visit.specialistId === specialistId && isEqual(visit.startsAt, startsAt)) {
     return toUnchangedVisit(visit);
+  }
   const time = await getAppointmentTime(dependencies, connection, {
     serviceId: visit.serviceId,
     specialistId,

@@ -99,6 +99,15 @@ describe('writes', () => {
     });
   });
 
+  it('frees the slot at once if the site rejects the write', async ({ site, externalCalendar }) => {
+    site.nextWriteFault = 'rejected';
+
+    expect((await externalCalendar.postVisit()).body).toMatchObject({
+      code: 'booking_provider_rejected',
+    });
+    expect(await externalCalendar.loadVisits()).toEqual([]);
+  });
+
   it('fills a class up to its capacity', async ({ server, site, externalCalendar }) => {
     for (const service of site.services) service.attendantsNumber = 3;
     await runNextSync(server);

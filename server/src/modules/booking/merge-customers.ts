@@ -1,6 +1,6 @@
 import { and, eq, gt, inArray } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
-import { visits } from '../../db/schema/booking.ts';
+import { bookingClients, visits } from '../../db/schema/booking.ts';
 import { chats } from '../../db/schema/chats.ts';
 import { customers, type Customer } from '../../db/schema/customers.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
@@ -55,6 +55,10 @@ export async function mergeCustomers(
     .update(chats)
     .set({ customerId: targetId })
     .where(eq(chats.customerId, sourceId));
+  await transaction
+    .update(bookingClients)
+    .set({ customerId: targetId })
+    .where(eq(bookingClients.customerId, sourceId));
   await transaction.delete(customers).where(eq(customers.id, sourceId));
   await transaction
     .update(customers)

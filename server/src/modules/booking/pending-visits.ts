@@ -7,7 +7,7 @@ import {
   type AppointmentTime,
 } from '../../adapters/booking/booking-provider.ts';
 import type { Database } from '../../db/database.ts';
-import { visits, type Visit } from '../../db/schema/booking.ts';
+import { bookingClients, visits, type Visit } from '../../db/schema/booking.ts';
 import { customers } from '../../db/schema/customers.ts';
 import {
   callProvider,
@@ -88,29 +88,45 @@ export async function writeToProvider<Result>(
   } catch (error) {
     const isRefused =
       error instanceof SlotUnavailableError || error instanceof BookingProviderError;
-    if (isRefused && !(error instanceof UnconfirmedWriteError))
+    if (isRefused && !(error instanceof UnconfirmedWriteError)) {
       await deletePendingVisit(dependencies.database, pendingVisit);
+    }
     throw error;
   }
+}
+
+async function linkBookingClient(
+  transaction: Database,
+  { integrationId, customerId }: Visit,
+  externalId: string,
+): Promise<void> {
+  const [contact] = await transaction
+    .update(customers)
+    .set({ bookingClientId: externalId })
+    .where(eq(customers.id, customerId))
+    .returning({ name: customers.name, phone: customers.phone });
+  // The customer was merged into another during the provider's write.
+  if (!contact) return;
+  await transaction
+    .insert(bookingClients)
+    .values({ ...contact, integrationId, externalId, customerId })
+    .onConflictDoNothing();
 }
 
 /** Returns undefined if another process has already completed or deleted the pending row. */
 export function completeBooking(
   dependencies: BookingDependencies,
   pendingVisit: Visit,
-  ids: AppointmentIds,
+  { externalId, externalClientId }: AppointmentIds,
 ): Promise<ChangedVisit | undefined> {
   return commitVisitChange(
     dependencies,
     async (transaction, updatedAt) => {
-      if (ids.externalClientId !== null) {
-        await transaction
-          .update(customers)
-          .set({ bookingClientId: ids.externalClientId })
-          .where(eq(customers.id, pendingVisit.customerId));
+      if (externalClientId !== null) {
+        await linkBookingClient(transaction, pendingVisit, externalClientId);
       }
       return updateVisit(transaction, isStillPending(pendingVisit), {
-        ...ids,
+        externalId,
         status: 'booked',
         updatedAt,
       });

@@ -118,6 +118,12 @@ describe.for(BOOKING_PROVIDERS)('BookingProvider contract: %s', (provider) => {
     ]);
   });
 
+  it('does not list the current slot of the visit that is being moved', async ({ calendar }) => {
+    const visitId = await calendar.bookVisit();
+
+    expect(await calendar.listFreeTimes({ visitId })).not.toContain('10:00');
+  });
+
   it('leaves a visit where it was if its move is refused', async ({ calendar }) => {
     const response = await calendar.postMove(await calendar.bookVisit(), getFridayTime('20:00'));
 

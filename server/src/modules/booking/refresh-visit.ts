@@ -8,13 +8,20 @@ import { syncBooking } from './sync/sync-booking.ts';
 /** Reminders that fall due together share one sync. A request each would exceed the rate limit. */
 const MAX_SYNC_AGE_MS = 15_000;
 
+/** This process's syncs in progress, by integration id. lastSyncAt is set only when one ends. */
+const runningSyncs = new Map<string, Promise<void>>();
+
 /** Brings a visit up to date with its external provider. A provider's failure leaves it as it is. */
 export async function refreshVisit(
   dependencies: BookingDependencies,
   visitId: string,
 ): Promise<void> {
   const [integration] = await dependencies.database
-    .select({ businessId: integrations.businessId, lastSyncAt: integrations.lastSyncAt })
+    .select({
+      id: integrations.id,
+      businessId: integrations.businessId,
+      lastSyncAt: integrations.lastSyncAt,
+    })
     .from(visits)
     .innerJoin(integrations, eq(integrations.id, visits.integrationId))
     .where(
@@ -25,12 +32,17 @@ export async function refreshVisit(
       ),
     );
   if (!integration) return;
-  const { businessId, lastSyncAt } = integration;
+  const { id, businessId, lastSyncAt } = integration;
   if (
     lastSyncAt &&
     differenceInMilliseconds(dependencies.clock.now(), lastSyncAt) < MAX_SYNC_AGE_MS
-  )
+  ) {
     return;
+  }
 
-  await syncBooking(dependencies, businessId);
+  const sync =
+    runningSyncs.get(id) ??
+    syncBooking(dependencies, businessId).finally(() => runningSyncs.delete(id));
+  runningSyncs.set(id, sync);
+  await sync;
 }

@@ -13,7 +13,7 @@ const MAX_POLICY_MINUTES = 14 * 24 * 60;
 export const integrationProviderSchema = z
   .enum(INTEGRATION_PROVIDERS)
   .meta({ id: 'IntegrationProvider' });
-export const visitStatusSchema = z.enum(VISIT_STATUSES).meta({ id: 'VisitStatus' });
+const visitStatusSchema = z.enum(VISIT_STATUSES).meta({ id: 'VisitStatus' });
 
 export const visitSchema = z
   .object({
@@ -37,7 +37,7 @@ export const visitSchema = z
   })
   .meta({ id: 'Visit' });
 
-export const customerNoticeSchema = z
+const customerNoticeSchema = z
   .enum(['sent', 'unreachable', 'skipped'])
   .meta({ id: 'CustomerNotice' });
 export const changedVisitSchema = z
@@ -91,7 +91,7 @@ export const slotQuerySchema = z.object({
   visitId: z.uuid().optional().meta({ description: 'The visit that is being moved.' }),
 });
 
-export const slotSchema = z
+const slotSchema = z
   .object({ startsAt: timestampSchema, specialistId: z.uuid() })
   .meta({ id: 'Slot' });
 

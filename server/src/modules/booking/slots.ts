@@ -1,15 +1,17 @@
-import { addMinutes, max } from 'date-fns';
+import { isEqual, max } from 'date-fns';
 import {
   BookingProviderError,
+  type AppointmentReference,
   type Slot,
   type SlotQuery,
 } from '../../adapters/booking/booking-provider.ts';
 import {
   arePeriodsOverlapping,
   createPeriod,
+  extendPeriod,
   getDayPeriod,
 } from '../../adapters/booking/period.ts';
-import type { Service } from '../../db/schema/booking.ts';
+import type { Service, Visit } from '../../db/schema/booking.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 import { addDaysToDate, toLocalDate } from '../../zoned-time.ts';
 import { getCatalogEntry, listServiceSpecialists, loadCatalog } from '../calendar/catalog.ts';
@@ -27,11 +29,24 @@ export const MAX_SEARCH_DAY_COUNT = 14;
 /** Each day costs one request per specialist, out of an external provider's rate limit. */
 const EXTERNAL_LOOKAHEAD_DAY_COUNT = 3;
 
-export interface SlotSearchQuery extends Omit<SlotQuery, 'period'> {
+interface SlotSearchQuery extends Omit<SlotQuery, 'period'> {
+  movedVisit?: AppointmentReference & Pick<Visit, 'specialistId'>;
   from: Date;
   dayCount: number;
   /** The search ends after the day on which this many distinct start times have been found. */
   startTimeCount: number;
+}
+
+/** The length of a search for days that nobody has asked about. */
+export function getLookaheadDayCount({ externalProvider }: BookingConnection): number {
+  return externalProvider ? EXTERNAL_LOOKAHEAD_DAY_COUNT : MAX_SEARCH_DAY_COUNT;
+}
+
+function isSlotOfVisit(
+  { specialist, startsAt }: Slot,
+  visit: SlotSearchQuery['movedVisit'],
+): boolean {
+  return specialist.id === visit?.specialistId && isEqual(startsAt, visit.startsAt);
 }
 
 function hasFreeSeat(
@@ -62,20 +77,16 @@ async function listFreeSlots(
 
   // A cached response can predate a visit that another process has booked or synced since.
   const { service, period, movedVisit } = query;
-  const coveredPeriod = {
-    startsAt: period.startsAt,
-    endsAt: addMinutes(period.endsAt, service.durationMinutes),
-  };
   const occupiedPeriods = await listOccupiedPeriods(
     dependencies.database,
     connection.integration.businessId,
-    coveredPeriod,
+    extendPeriod(period, service.durationMinutes),
     movedVisit?.id,
   );
   return slots.filter((slot) => hasFreeSeat(service, slot, occupiedPeriods));
 }
 
-/** Returns the free slots from `from` on in chronological order, never one in the past. */
+/** Returns the free slots from `from` on in chronological order, never a past one or movedVisit's own. */
 export async function searchSlots(
   dependencies: BookingReadDependencies,
   connection: BookingConnection,
@@ -90,8 +101,9 @@ export async function searchSlots(
       startsAt: max([day.startsAt, from, dependencies.clock.now()]),
       endsAt: day.endsAt,
     };
-    if (period.startsAt < period.endsAt)
-      slots.push(...(await listFreeSlots(dependencies, connection, { ...query, period })));
+    if (period.startsAt >= period.endsAt) continue;
+    const daySlots = await listFreeSlots(dependencies, connection, { ...query, period });
+    slots.push(...daySlots.filter((slot) => !isSlotOfVisit(slot, query.movedVisit)));
     if (new Set(slots.map(({ startsAt }) => startsAt.getTime())).size >= startTimeCount) break;
   }
   return slots;
@@ -102,9 +114,7 @@ async function findNextAvailableDate(
   connection: BookingConnection,
   query: Omit<SlotSearchQuery, 'dayCount'>,
 ): Promise<string | null> {
-  const dayCount = connection.externalProvider
-    ? EXTERNAL_LOOKAHEAD_DAY_COUNT
-    : MAX_SEARCH_DAY_COUNT;
+  const dayCount = getLookaheadDayCount(connection);
   try {
     const [slot] = await searchSlots(dependencies, connection, { ...query, dayCount });
     return slot ? toLocalDate(slot.startsAt, connection.timezone) : null;

@@ -1,5 +1,6 @@
-import { and, eq, lte, ne } from 'drizzle-orm';
+import { and, eq, inArray, lte, ne } from 'drizzle-orm';
 import { visits } from '../../db/schema/booking.ts';
+import { createNotFoundError } from '../../http/api-error.ts';
 import type { BookingDependencies } from './booking-connection.ts';
 import { bookVisit, cancelVisit, moveVisit } from './change-visit.ts';
 import { commitVisitChange, type ChangedVisit, type VisitActor } from './commit-visit-change.ts';
@@ -19,7 +20,7 @@ function createStaffActor(notifiesCustomer: boolean): VisitActor {
   return { source: 'staff', notifiesCustomer };
 }
 
-async function toChangedVisitView(
+async function loadChangedVisitView(
   dependencies: BookingDependencies,
   change: Promise<ChangedVisit>,
 ): Promise<ChangedVisitView> {
@@ -32,7 +33,7 @@ export function bookVisitAsStaff(
   businessId: string,
   { notifyCustomer, ...request }: CreateVisitRequest,
 ): Promise<ChangedVisitView> {
-  return toChangedVisitView(
+  return loadChangedVisitView(
     dependencies,
     bookVisit(dependencies, { ...request, businessId, actor: createStaffActor(notifyCustomer) }),
   );
@@ -44,7 +45,7 @@ export function moveVisitAsStaff(
   visitId: string,
   { notifyCustomer, ...request }: MoveVisitRequest,
 ): Promise<ChangedVisitView> {
-  return toChangedVisitView(
+  return loadChangedVisitView(
     dependencies,
     moveVisit(dependencies, {
       ...request,
@@ -61,7 +62,7 @@ export function cancelVisitAsStaff(
   visitId: string,
   { notifyCustomer }: CancelVisitRequest,
 ): Promise<ChangedVisitView> {
-  return toChangedVisitView(
+  return loadChangedVisitView(
     dependencies,
     cancelVisit(dependencies, { businessId, visitId, actor: createStaffActor(notifyCustomer) }),
   );
@@ -89,14 +90,15 @@ export async function completeEndedVisits(
   businessId: string,
   visitIds: string[],
 ): Promise<void> {
-  for (const visitId of visitIds) {
+  const rows = await dependencies.database
+    .select({ id: visits.id })
+    .from(visits)
+    .where(and(eq(visits.businessId, businessId), inArray(visits.id, visitIds)));
+  if (rows.length < new Set(visitIds).size) throw createNotFoundError();
+
+  for (const { id } of rows) {
     await commitVisitChange(dependencies, (transaction, now) => {
-      const condition = and(
-        eq(visits.id, visitId),
-        eq(visits.businessId, businessId),
-        isActiveVisit,
-        lte(visits.endsAt, now),
-      );
+      const condition = and(eq(visits.id, id), isActiveVisit, lte(visits.endsAt, now));
       return updateVisit(transaction, condition, { status: 'completed', updatedAt: now });
     });
   }

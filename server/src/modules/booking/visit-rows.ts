@@ -1,9 +1,10 @@
-import { and, eq, inArray, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
-import { ACTIVE_VISIT_STATUSES, visits, type Visit } from '../../db/schema/booking.ts';
+import { visits, type Visit } from '../../db/schema/booking.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 
-export const isActiveVisit = inArray(visits.status, ACTIVE_VISIT_STATUSES);
+/** Literals, because a prepared statement cannot match parameters to a partial index. */
+export const isActiveVisit = sql`${visits.status} in ('booked', 'confirmed')`;
 export const isVisibleVisit = ne(visits.status, 'pending');
 
 export function hasActiveStatus({ status }: Pick<Visit, 'status'>): boolean {

@@ -156,8 +156,9 @@ describe('visit lists', () => {
     chat,
     calendar,
   }) => {
-    for (const time of ['15:00', '11:00', '10:00'])
+    for (const time of ['15:00', '11:00', '10:00']) {
       await calendar.bookVisit({ startsAt: getFridayTime(time) });
+    }
 
     const response = await staff.api
       .get('/visits')
@@ -241,7 +242,7 @@ describe('another business', () => {
     const visitIds = [await calendar.bookVisit()];
     server.clock.setTime(new Date(getFridayTime('12:00')));
 
-    await otherOwner.api.post('/visits/complete').send({ visitIds });
+    await otherOwner.api.post('/visits/complete').send({ visitIds }).expect(404);
 
     expect(await calendar.loadVisits()).toMatchObject([{ status: 'booked' }]);
   });

@@ -1,10 +1,9 @@
-import { addMinutes } from 'date-fns';
 import {
   SlotUnavailableError,
   type AppointmentTime,
   type BookingProvider,
 } from '../../adapters/booking/booking-provider.ts';
-import { compareStarts, type Period } from '../../adapters/booking/period.ts';
+import { compareStarts, extendPeriod, type Period } from '../../adapters/booking/period.ts';
 import type { Database } from '../../db/database.ts';
 import type { Specialist } from '../../db/schema/booking.ts';
 import type { Integration } from '../../db/schema/integrations.ts';
@@ -32,18 +31,16 @@ export function createBuiltInCalendar(
   }
 
   // The exclusion constraint has already compared the pending visit with the other visits.
-  async function assertWorking(time: AppointmentTime): Promise<void> {
+  async function assertWorkingTime(time: AppointmentTime): Promise<void> {
     const timeOff = await listOverlappingTimeOff(database, integration.id, time);
-    if (!isPeriodFree(toSchedule(time.specialist, timeOff), time))
+    if (!isPeriodFree(toSchedule(time.specialist, timeOff), time)) {
       throw new SlotUnavailableError(time);
+    }
   }
 
   return {
     async listSlots({ service: { durationMinutes }, specialists, period, movedVisit }) {
-      const coveredPeriod = {
-        startsAt: period.startsAt,
-        endsAt: addMinutes(period.endsAt, durationMinutes),
-      };
+      const coveredPeriod = extendPeriod(period, durationMinutes);
       const [occupiedPeriods, timeOff] = await Promise.all([
         listOccupiedPeriods(database, integration.businessId, coveredPeriod, movedVisit?.id),
         listOverlappingTimeOff(database, integration.id, coveredPeriod),
@@ -59,11 +56,11 @@ export function createBuiltInCalendar(
     },
 
     async createAppointment(_visitId, time) {
-      await assertWorking(time);
+      await assertWorkingTime(time);
       return { externalId: null, externalClientId: null };
     },
 
-    moveAppointment: (_visit, time) => assertWorking(time),
+    moveAppointment: (_visit, time) => assertWorkingTime(time),
 
     cancelAppointment: () => Promise.resolve(),
   };

@@ -39,9 +39,10 @@ const getSpecialistsQuery = definePreparedQuery((database) =>
   database
     .select({
       ...getTableColumns(specialists),
+      // The driver parses JSON several times faster than an array.
       serviceIds: sql<
         string[]
-      >`array_remove(array_agg(${services.id} order by ${services.sortOrder}), null)`,
+      >`to_json(array_remove(array_agg(${services.id} order by ${services.sortOrder}), null))`,
     })
     .from(specialists)
     .leftJoin(specialistServices, eq(specialistServices.specialistId, specialists.id))

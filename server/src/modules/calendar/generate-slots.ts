@@ -54,8 +54,9 @@ export function generateStartTimes(
   for (const workingPeriod of listWorkingPeriods(schedule, period)) {
     let slot = createPeriod(workingPeriod.startsAt, durationMinutes);
     while (slot.endsAt <= workingPeriod.endsAt) {
-      if (isWithinPeriod(slot.startsAt, period) && !isBusy(schedule, slot))
+      if (isWithinPeriod(slot.startsAt, period) && !isBusy(schedule, slot)) {
         startTimes.push(slot.startsAt);
+      }
       slot = createPeriod(addMinutes(slot.startsAt, SLOT_INTERVAL_MINUTES), durationMinutes);
     }
   }

@@ -28,8 +28,9 @@ async function replaceSpecialists(
     specialistId: getCatalogEntry(catalog.specialists, id).id,
   }));
   await transaction.delete(specialistServices).where(eq(specialistServices.serviceId, serviceId));
-  if (rows.length > 0)
+  if (rows.length > 0) {
     await transaction.insert(specialistServices).values(rows).onConflictDoNothing();
+  }
 }
 
 export function createService(
@@ -40,8 +41,9 @@ export function createService(
   return commitCalendarChange(dependencies, businessId, async (transaction) => {
     const integrationId = await getCalendarIdForInsert(transaction, businessId);
     const catalog = await loadCatalog(transaction, integrationId);
-    if (catalog.services.length >= MAX_SERVICE_COUNT)
+    if (catalog.services.length >= MAX_SERVICE_COUNT) {
       throw createCatalogLimitError(MAX_SERVICE_COUNT);
+    }
 
     const service = getOnlyRow(
       await transaction

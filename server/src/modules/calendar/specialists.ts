@@ -37,8 +37,9 @@ async function replaceServices(
   await transaction
     .delete(specialistServices)
     .where(eq(specialistServices.specialistId, specialistId));
-  if (rows.length > 0)
+  if (rows.length > 0) {
     await transaction.insert(specialistServices).values(rows).onConflictDoNothing();
+  }
 }
 
 export function createSpecialist(
@@ -49,8 +50,9 @@ export function createSpecialist(
   return commitCalendarChange(dependencies, businessId, async (transaction) => {
     const integrationId = await getCalendarIdForInsert(transaction, businessId);
     const catalog = await loadCatalog(transaction, integrationId);
-    if (catalog.specialists.length >= MAX_SPECIALIST_COUNT)
+    if (catalog.specialists.length >= MAX_SPECIALIST_COUNT) {
       throw createCatalogLimitError(MAX_SPECIALIST_COUNT);
+    }
 
     const business = await getBusiness(transaction, businessId);
     const { name, serviceIds, workingHours = getDefaultWorkingHours(business) } = request;
@@ -82,8 +84,9 @@ export function updateSpecialist(
       .update(specialists)
       .set({ name: specialist.name, workingHours: specialist.workingHours })
       .where(eq(specialists.id, specialist.id));
-    if (changes.serviceIds)
+    if (changes.serviceIds) {
       await replaceServices(transaction, catalog, specialist.id, changes.serviceIds);
+    }
     return toSpecialistView(specialist);
   });
 }

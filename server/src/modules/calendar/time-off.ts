@@ -49,8 +49,9 @@ export async function listTimeOff(
 ): Promise<TimeOffView[]> {
   const integration = await findBookingIntegration(database, businessId);
   if (!integration) return [];
-  if (date === undefined)
+  if (date === undefined) {
     return listOverlappingTimeOff(database, integration.id, { startsAt: clock.now() });
+  }
   const { timezone } = await getBusiness(database, businessId);
   return listOverlappingTimeOff(database, integration.id, getDayPeriod(date, timezone));
 }

@@ -6,7 +6,7 @@ import {
 import { CrmError } from '../../adapters/crm/crm-provider.ts';
 import type { Database } from '../../db/database.ts';
 import { getOnlyRow } from '../../db/queries.ts';
-import { services, specialists, visits } from '../../db/schema/booking.ts';
+import { bookingClients, services, specialists, visits } from '../../db/schema/booking.ts';
 import { businesses } from '../../db/schema/businesses.ts';
 import { secrets } from '../../db/schema/channels.ts';
 import { customers } from '../../db/schema/customers.ts';
@@ -86,10 +86,8 @@ async function clearExternalIds(
     .update(customers)
     .set({ bookingClientId: null })
     .where(and(eq(customers.businessId, businessId), isNotNull(customers.bookingClientId)));
-  await transaction
-    .update(visits)
-    .set({ externalId: null, externalClientId: null })
-    .where(eq(visits.integrationId, id));
+  await transaction.delete(bookingClients).where(eq(bookingClients.integrationId, id));
+  await transaction.update(visits).set({ externalId: null }).where(eq(visits.integrationId, id));
   await transaction
     .update(services)
     .set({ externalId: null })
@@ -133,14 +131,17 @@ async function saveConnection(
     .select()
     .from(integrations)
     .where(and(eq(integrations.businessId, businessId), eq(integrations.kind, kind)));
-  if (existingRows.some((row) => row.provider !== provider && row.status !== 'disconnected'))
+  if (existingRows.some((row) => row.provider !== provider && row.status !== 'disconnected')) {
     throw createOtherProviderConnectedError();
+  }
 
   const previous = existingRows.find((row) => row.provider === provider);
-  if (previous?.secretId)
+  if (previous?.secretId) {
     await transaction.delete(secrets).where(eq(secrets.id, previous.secretId));
-  if (previous?.baseUrl && credentials && !isSameSite(previous.baseUrl, credentials.baseUrl))
+  }
+  if (previous?.baseUrl && credentials && !isSameSite(previous.baseUrl, credentials.baseUrl)) {
     await clearExternalIds(transaction, previous);
+  }
 
   const values: typeof integrations.$inferInsert = {
     businessId,

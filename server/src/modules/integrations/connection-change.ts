@@ -3,6 +3,14 @@ import type { EventPublisher } from '../../realtime/event-bus.ts';
 import { listEnabledRules } from '../follow-ups/enabled-rules.ts';
 import { rescheduleVisitJobs } from '../follow-ups/visit-jobs.ts';
 
+const AFFECTED_RESOURCES = [
+  'integrations',
+  'calendar',
+  'visits',
+  'followUps',
+  'assistant',
+] as const;
+
 /** Only the visits of a connected provider have reminders. */
 export async function rescheduleReminders(
   transaction: Database,
@@ -15,13 +23,7 @@ export async function rescheduleReminders(
 }
 
 export function publishConnectionChange(events: EventPublisher, businessId: string): void {
-  for (const resource of [
-    'integrations',
-    'calendar',
-    'visits',
-    'followUps',
-    'assistant',
-  ] as const) {
+  for (const resource of AFFECTED_RESOURCES) {
     events.publish({ type: 'resource.changed', businessId, resource });
   }
 }

@@ -18,10 +18,12 @@ export async function disconnectIntegration(
       .where(and(eq(integrations.id, integrationId), eq(integrations.businessId, businessId)))
       .returning();
     if (!integration) throw createNotFoundError();
-    if (integration.secretId !== null)
+    if (integration.secretId !== null) {
       await transaction.delete(secrets).where(eq(secrets.id, integration.secretId));
-    if (integration.kind === 'booking')
+    }
+    if (integration.kind === 'booking') {
       await rescheduleReminders(transaction, businessId, clock.now());
+    }
   });
   publishConnectionChange(events, businessId);
 }

@@ -13,13 +13,10 @@ export const integrationSchema = z
     baseUrl: z.string().nullable(),
     lastError: z.enum(INTEGRATION_ERROR_CODES).nullable(),
     lastSyncAt: timestampSchema.nullable(),
-    mismatchedTimezone: z
-      .string()
-      .nullable()
-      .meta({
-        description:
-          'A specialist’s time zone in the booking system, if its time differs from the business’s.',
-      }),
+    mismatchedTimezone: z.string().nullable().meta({
+      description:
+        'A specialist’s time zone in the booking system, if its time differs from the business’s.',
+    }),
   })
   .meta({ id: 'Integration' });
 

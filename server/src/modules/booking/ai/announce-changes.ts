@@ -1,6 +1,6 @@
 import { subMilliseconds } from 'date-fns';
-import { and, eq, gte, lte, ne, or } from 'drizzle-orm';
-import type { Database } from '../../../db/database.ts';
+import { and, eq, gte, isNotNull, lte, ne, or } from 'drizzle-orm';
+import type { Database, Transaction } from '../../../db/database.ts';
 import { visits, type Visit } from '../../../db/schema/booking.ts';
 import { chats } from '../../../db/schema/chats.ts';
 import { messages, type Message } from '../../../db/schema/messages.ts';
@@ -34,38 +34,47 @@ async function hasConfirmationMessage(
   return rows.length > 0;
 }
 
+/** Clears the visit's unannounced change, and queues its notice if no reply has confirmed it. */
+async function queueMissingNotice(
+  dependencies: DeliveryDependencies,
+  transaction: Transaction,
+  visit: Visit,
+): Promise<Message | null> {
+  const { unannouncedChange, unannouncedSince } = visit;
+  if (!unannouncedChange || !unannouncedSince) return null;
+  // This matches no row if another process has cleared the change, or the visit has changed again.
+  const { rowCount } = await transaction
+    .update(visits)
+    .set({ unannouncedChange: null, unannouncedSince: null })
+    .where(
+      and(
+        eq(visits.id, visit.id),
+        eq(visits.revision, visit.revision),
+        isNotNull(visits.unannouncedSince),
+      ),
+    );
+  if (rowCount === 0 || (await hasConfirmationMessage(transaction, visit, unannouncedSince))) {
+    return null;
+  }
+  return queueCustomerNotice(dependencies, transaction, visit, unannouncedChange);
+}
+
 /** Tells the customer of a change by the AI whose reply a pause, a timeout or a crash prevented. */
 async function announceAiChanges(dependencies: DeliveryDependencies): Promise<void> {
   const { database, clock, settings } = dependencies;
-  const isOverdue = lte(
-    visits.unannouncedSince,
-    subMilliseconds(clock.now(), settings.timing.replyDeadlineMs),
-  );
-  const notices: Message[] = [];
-
-  await database.transaction(async (transaction) => {
-    for (const visit of await transaction
-      .select()
-      .from(visits)
-      .where(isOverdue)
-      .limit(BATCH_SIZE)
-      .for('no key update', { skipLocked: true })) {
-      const { unannouncedChange, unannouncedSince } = visit;
-      await transaction
-        .update(visits)
-        .set({ unannouncedChange: null, unannouncedSince: null })
-        .where(eq(visits.id, visit.id));
-      if (
-        !unannouncedChange ||
-        !unannouncedSince ||
-        (await hasConfirmationMessage(transaction, visit, unannouncedSince))
-      )
-        continue;
-      const notice = await queueCustomerNotice(dependencies, transaction, visit, unannouncedChange);
-      if (notice) notices.push(notice);
-    }
-  });
-  for (const notice of notices) announceQueuedMessage(dependencies, notice);
+  const overdueVisits = await database
+    .select()
+    .from(visits)
+    .where(
+      lte(visits.unannouncedSince, subMilliseconds(clock.now(), settings.timing.replyDeadlineMs)),
+    )
+    .limit(BATCH_SIZE);
+  for (const visit of overdueVisits) {
+    const notice = await database.transaction((transaction) =>
+      queueMissingNotice(dependencies, transaction, visit),
+    );
+    if (notice) announceQueuedMessage(dependencies, notice);
+  }
 }
 
 export const announceAiChangesTask: PeriodicTask = {

@@ -5,10 +5,15 @@ import { definePreparedQuery } from '../../../db/queries.ts';
 import { visits } from '../../../db/schema/booking.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import type { BookingOffer } from '../../../db/schema/messages.ts';
-import { loadCatalog } from '../../calendar/catalog.ts';
-import { findBookingConnection, type BookingReadDependencies } from '../booking-connection.ts';
+import { loadCatalog, type Catalog } from '../../calendar/catalog.ts';
+import {
+  findBookingConnection,
+  type BookingConnection,
+  type BookingReadDependencies,
+} from '../booking-connection.ts';
+import { getLookaheadDayCount } from '../slots.ts';
 import { isActiveVisit, isVisibleVisit } from '../visit-rows.ts';
-import type { BookingBusiness, BookingContext, ServiceSlot, SlotSearch } from './booking-types.ts';
+import type { BookingBusiness, BookingContext, ServiceSlot } from './booking-types.ts';
 import { findOfferableSlots, OFFERED_SLOT_COUNT } from './find-slots.ts';
 import { findStoredOffer, toOpenOffer } from './open-offer.ts';
 
@@ -16,7 +21,7 @@ const MAX_UPCOMING_VISIT_COUNT = 10;
 /** A slow provider must not delay a reply that has nothing to do with booking. */
 const NEAREST_SLOTS_TIMEOUT_MS = 1000;
 
-export interface BookingContextRequest {
+interface BookingContextRequest {
   business: BookingBusiness;
   /** Null in the Test sandbox. */
   customerId: string | null;
@@ -56,8 +61,25 @@ const getUpcomingVisitsQuery = definePreparedQuery((database) =>
     .prepare('list_upcoming_visits'),
 );
 
-async function waitForNearestSlots(slots: Promise<ServiceSlot[]>): Promise<ServiceSlot[]> {
+/** The slots of the customer's last service, or else of the first. Empty if the provider is slow or down. */
+async function findNearestSlots(
+  dependencies: BookingReadDependencies,
+  connection: BookingConnection,
+  catalog: Catalog,
+  lastServiceId: string | null | undefined,
+): Promise<ServiceSlot[]> {
+  const service = catalog.services.find(({ id }) => id === lastServiceId) ?? catalog.services[0];
+  if (!service || connection.integration.status !== 'connected') return [];
+
+  const search = { service, specialistId: null, from: dependencies.clock.now() };
   try {
+    const slots = findOfferableSlots(
+      dependencies,
+      connection,
+      catalog,
+      search,
+      getLookaheadDayCount(connection),
+    );
     const timeout = setTimeout<ServiceSlot[]>(NEAREST_SLOTS_TIMEOUT_MS, [], { ref: false });
     return (await Promise.race([slots, timeout])).slice(0, OFFERED_SLOT_COUNT);
   } catch (error) {
@@ -86,11 +108,6 @@ export async function loadBookingContext(
       : findStoredOffer(database, customerId),
   ]);
 
-  const findSlots = (search: SlotSearch): Promise<ServiceSlot[]> =>
-    findOfferableSlots(dependencies, connection, catalog, search);
-  const isProviderAvailable = connection.integration.status === 'connected';
-  const service =
-    catalog.services.find(({ id }) => id === customer?.lastServiceId) ?? catalog.services[0];
   const isFirstBooking = !customer?.lastServiceId;
   return {
     ...catalog,
@@ -98,13 +115,15 @@ export async function loadBookingContext(
     now,
     policy: connection.policy,
     upcomingVisits,
-    nearestSlots:
-      service && isProviderAvailable
-        ? await waitForNearestSlots(findSlots({ service, specialistId: null, from: now }))
-        : [],
+    nearestSlots: await findNearestSlots(
+      dependencies,
+      connection,
+      catalog,
+      customer?.lastServiceId,
+    ),
     offer: storedOffer ? toOpenOffer(storedOffer, catalog, now) : null,
     requiredDetails: { name: isFirstBooking, phone: isFirstBooking && !customer?.phone },
-    isProviderAvailable,
-    findSlots,
+    isProviderAvailable: connection.integration.status === 'connected',
+    findSlots: (search) => findOfferableSlots(dependencies, connection, catalog, search),
   };
 }

@@ -1,6 +1,11 @@
 import { describe, expect } from 'vitest';
 import { BOOK_FIRST_SLOT, FIND_TEN_O_CLOCK, it } from '../../../../test/booking-dialogue.ts';
-import { advanceClock, getFridayTime, type TestCalendar } from '../../../../test/booking.ts';
+import {
+  advanceClock,
+  getFridayTime,
+  runNextSync,
+  type TestCalendar,
+} from '../../../../test/booking.ts';
 import type { TestChat } from '../../../../test/chats.ts';
 import type { TestServer } from '../../../../test/test-server.ts';
 import { getCatalogEntry, loadCatalog } from '../../calendar/catalog.ts';
@@ -120,6 +125,22 @@ describe('repeated attempts', () => {
 });
 
 describe('provider faults', () => {
+  it('reads only three days of a full calendar for a message that is not about booking', async ({
+    server,
+    site,
+    externalCalendar,
+    dialogue,
+  }) => {
+    for (const service of site.services) service.duration = 720;
+    await runNextSync(server);
+    site.requests = [];
+
+    await dialogue.sendText('Hello');
+
+    const { specialists } = await loadCatalog(server.database, externalCalendar.integrationId);
+    expect(site.requests.length).toBeLessThanOrEqual(3 * specialists.length);
+  });
+
   it('offers the next three slots if the slot is refused', async ({
     site,
     externalCalendar,

@@ -12,13 +12,14 @@ export async function findOfferableSlots(
   connection: BookingConnection,
   catalog: Catalog,
   { service, specialistId, from, movedVisit }: SlotSearch,
+  dayCount = MAX_SEARCH_DAY_COUNT,
 ): Promise<ServiceSlot[]> {
   const slots = await searchSlots(dependencies, connection, {
     service,
     specialists: listServiceSpecialists(catalog, service.id, specialistId),
     movedVisit,
     from: max([from, addMinutes(dependencies.clock.now(), connection.policy.minimumNoticeMinutes)]),
-    dayCount: MAX_SEARCH_DAY_COUNT,
+    dayCount,
     startTimeCount: OFFERED_SLOT_COUNT,
   });
 
@@ -27,12 +28,9 @@ export async function findOfferableSlots(
     const startTime = slot.startsAt.getTime();
     // A visit that is moved keeps its specialist if she is free at the new time.
     const isPreferred = slot.specialist.id === movedVisit?.specialistId;
-    if (isPreferred || !slotsByStartTime.has(startTime))
+    if (isPreferred || !slotsByStartTime.has(startTime)) {
       slotsByStartTime.set(startTime, { ...slot, service });
+    }
   }
-  return [...slotsByStartTime.values()].filter(
-    ({ specialist, startsAt }) =>
-      specialist.id !== movedVisit?.specialistId ||
-      startsAt.getTime() !== movedVisit.startsAt.getTime(),
-  );
+  return [...slotsByStartTime.values()];
 }

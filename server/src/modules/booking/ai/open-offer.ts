@@ -1,7 +1,7 @@
 import { desc, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../../db/database.ts';
 import { definePreparedQuery } from '../../../db/queries.ts';
-import { messages, type BookingOffer } from '../../../db/schema/messages.ts';
+import { messages, type BookingOffer, type Message } from '../../../db/schema/messages.ts';
 import type { Catalog } from '../../calendar/catalog.ts';
 import { selectLatestChatId } from '../latest-chat.ts';
 import type { OpenOffer } from './booking-types.ts';
@@ -30,30 +30,31 @@ const getRecentMessagesQuery = definePreparedQuery((database) =>
     .prepare('list_messages_for_offer'),
 );
 
+/** A customer can answer before the platform's response to the send has been stored. */
+function isReceived({ status, sendStartedAt }: Pick<Message, 'status' | 'sendStartedAt'>): boolean {
+  return (
+    status === 'sent' || status === 'delivered' || (status === 'pending' && sendStartedAt !== null)
+  );
+}
+
 /**
  * Returns the latest offer that the customer received before her last message. A later message
- * from staff or about a visit closes it, because her answer may refer to that message.
+ * from staff or about a visit closes it, because her answer may refer to that message. A question
+ * about cancelling is also closed by a later AI reply, which means that she did not agree.
  */
 export async function findStoredOffer(
   database: Database,
   customerId: string,
 ): Promise<StoredOffer | undefined> {
-  let hasCustomerWrittenSince = false;
-  for (const {
-    id,
-    sender,
-    status,
-    sendStartedAt,
-    visitId,
-    sources,
-  } of await getRecentMessagesQuery(database).execute({ customerId })) {
-    if (sender === 'staff' || visitId !== null) return undefined;
-    if (sender === 'customer') hasCustomerWrittenSince = true;
-    const isReceived =
-      status === 'sent' ||
-      status === 'delivered' ||
-      (status === 'pending' && sendStartedAt !== null);
-    if (sources?.offer && isReceived && hasCustomerWrittenSince) return { id, ...sources.offer };
+  const laterSenders = new Set<Message['sender']>();
+  for (const message of await getRecentMessagesQuery(database).execute({ customerId })) {
+    if (message.sender === 'staff' || message.visitId !== null) return undefined;
+    const offer = message.sources?.offer;
+    if (offer && isReceived(message) && laterSenders.has('customer')) {
+      const isDeclined = offer.type === 'cancel' && laterSenders.has('ai');
+      return isDeclined ? undefined : { id: message.id, ...offer };
+    }
+    laterSenders.add(message.sender);
   }
   return undefined;
 }

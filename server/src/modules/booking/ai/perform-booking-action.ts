@@ -25,7 +25,7 @@ import type {
 import { findOfferableSlots, OFFERED_SLOT_COUNT } from './find-slots.ts';
 import { OFFER_TEXTS } from './offer-texts.ts';
 
-export interface BookingActionRequest {
+interface BookingActionRequest {
   business: BookingBusiness;
   chat: Pick<Chat, 'id' | 'customerId'>;
   action: ApprovedBookingAction;
@@ -40,6 +40,7 @@ async function bookOfferedSlot(
 ): Promise<Visit> {
   const { database, events } = dependencies;
   const { service, specialist, startsAt } = slot;
+  // A second yes, to a repeated offer of the same time, must not add a second visit.
   const [sameVisit] = await database
     .select()
     .from(visits)
@@ -80,8 +81,9 @@ async function applyAction(
   dependencies: BookingDependencies,
   { business, chat, action }: BookingActionRequest,
 ): Promise<Visit> {
-  if (action.type === 'book')
+  if (action.type === 'book') {
     return bookOfferedSlot(dependencies, business.id, chat.customerId, action);
+  }
 
   const request = { businessId: business.id, visitId: action.visit.id, actor: AI_ACTOR };
   switch (action.type) {

@@ -23,9 +23,9 @@ import {
 } from './offer-slots.ts';
 import { OFFER_TEXTS } from './offer-texts.ts';
 import { findByShortId, listPromptSlots } from './short-ids.ts';
+import { findTimes } from './written-times.ts';
 
 const MAX_NAME_LENGTH = 80;
-const TIME_OF_DAY_PATTERN = /\d[:h]\d\d|\d\s?[ap]\.?m\b/i;
 
 function isWithinCutoff({ now, policy }: BookingContext, visit: UpcomingVisit): boolean {
   return visit.startsAt < addMinutes(now, policy.cancellationCutoffMinutes);
@@ -42,8 +42,9 @@ function parseRequestedStart(
   const [time, earliestTime] = [action.time, action.earliestTime].map(
     (text) => timeOfDaySchema.safeParse(text?.padStart(5, '0')).data,
   );
-  if (!date && !time && !earliestTime)
+  if (!date && !time && !earliestTime) {
     return { from: movedVisit?.startsAt ?? context.now, precision: 'none' };
+  }
 
   const discussedDate = toLocalDate(
     context.offer?.slots[0]?.startsAt ?? movedVisit?.startsAt ?? context.now,
@@ -128,8 +129,9 @@ function findDetailsQuestion(
 ): string | null {
   const texts = OFFER_TEXTS[language];
   const isPhoneMissing = requiredDetails.phone && details.phone === undefined;
-  if (requiredDetails.name && details.name === undefined)
+  if (requiredDetails.name && details.name === undefined) {
     return isPhoneMissing ? texts.askNameAndPhone : texts.askName;
+  }
   return isPhoneMissing ? texts.askPhone : null;
 }
 
@@ -146,8 +148,9 @@ async function resolveSlotChoice(
 
   const offer = findOfferOfSlot(context, slot, movedVisit);
   if (!offer) return askAboutSlot(context, slot, options, movedVisit);
-  if (movedVisit)
+  if (movedVisit) {
     return { type: 'action', action: { type: 'move', visit: movedVisit, slot, modelReply } };
+  }
 
   const customerDetails = parseCustomerDetails(context, action);
   const question = findDetailsQuestion(context, customerDetails, options);
@@ -174,16 +177,19 @@ async function resolveAction(
   action: BookingAction,
   options: ReplyOptions,
 ): Promise<BookingResolution> {
-  if (action.type !== 'confirm' && !context.isProviderAvailable)
+  if (action.type !== 'confirm' && !context.isProviderAvailable) {
     return createHandoff('booking_unavailable');
+  }
   if (action.type === 'book') return resolveSlotChoice(context, action, options);
-  if (action.type === 'find_slots' && !action.visitId)
+  if (action.type === 'find_slots' && !action.visitId) {
     return resolveSlotSearch(context, action, options);
+  }
 
   const visit = findByShortId('visit', context.upcomingVisits, action.visitId);
   if (!visit) return createHandoff('visit_not_found');
-  if (action.type === 'confirm')
+  if (action.type === 'confirm') {
     return { type: 'action', action: { type: 'confirm', visit, modelReply: options.modelReply } };
+  }
   if (isWithinCutoff(context, visit)) return createHandoff('booking_cutoff');
 
   switch (action.type) {
@@ -210,7 +216,7 @@ export async function resolveBookingAction(
     // A time written by the model could contradict those that the server writes.
     return await resolveAction(context, action, {
       language,
-      modelReply: TIME_OF_DAY_PATTERN.test(modelReply) ? '' : modelReply.trim(),
+      modelReply: findTimes(modelReply).length > 0 ? '' : modelReply.trim(),
     });
   } catch (error) {
     if (error instanceof BookingProviderError) return createHandoff('booking_unavailable');

@@ -1,12 +1,10 @@
 import { describe, expect, vi } from 'vitest';
-import { saveClient } from '../../../../dev/fakes/easy-appointments/site.ts';
 import {
   addExternalVisit,
   advanceClock,
   FRIDAY,
   getFridayTime,
   it,
-  loadCustomers,
   runNextSync,
 } from '../../../../test/booking.ts';
 import { refreshVisit } from '../refresh-visit.ts';
@@ -163,9 +161,18 @@ describe('visits', () => {
 
     expect(await externalCalendar.loadVisits()).toMatchObject([{ status: 'cancelled' }]);
   });
+
+  it('shares one sync between concurrent refreshes', async ({ server, site, externalCalendar }) => {
+    const visitId = await externalCalendar.bookVisit();
+    site.requests = [];
+
+    await Promise.all(Array.from({ length: 4 }, () => refreshVisit(server.dependencies, visitId)));
+
+    expect(site.requests.filter(({ url }) => url.startsWith('/services'))).toHaveLength(1);
+  });
 });
 
-describe('the catalog and clients', () => {
+describe('the catalog', () => {
   it('hides private services', async ({ server, owner, site, externalCalendar }) => {
     for (const service of site.services.slice(1)) service.isPrivate = true;
 
@@ -189,21 +196,5 @@ describe('the catalog and clients', () => {
     expect((await owner.api.get('/specialists')).body).toMatchObject({
       items: [{ id: externalCalendar.noraId }],
     });
-  });
-
-  it('imports the clients of every page', async ({ server, site, externalCalendar }) => {
-    for (let index = 0; index < 2000; index++)
-      saveClient(site, {
-        firstName: 'Client',
-        lastName: String(index),
-        email: `${index}@example.com`,
-        phone: '-',
-      });
-    addExternalVisit(site);
-
-    await runNextSync(server);
-
-    const lastCustomer = (await loadCustomers(server)).find(({ name }) => name === 'Mia Weber');
-    expect(await externalCalendar.loadVisits()).toMatchObject([{ customerId: lastCustomer?.id }]);
   });
 });

@@ -3,6 +3,7 @@ import { and, eq, inArray, lte } from 'drizzle-orm';
 import {
   BookingProviderError,
   type ExternalBookingProvider,
+  type ExternalClient,
 } from '../../../adapters/booking/booking-provider.ts';
 import { integrations, type Integration } from '../../../db/schema/integrations.ts';
 import type { PeriodicTask } from '../../../jobs/periodic-task.ts';
@@ -13,14 +14,31 @@ import {
 } from '../booking-connection.ts';
 import { linkCustomerByPhone } from '../link-customers.ts';
 import { listTimezones, saveCatalog } from './sync-catalog.ts';
-import { importClients, loadCustomerIds } from './sync-clients.ts';
+import { listLinkableCustomerIds, loadBookingClients, saveClients } from './sync-clients.ts';
 import { listKnownVisits, syncVisits } from './sync-visits.ts';
 
 export const SYNC_INTERVAL_MS = 120_000;
 const HISTORY_DAY_COUNT = 365;
 const MAX_CLAIM_COUNT = 50;
 
-async function readProvider(
+async function linkAndPublishClients(
+  dependencies: BookingDependencies,
+  businessId: string,
+  changedClients: ExternalClient[],
+): Promise<void> {
+  if (changedClients.length === 0) return;
+  const customerIds = await listLinkableCustomerIds(
+    dependencies.database,
+    businessId,
+    changedClients,
+  );
+  for (const customerId of customerIds) await linkCustomerByPhone(dependencies, customerId);
+  for (const resource of ['customers', 'chats', 'visits'] as const) {
+    dependencies.events.publish({ type: 'resource.changed', businessId, resource });
+  }
+}
+
+async function copyProviderData(
   dependencies: BookingDependencies,
   integration: Integration,
   secretId: string,
@@ -55,16 +73,15 @@ async function readProvider(
     if (lockedRows.length === 0) return null;
     return {
       catalog: await saveCatalog(transaction, integration.id, externalCatalog),
-      linkableCustomerIds: await importClients(transaction, businessId, clients),
+      changedClients: await saveClients(transaction, integration, clients),
     };
   });
   if (!imported) return;
 
-  for (const customerId of imported.linkableCustomerIds)
-    await linkCustomerByPhone(dependencies, customerId);
+  await linkAndPublishClients(dependencies, businessId, imported.changedClients);
   const references = {
     ...imported.catalog,
-    customerIds: await loadCustomerIds(database, businessId),
+    clients: await loadBookingClients(database, integration.id),
   };
   await syncVisits(dependencies, {
     integration,
@@ -100,7 +117,7 @@ export async function syncBooking(
   if (secretId === null) return;
   try {
     await callProvider(dependencies, connection, () =>
-      readProvider(dependencies, integration, secretId, externalProvider),
+      copyProviderData(dependencies, integration, secretId, externalProvider),
     );
   } catch (error) {
     // callProvider has reported the failure.

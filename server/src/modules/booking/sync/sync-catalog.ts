@@ -78,8 +78,9 @@ async function saveSpecialists(
   await transaction
     .delete(specialistServices)
     .where(inArray(specialistServices.specialistId, savedIds));
-  if (offeredServices.length > 0)
+  if (offeredServices.length > 0) {
     await transaction.insert(specialistServices).values(offeredServices).onConflictDoNothing();
+  }
   return savedSpecialists;
 }
 

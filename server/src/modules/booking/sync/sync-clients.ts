@@ -1,72 +1,140 @@
-import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, not, sql } from 'drizzle-orm';
 import type { ExternalClient } from '../../../adapters/booking/booking-provider.ts';
 import type { Database } from '../../../db/database.ts';
-import { visits } from '../../../db/schema/booking.ts';
+import { bookingClients, type BookingClient } from '../../../db/schema/booking.ts';
 import { customers } from '../../../db/schema/customers.ts';
+import type { Integration } from '../../../db/schema/integrations.ts';
+import { enqueueCrmSync } from '../../crm/enqueue-crm-sync.ts';
 import { splitIntoBatches } from './batches.ts';
 
-/** Maps the provider's client ids to customer ids. */
-export async function loadCustomerIds(
+/** Keyed by the provider's client id. */
+export async function loadBookingClients(
+  database: Database,
+  integrationId: string,
+): Promise<Map<string, BookingClient>> {
+  const rows = await database
+    .select()
+    .from(bookingClients)
+    .where(eq(bookingClients.integrationId, integrationId));
+  return new Map(rows.map((row) => [row.externalId, row]));
+}
+
+/** Maps each bookingClientId of the business to its customer's id. */
+async function loadLinkedCustomerIds(
   database: Database,
   businessId: string,
 ): Promise<Map<string | null, string>> {
-  // A customer who was merged from two clients has the second client's id only on her visits.
-  const visitRows = await database
-    .selectDistinct({ clientId: visits.externalClientId, customerId: visits.customerId })
-    .from(visits)
-    .where(and(eq(visits.businessId, businessId), isNotNull(visits.externalClientId)));
-  const customerRows = await database
-    .select({ clientId: customers.bookingClientId, customerId: customers.id })
+  const rows = await database
+    .select({ id: customers.id, bookingClientId: customers.bookingClientId })
     .from(customers)
     .where(and(eq(customers.businessId, businessId), isNotNull(customers.bookingClientId)));
-  return new Map(
-    [...visitRows, ...customerRows].map(({ clientId, customerId }) => [clientId, customerId]),
-  );
+  return new Map(rows.map(({ id, bookingClientId }) => [bookingClientId, id]));
 }
 
-/** Restores the link to a client that Foyer created. Returns false if its customer is gone. */
-async function relinkCreatedClient(
+/** Links a client that Foyer created for a booking that then failed. Returns its customer's id. */
+async function linkCreatedClient(
   transaction: Database,
   businessId: string,
   { customerId, externalId }: ExternalClient,
-): Promise<boolean> {
-  if (customerId === null) return false;
-  const { rowCount } = await transaction
+): Promise<string | undefined> {
+  if (customerId === null) return undefined;
+  const [customer] = await transaction
     .update(customers)
     .set({ bookingClientId: externalId })
-    .where(and(eq(customers.id, customerId), eq(customers.businessId, businessId)));
-  return rowCount === 1;
+    .where(and(eq(customers.id, customerId), eq(customers.businessId, businessId)))
+    .returning({ id: customers.id });
+  return customer?.id;
 }
 
-/**
- * Adds each unknown client as a customer without a chat. Returns the ids of the chat customers
- * whose verified phone one of those clients has.
- */
-export async function importClients(
+/** A client that belongs to no customer yet becomes a customer without a chat. */
+async function importClients(
   transaction: Database,
+  { id: integrationId, businessId }: Integration,
+  clients: ExternalClient[],
+): Promise<void> {
+  const linkedCustomerIds = await loadLinkedCustomerIds(transaction, businessId);
+  const customerRows: (typeof customers.$inferInsert)[] = [];
+  const clientRows: BookingClient[] = [];
+  for (const client of clients) {
+    const { externalId, name, phone } = client;
+    let customerId =
+      linkedCustomerIds.get(externalId) ??
+      (await linkCreatedClient(transaction, businessId, client));
+    if (customerId === undefined) {
+      customerId = crypto.randomUUID();
+      customerRows.push({ id: customerId, businessId, name, phone, bookingClientId: externalId });
+    }
+    clientRows.push({ integrationId, externalId, customerId, name, phone });
+  }
+  for (const batch of splitIntoBatches(customerRows)) {
+    await transaction.insert(customers).values(batch);
+  }
+  // A booking that completes during the sync stores its client itself.
+  for (const batch of splitIntoBatches(clientRows)) {
+    await transaction.insert(bookingClients).values(batch).onConflictDoNothing();
+  }
+}
+
+/** Copies only the edited fields, so that an edit made in Foyer stays. A verified phone always stays. */
+async function copyClientEdit(
+  transaction: Database,
+  businessId: string,
+  knownClient: BookingClient,
+  { name, phone }: ExternalClient,
+): Promise<void> {
+  const { integrationId, externalId, customerId } = knownClient;
+  // A customer who was merged from several clients follows the one that her visits are booked for.
+  const isCustomer = and(eq(customers.id, customerId), eq(customers.bookingClientId, externalId));
+  if (name !== knownClient.name) {
+    await transaction.update(customers).set({ name }).where(isCustomer);
+  }
+  if (phone !== knownClient.phone && phone !== null) {
+    await transaction
+      .update(customers)
+      .set({ phone })
+      .where(and(isCustomer, not(customers.isPhoneVerified)));
+  }
+  await transaction
+    .update(bookingClients)
+    .set({ name, phone })
+    .where(
+      and(
+        eq(bookingClients.integrationId, integrationId),
+        eq(bookingClients.externalId, externalId),
+      ),
+    );
+  await enqueueCrmSync(transaction, { businessId, customerId });
+}
+
+/** Copies the provider's clients to customers. Returns those that are new or edited. */
+export async function saveClients(
+  transaction: Database,
+  integration: Integration,
+  clients: ExternalClient[],
+): Promise<ExternalClient[]> {
+  const knownClients = await loadBookingClients(transaction, integration.id);
+  const newClients: ExternalClient[] = [];
+  const editedClients: ExternalClient[] = [];
+  for (const client of clients) {
+    const knownClient = knownClients.get(client.externalId);
+    if (!knownClient) {
+      newClients.push(client);
+    } else if (client.name !== knownClient.name || client.phone !== knownClient.phone) {
+      await copyClientEdit(transaction, integration.businessId, knownClient, client);
+      editedClients.push(client);
+    }
+  }
+  if (newClients.length > 0) await importClients(transaction, integration, newClients);
+  return [...newClients, ...editedClients];
+}
+
+/** Returns the ids of the unlinked chat customers whose verified phone one of `clients` has. */
+export async function listLinkableCustomerIds(
+  database: Database,
   businessId: string,
   clients: ExternalClient[],
 ): Promise<string[]> {
-  const customerIds = await loadCustomerIds(transaction, businessId);
-  const newCustomers: (typeof customers.$inferInsert)[] = [];
-  for (const client of clients) {
-    if (
-      customerIds.has(client.externalId) ||
-      (await relinkCreatedClient(transaction, businessId, client))
-    )
-      continue;
-    newCustomers.push({
-      businessId,
-      name: client.name,
-      phone: client.phone,
-      bookingClientId: client.externalId,
-    });
-  }
-  for (const batch of splitIntoBatches(newCustomers))
-    await transaction.insert(customers).values(batch);
-
-  const newPhones = newCustomers.map(({ phone }) => phone);
-  const linkableCustomers = await transaction
+  const rows = await database
     .select({ id: customers.id })
     .from(customers)
     .where(
@@ -74,8 +142,8 @@ export async function importClients(
         eq(customers.businessId, businessId),
         customers.isPhoneVerified,
         isNull(customers.bookingClientId),
-        sql`${customers.phone} = any(${sql.param(newPhones)})`,
+        sql`${customers.phone} = any(${sql.param(clients.map(({ phone }) => phone))})`,
       ),
     );
-  return linkableCustomers.map(({ id }) => id);
+  return rows.map(({ id }) => id);
 }

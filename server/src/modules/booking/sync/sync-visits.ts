@@ -13,7 +13,7 @@ import { hasActiveStatus, updateVisit } from '../visit-rows.ts';
 import { splitIntoBatches } from './batches.ts';
 import { getVisitChanges, toAppointmentFields, type SyncReferences } from './visit-changes.ts';
 
-export interface VisitSnapshot {
+interface VisitSnapshot {
   integration: Integration;
   provider: ExternalBookingProvider;
   /** Read before `appointments`, so that a later change in Foyer shows as a newer revision. */

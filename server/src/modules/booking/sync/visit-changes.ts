@@ -1,17 +1,16 @@
 import { isEqual } from 'date-fns';
 import type { ExternalAppointment } from '../../../adapters/booking/booking-provider.ts';
-import type { Visit } from '../../../db/schema/booking.ts';
+import type { BookingClient, Visit } from '../../../db/schema/booking.ts';
 import type { SyncedCatalog } from './sync-catalog.ts';
 
 export interface SyncReferences extends SyncedCatalog {
-  customerIds: Map<string | null, string>;
+  clients: Map<string, BookingClient>;
 }
 
-export type AppointmentFields = Pick<
+type AppointmentFields = Pick<
   Visit,
   | 'customerId'
   | 'externalId'
-  | 'externalClientId'
   | 'serviceId'
   | 'serviceName'
   | 'price'
@@ -27,8 +26,8 @@ export function toAppointmentFields(
   appointment: ExternalAppointment,
   references: SyncReferences,
 ): AppointmentFields | null {
-  const { externalId, externalClientId, startsAt, endsAt, status } = appointment;
-  const customerId = references.customerIds.get(externalClientId);
+  const { externalId, startsAt, endsAt, status } = appointment;
+  const customerId = references.clients.get(appointment.externalClientId)?.customerId;
   const service = references.services.get(appointment.externalServiceId);
   const specialist = references.specialists.get(appointment.externalSpecialistId);
   const hasDuration = startsAt < endsAt;
@@ -36,7 +35,6 @@ export function toAppointmentFields(
   return {
     customerId,
     externalId,
-    externalClientId,
     serviceId: service.id,
     serviceName: service.name,
     price: service.price,
@@ -60,7 +58,6 @@ function mergeStatus(visit: Visit, appointment: AppointmentFields): Visit['statu
 export function getVisitChanges(visit: Visit, appointment: AppointmentFields): Partial<Visit> {
   const {
     customerId,
-    externalClientId,
     serviceId,
     serviceName,
     price,
@@ -77,7 +74,7 @@ export function getVisitChanges(visit: Visit, appointment: AppointmentFields): P
   const isReinstated = visit.status === 'cancelled' && status !== 'cancelled';
   return {
     ...(visit.status !== status && { status }),
-    ...(visit.externalClientId !== externalClientId && { customerId, externalClientId }),
+    ...(visit.customerId !== customerId && { customerId }),
     ...(visit.serviceId !== serviceId && { serviceId, serviceName, price }),
     ...((isMoved || isReinstated) && {
       specialistId,
