@@ -236,6 +236,7 @@ CREATE TABLE "crm_contact_syncs" (
 	"customer_id" uuid PRIMARY KEY NOT NULL,
 	"integration_id" uuid NOT NULL,
 	"pending_change_count" integer DEFAULT 1 NOT NULL,
+	"last_attempt_at" timestamp (3) with time zone,
 	"synced_name" text,
 	"synced_phone" text
 );
@@ -508,7 +509,7 @@ CREATE INDEX "chats_paused_index" ON "chats" USING btree ("business_id","ai_paus
 CREATE INDEX "chats_hidden_index" ON "chats" USING btree ("business_id","last_message_at","id") WHERE "chats"."is_hidden";--> statement-breakpoint
 CREATE INDEX "chats_unread_index" ON "chats" USING btree ("business_id","last_message_at","id") WHERE "chats"."unread_count" > 0;--> statement-breakpoint
 CREATE INDEX "chats_needs_human_index" ON "chats" USING btree ("business_id","last_message_at","id") WHERE "chats"."needs_human";--> statement-breakpoint
-CREATE INDEX "crm_contact_syncs_pending_index" ON "crm_contact_syncs" USING btree ("integration_id") WHERE "crm_contact_syncs"."pending_change_count" > 0;--> statement-breakpoint
+CREATE INDEX "crm_contact_syncs_pending_index" ON "crm_contact_syncs" USING btree ("integration_id","last_attempt_at" NULLS FIRST) WHERE "crm_contact_syncs"."pending_change_count" > 0;--> statement-breakpoint
 CREATE INDEX "customers_list_index" ON "customers" USING btree ("business_id","search_text","id");--> statement-breakpoint
 CREATE INDEX "customers_search_index" ON "customers" USING gin ("business_id","search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "customers_phone_index" ON "customers" USING btree ("business_id","phone") WHERE "customers"."phone" is not null;--> statement-breakpoint
