@@ -1,14 +1,11 @@
 import { and, desc, eq, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
-import { getOnlyRow } from '../../db/queries.ts';
-import { assistantConfigs } from '../../db/schema/assistant.ts';
-import { businesses } from '../../db/schema/businesses.ts';
 import { chats, type Chat, type HandoffReason } from '../../db/schema/chats.ts';
-import { customers } from '../../db/schema/customers.ts';
 import { messages, type Message } from '../../db/schema/messages.ts';
-import { selectReplyLanguage, type ReplyLanguage } from '../../i18n/languages.ts';
+import type { ReplyLanguage } from '../../i18n/languages.ts';
 import { NO_REPLY_OWED } from '../delivery/chat-state.ts';
 import type { DeliveryDependencies } from '../delivery/deliver-messages.ts';
+import { loadNoticeContext } from '../delivery/notice-context.ts';
 import { announceQueuedMessage, queueMessage } from '../delivery/queue-message.ts';
 import { notifyMembers } from '../notifications/notify-members.ts';
 import { getHandoffNotice } from './handoff-notice.ts';
@@ -52,28 +49,13 @@ async function queueNotice(
     .limit(1);
   if (lastMessage?.purpose === 'handoff_notice') return undefined;
 
-  const { businessType, customerLanguage, ...languagePolicy } = getOnlyRow(
-    await transaction
-      .select({
-        businessType: businesses.type,
-        customerLanguage: customers.language,
-        defaultLanguage: businesses.defaultLanguage,
-        allowedLanguages: assistantConfigs.allowedLanguages,
-      })
-      .from(customers)
-      .innerJoin(businesses, eq(businesses.id, customers.businessId))
-      .innerJoin(assistantConfigs, eq(assistantConfigs.businessId, customers.businessId))
-      .where(eq(customers.id, chat.customerId)),
-  );
+  const context = await loadNoticeContext(transaction, chat.customerId);
   return queueMessage(transaction, {
     businessId: chat.businessId,
     chatId: chat.id,
     sender: 'system',
     purpose: 'handoff_notice',
-    body: getHandoffNotice(
-      businessType,
-      language ?? selectReplyLanguage(customerLanguage, languagePolicy),
-    ),
+    body: getHandoffNotice(context.businessType, language ?? context.language),
     createdAt: now,
   });
 }

@@ -1,11 +1,13 @@
 import type { InboundMessage } from '../../adapters/messengers/messenger.ts';
 import type { Channel } from '../../db/schema/channels.ts';
+import { isStopKeyword } from '../follow-ups/stop-keywords.ts';
 import { isAiAssigned, type AiState } from '../replies/eligibility.ts';
 
 export type InboundResponse =
   | { type: 'ai_reply' }
   | { type: 'handoff'; reason: 'attachment' | 'channel_error' }
   | { type: 'notify_staff' }
+  | { type: 'opt_out' }
   | { type: 'none' };
 
 /** Decides who answers a customer's message. */
@@ -16,6 +18,7 @@ export function chooseResponse(
   now: Date,
 ): InboundResponse {
   if (kind === 'sticker' || kind === 'story_mention') return { type: 'none' };
+  if (kind === 'text' && isStopKeyword(text)) return { type: 'opt_out' };
   if (!isAiAssigned(aiState, now)) return { type: 'notify_staff' };
   if (channelStatus !== 'connected') return { type: 'handoff', reason: 'channel_error' };
   if (kind === 'voice' || kind === 'unsupported' || text.trim() === '')

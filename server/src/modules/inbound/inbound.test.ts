@@ -4,6 +4,7 @@ import { connectChannel, createChat } from '../../../test/chats.ts';
 import { it } from '../../../test/fixtures.ts';
 import { chats } from '../../db/schema/chats.ts';
 import { customers } from '../../db/schema/customers.ts';
+import { getOptOutNotice } from '../follow-ups/opt-out-notice.ts';
 import { chooseResponse } from './choose-response.ts';
 
 describe('receiving a message', () => {
@@ -37,6 +38,13 @@ describe('receiving a message', () => {
     await server.runPeriodicTasks();
 
     expect(await chat.loadMessages()).toMatchObject([{ sender: 'customer' }, { sender: 'ai' }]);
+  });
+
+  it('answers a stop keyword only with the opt-out notice', async ({ server, chat }) => {
+    await chat.postCustomerMessage('STOP');
+    await server.runPendingJobs();
+
+    expect(chat.getSentTexts()).toEqual([getOptOutNotice('en')]);
   });
 
   it('stores nothing for a hidden chat', async ({ server, channel }) => {
@@ -84,6 +92,7 @@ describe('chooseResponse', () => {
     ['document', '', 'handoff'],
     ['voice', 'Listen', 'handoff'],
     ['unsupported', '', 'handoff'],
+    ['text', 'STOP', 'opt_out'],
     ['sticker', '👍', 'none'],
     ['story_mention', '', 'none'],
   ] as const)('maps kind %s with text "%s" to %s', ([kind, text, expectedType]) => {
