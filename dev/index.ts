@@ -14,6 +14,7 @@ import { createFakeDeviceFiles } from './fakes/deviceFiles';
 import { createFakePushService } from './fakes/pushService';
 import { createFakeTokenStorage } from './fakes/tokenStorage';
 import { getBrowserServerUrl, getPhoneServerUrl } from './serverUrl';
+import { TOKEN_STORAGE_KEY } from './storageKeys';
 
 const isBrowser = Platform.OS === 'web';
 
@@ -29,7 +30,8 @@ const deviceFiles = isBrowser ? createFakeDeviceFiles() : expoDeviceFiles;
 const services: Services = {
   crashReporter: createFakeCrashReporter(),
   serverUrl: isBrowser ? getBrowserServerUrl() : getPhoneServerUrl(),
-  tokenStorage: createFakeTokenStorage(),
+  tokenStorage: createFakeTokenStorage(TOKEN_STORAGE_KEY),
+  signedOutTokenStorage: createFakeTokenStorage('foyer.dev.signedOutToken'),
   openSocket: isBrowser ? openBrowserSocket : openNativeSocket,
   deviceFiles,
   filePicker: createExpoFilePicker(deviceFiles),

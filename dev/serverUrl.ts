@@ -7,7 +7,13 @@ const SERVER_PORT = process.env.EXPO_PUBLIC_DEV_SERVER_PORT ?? '4000';
 
 /** The dev server runs on the computer that served the bundle. */
 export function getPhoneServerUrl(): string {
-  const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`);
+  const hostUri = Constants.expoConfig?.hostUri;
+  if (!hostUri) {
+    throw new Error(
+      'expoConfig.hostUri is unset: open the dev entry in Expo Go or expo-dev-client',
+    );
+  }
+  const { hostname } = new URL(`http://${hostUri}`);
   return `http://${hostname}:${SERVER_PORT}`;
 }
 
