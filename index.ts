@@ -14,7 +14,8 @@ import { openNativeSocket } from './src/services/socket';
 const services: Services = {
   crashReporter: createCrashlyticsReporter(),
   serverUrl: getConfiguredServerUrl(),
-  tokenStorage: createSecureTokenStorage(),
+  tokenStorage: createSecureTokenStorage('foyer.sessionToken'),
+  signedOutTokenStorage: createSecureTokenStorage('foyer.signedOutToken'),
   openSocket: openNativeSocket,
   deviceFiles: expoDeviceFiles,
   filePicker: createExpoFilePicker(expoDeviceFiles),

@@ -15,7 +15,13 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/test'],
-    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/mockNativeModules.ts'],
+    setupFiles: [
+      // The automatic cleanup yields to the event loop before it unmounts, so the timers of
+      // navigators and lists update state outside act(). resetAppState.ts unmounts synchronously.
+      '@testing-library/react-native/dont-cleanup-after-each',
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/mockNativeModules.ts',
+    ],
     setupFilesAfterEnv: ['<rootDir>/test/resetAppState.ts'],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/emptyModule.ts',

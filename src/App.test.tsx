@@ -5,7 +5,7 @@ import { createCurrentUser, fakeServer, renderApp, TEST_SESSION_TOKEN } from '..
 import { SESSION_ENDED_CLOSE_CODE } from './api/eventConnection';
 import { CURRENT_USER_QUERY_KEY, queryClient } from './api/queryClient';
 import { updatePreferences } from './stores/preferencesStore';
-import { startSession } from './stores/sessionStore';
+import { endSession, startSession } from './stores/sessionStore';
 
 async function getDrawerItemTestIds(): Promise<unknown[]> {
   await userEvent.press(await screen.findByRole('button', { name: 'Open menu' }));
@@ -111,6 +111,25 @@ describe('navigation', () => {
     await renderApp({ path: 'follow-ups' });
 
     expect(await screen.findByRole('header', { name: 'Follow-ups' })).toBeOnTheScreen();
+  });
+
+  it('opens a deep link after the sign-in that it needed', async () => {
+    await renderApp({ path: 'follow-ups', isSignedIn: false });
+
+    act(() => startSession(TEST_SESSION_TOKEN));
+
+    expect(await screen.findByRole('header', { name: 'Follow-ups' })).toBeOnTheScreen();
+  });
+
+  it('does not open a deep link again in the next session', async () => {
+    await renderApp({ path: 'follow-ups' });
+    act(() => endSession());
+    await screen.findByRole('button', { name: 'Sign in' });
+
+    act(() => startSession(TEST_SESSION_TOKEN));
+    await screen.findByTestId('tab-Chats', { includeHiddenElements: true });
+
+    expect(screen.queryByRole('header', { name: 'Follow-ups' })).not.toBeOnTheScreen();
   });
 
   it('opens Chats when staff follow a link to an owner-only screen', async () => {

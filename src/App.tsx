@@ -1,6 +1,7 @@
 import '../global.css';
 
 import { useIsRestoring } from '@tanstack/react-query';
+import { clearInitialURL } from 'expo-linking';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -10,10 +11,11 @@ import { AppProviders } from './components/app/AppProviders';
 import { useLanguagePreference } from './hooks/app/useLanguagePreference';
 import { useSessionPersistence } from './hooks/app/useSessionPersistence';
 import { useStartup } from './hooks/app/useStartup';
+import { useSessionRevocation } from './hooks/auth/useSessionRevocation';
 import { AppNavigation } from './navigation/AppNavigation';
 import { FatalErrorScreen } from './screens/app/FatalErrorScreen';
 import { useServices, type Services } from './services/services';
-import { useSessionStore } from './stores/sessionStore';
+import { subscribeToSessionEnd, useSessionStore } from './stores/sessionStore';
 import { useAppFonts } from './theme';
 import { writeAppLog } from './utils/appLog';
 
@@ -25,6 +27,7 @@ function AppContent(): ReactElement | null {
   const { crashReporter } = useServices();
   const hasSession = useSessionStore((session) => session.token !== null);
   const hasStarted = useStartup();
+  useSessionRevocation();
   const areFontsLoaded = useAppFonts();
   const isRestoringCache = useIsRestoring();
   const isReady = hasStarted && areFontsLoaded && !isRestoringCache;
@@ -42,7 +45,11 @@ function AppContent(): ReactElement | null {
     }
   }, [isReady, hasSession]);
 
-  function reportRenderError(error: unknown): void {
+  // Each new navigator opens the last link. It survives a sign-in, but no sign-out or render error.
+  useEffect(() => subscribeToSessionEnd(clearInitialURL), []);
+
+  function handleRenderError(error: unknown): void {
+    clearInitialURL();
     writeAppLog('error', 'The error boundary caught a render error');
     crashReporter.reportError(error);
   }
@@ -54,7 +61,7 @@ function AppContent(): ReactElement | null {
   return (
     <ErrorBoundary
       key={String(hasSession)}
-      onError={reportRenderError}
+      onError={handleRenderError}
       fallbackRender={({ error, resetErrorBoundary }) => (
         <FatalErrorScreen error={error} onRetry={resetErrorBoundary} />
       )}

@@ -21,10 +21,12 @@ jest.mock(
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => globalThis.crypto.randomUUID() }));
 
-// createURL reads the scheme from the native manifest.
+// createURL reads the scheme from the native manifest. renderApp implements the other two.
 jest.mock('expo-linking', () => ({
   ...jest.requireActual<object>('expo-linking'),
   createURL: (path: string) => `foyer://${path.replace(/^\//, '')}`,
+  getLinkingURL: jest.fn(),
+  clearInitialURL: jest.fn(),
 }));
 
 // FlashList renders no row until it has measured itself.

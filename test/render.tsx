@@ -1,8 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { onlineManager } from '@tanstack/react-query';
 import { act, renderAsync, waitFor } from '@testing-library/react-native';
+import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 
 import type { CurrentUser, ServerEvent } from '../src/api/generated';
 import { App } from '../src/App';
@@ -49,6 +49,10 @@ function createRenderedApp(serviceOverrides: Partial<Services> = {}): RenderedAp
   };
 }
 
+function setLinkingUrl(url: string | null): void {
+  jest.mocked(getLinkingURL).mockReturnValue(url);
+}
+
 /** Launches the whole app. `GET /me` answers with `currentUser`, also after a later sign-in. */
 export async function renderApp({
   currentUser = createCurrentUser(),
@@ -58,7 +62,8 @@ export async function renderApp({
 }: RenderAppOptions = {}): Promise<RenderedApp> {
   const app = createRenderedApp(services);
   fakeServer.stubResponse('GET /me', currentUser);
-  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(path ? `foyer://${path}` : null);
+  setLinkingUrl(path ? `foyer://${path}` : null);
+  jest.mocked(clearInitialURL).mockImplementation(() => setLinkingUrl(null));
   if (isSignedIn) {
     await app.services.tokenStorage.writeToken(TEST_SESSION_TOKEN);
   }

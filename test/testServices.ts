@@ -13,6 +13,7 @@ export function createStubDeviceFiles(overrides: Partial<DeviceFiles> = {}): Dev
     uploadFile: () => Promise.reject(new Error('uploadFile is not stubbed')),
     downloadFile: ({ name }) => Promise.resolve(`file:///cache/${name}`),
     clearDownloads: () => Promise.resolve(),
+    openFile: () => Promise.resolve(),
     shareFile: () => Promise.resolve(),
     ...overrides,
   };
@@ -21,7 +22,8 @@ export function createStubDeviceFiles(overrides: Partial<DeviceFiles> = {}): Dev
 export function createTestServices(): Omit<Services, 'openSocket'> {
   return {
     serverUrl: TEST_SERVER_URL,
-    tokenStorage: createFakeTokenStorage(),
+    tokenStorage: createFakeTokenStorage('sessionToken'),
+    signedOutTokenStorage: createFakeTokenStorage('signedOutToken'),
     crashReporter: { reportError: jest.fn() },
     deviceFiles: createStubDeviceFiles(),
     filePicker: { pickFile: () => Promise.resolve({ type: 'cancelled' }) },

@@ -44,7 +44,8 @@ function isSessionRejected({ response, config }: AxiosError): boolean {
 }
 
 httpClient.interceptors.request.use((config) => {
-  config.headers.set(getRequestHeaders());
+  // `false` keeps a header that the request sets itself.
+  config.headers.set(getRequestHeaders(), false);
   return config;
 });
 

@@ -60,7 +60,7 @@ export function MainTabs(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const chatCounts = useChatCounts();
+  const waitingCount = useChatCounts().needsHuman;
 
   return (
     <Tabs.Navigator
@@ -81,12 +81,12 @@ export function MainTabs(): ReactElement {
       <Tabs.Screen
         name="Chats"
         component={ChatListScreen}
-        options={createTabOptions(
-          t('tabs.chats'),
-          'chatbubbles-outline',
-          'chatbubbles',
-          chatCounts.needsHuman,
-        )}
+        options={{
+          ...createTabOptions(t('tabs.chats'), 'chatbubbles-outline', 'chatbubbles', waitingCount),
+          ...(waitingCount > 0 && {
+            tabBarAccessibilityLabel: t('tabs.chatsWaiting', { waitingCount }),
+          }),
+        }}
       />
       <Tabs.Screen
         name="Today"

@@ -1,5 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
+import { createURL, getLinkingURL } from 'expo-linking';
 
 import { featureRoutes } from './featureRoutes';
 import type { FeatureRoutes, RootStackParamList } from './types';
@@ -12,6 +12,8 @@ const TAB_PATHS: FeatureRoutes['paths'] = {
 
 export const linking: LinkingOptions<RootStackParamList> = {
   prefixes: [createURL('/')],
+  // The default cannot be cleared, and drops a link that a slow cold start reports after 150 ms.
+  getInitialURL: getLinkingURL,
   config: {
     // Puts the tabs under a screen that a link opened, so that Back has a destination.
     initialRouteName: 'Main',

@@ -2,15 +2,13 @@ import * as SecureStore from 'expo-secure-store';
 
 import type { TokenStorage } from './tokenStorage';
 
-const TOKEN_KEY = 'foyer.sessionToken';
-
-export function createSecureTokenStorage(): TokenStorage {
+export function createSecureTokenStorage(key: string): TokenStorage {
   return {
-    readToken: () => SecureStore.getItemAsync(TOKEN_KEY),
+    readToken: () => SecureStore.getItemAsync(key),
     writeToken: (token) =>
-      SecureStore.setItemAsync(TOKEN_KEY, token, {
+      SecureStore.setItemAsync(key, token, {
         keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
       }),
-    deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY),
+    deleteToken: () => SecureStore.deleteItemAsync(key),
   };
 }

@@ -12,6 +12,8 @@ export interface Services {
   /** The server's base URL, without a trailing slash. */
   serverUrl: string;
   tokenStorage: TokenStorage;
+  /** Holds the token of a signed-out session until the server has revoked it. */
+  signedOutTokenStorage: TokenStorage;
   crashReporter: CrashReporter;
   openSocket: OpenSocket;
   deviceFiles: DeviceFiles;

@@ -24,7 +24,8 @@ export function useEventConnection(): void {
       serverUrl,
       token,
       openSocket,
-      onConnect: () => void queryClient.invalidateQueries(undefined, { cancelRefetch: false }),
+      // This restarts a refetch in progress, whose response may predate a missed event.
+      onConnect: () => void queryClient.invalidateQueries(),
       // eslint-disable-next-line @typescript-eslint/no-unsafe-argument -- Frames follow openapi.json, like HTTP responses.
       onMessage: (data) => dispatchServerEvent(JSON.parse(data)),
       onSessionEnd: expireSession,
