@@ -45,7 +45,8 @@ export async function seedFollowUps(context: SeedContext): Promise<void> {
 
   // Reminders that are already due would be sent at startup and reorder the seeded chats.
   await database
-    .delete(followUpJobs)
+    .update(followUpJobs)
+    .set({ state: 'cancelled', reason: 'booked_too_late' })
     .where(and(eq(followUpJobs.businessId, business.id), lte(followUpJobs.dueAt, clock.now())));
 
   const sentMessages = await database

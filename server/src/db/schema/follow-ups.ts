@@ -34,6 +34,7 @@ export const followUpState = pgEnum('follow_up_state', [
 ]);
 export const followUpReason = pgEnum('follow_up_reason', [
   'customer_replied',
+  'chat_hidden',
   'upcoming_visit',
   'needs_human',
   'opted_out',
@@ -72,6 +73,8 @@ export const followUpRules = pgTable(
     template: text().notNull(),
     translations: jsonb().$type<RuleText[]>().notNull().default([]),
     enabled: boolean().notNull().default(true),
+    /** The business's time zone when the rule's jobs were last planned. */
+    plannedTimezone: text(),
     createdAt: createTimestampColumn().notNull().defaultNow(),
   },
   (table) => [index('follow_up_rules_business_index').on(table.businessId)],

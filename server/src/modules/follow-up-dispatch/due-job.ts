@@ -57,8 +57,9 @@ async function findNoReplyCancelReason(
   now: Date,
 ): Promise<FollowUpReason | null> {
   if (!customer.areFollowUpsEnabled) return 'opted_out';
-  if (chat?.lastCustomerMessageAt && chat.lastCustomerMessageAt > job.triggeredAt)
+  if (chat?.lastCustomerMessageAt && chat.lastCustomerMessageAt > job.triggeredAt) {
     return 'customer_replied';
+  }
   if (chat?.needsHuman) return 'needs_human';
   const upcomingVisitCount = await database.$count(
     visits,

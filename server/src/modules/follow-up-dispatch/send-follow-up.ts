@@ -175,8 +175,9 @@ export async function sendFollowUp(dependencies: SendDependencies, dueJob: DueJo
 
   const now = clock.now();
   const { state, dueAt, reason } = await replanDueJob(database, dueJob, rule, now);
-  if (state !== 'scheduled' || dueAt > now)
+  if (state !== 'scheduled' || dueAt > now) {
     return updateJob(database, job, { state, dueAt, reason });
+  }
 
   await sendToCustomer(dependencies, dueJob, rule);
 }

@@ -4,8 +4,9 @@ import type { Database } from '../../db/database.ts';
 import { channels } from '../../db/schema/channels.ts';
 import type { RuleText } from '../../db/schema/follow-ups.ts';
 import { createChannelTemplate, listChannelTemplates } from '../channels/templates.ts';
-import { createNoTemplateChannelError } from './errors.ts';
+import { createDanglingVariableError, createNoTemplateChannelError } from './errors.ts';
 import {
+  findDanglingVariable,
   getPlatformTemplateName,
   listStoredTemplates,
   refreshTemplateStatuses,
@@ -72,6 +73,9 @@ function createDraft(
   { language, template }: RuleText,
   business: BusinessProfile,
 ): TemplateDraft {
+  const danglingVariable = findDanglingVariable(template);
+  if (danglingVariable) throw createDanglingVariableError(danglingVariable);
+
   return {
     name: getPlatformTemplateName(template),
     language,

@@ -27,6 +27,15 @@ export function createRuleLimitError(maxRuleCount: number): ApiError {
   });
 }
 
+export function createDanglingVariableError(name: string): ApiError {
+  return new ApiError(400, 'dangling_variable', {
+    en: `WhatsApp doesn’t accept a text that starts or ends with {${name}}. Add a few words there.`,
+    es: `WhatsApp no acepta un texto que empiece o termine con {${name}}. Añade unas palabras ahí.`,
+    pt: `O WhatsApp não aceita um texto que comece ou termine com {${name}}. Acrescente algumas palavras ali.`,
+    de: `WhatsApp nimmt keinen Text an, der mit {${name}} beginnt oder endet. Ergänze dort ein paar Wörter.`,
+  });
+}
+
 export function createNoTemplateChannelError(): ApiError {
   return new ApiError(409, 'no_template_channel', {
     en: 'Connect WhatsApp first, then send this text for approval.',

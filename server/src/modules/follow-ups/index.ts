@@ -3,10 +3,12 @@ import type { Module } from '../module.ts';
 import { deleteOldCancelledJobs } from './no-reply-jobs.ts';
 import { refreshPendingTemplates } from './platform-templates.ts';
 import { routes } from './routes.ts';
+import { rescheduleStaleRules } from './stale-rules.ts';
 
 export const followUpsModule: Module = {
   routes,
   periodicTasks: [
+    { name: 'reschedule-stale-rules', intervalMs: millisecondsInMinute, run: rescheduleStaleRules },
     {
       name: 'refresh-pending-templates',
       intervalMs: 5 * millisecondsInMinute,

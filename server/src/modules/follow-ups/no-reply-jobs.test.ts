@@ -48,6 +48,17 @@ describe('scheduling a no_reply job', () => {
     ]);
   });
 
+  it('ends when the chat is hidden', async ({ owner, followUps, chat }) => {
+    await followUps.createRule(NO_REPLY_RULE);
+    await followUps.sendStaffMessage(chat);
+
+    await owner.api.patch(`/chats/${chat.id}`).send({ isHidden: true }).expect(200);
+
+    expect(await followUps.listJobs({ state: 'cancelled' })).toMatchObject([
+      { reason: 'chat_hidden' },
+    ]);
+  });
+
   it('does not reach back to a chat from before the rule', async ({ followUps, chat }) => {
     await followUps.sendStaffMessage(chat);
 

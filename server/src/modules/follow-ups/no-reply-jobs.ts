@@ -3,7 +3,7 @@ import { and, eq, lt, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
 import { followUpJobs } from '../../db/schema/follow-ups.ts';
 import { listEnabledRules, type EnabledRule } from './enabled-rules.ts';
-import { isScheduled, PLANNED_COLUMNS, saveJobs } from './job-rows.ts';
+import { cancelScheduledJobs, isScheduled, PLANNED_COLUMNS, saveJobs } from './job-rows.ts';
 import { planDelayedJob } from './timing.ts';
 
 const CANCELLED_JOB_RETENTION_DAYS = 30;
@@ -36,19 +36,19 @@ export async function restartNoReplyJobs(
     });
 }
 
-/** Await the result, or embed it in the statement that stores a customer message. */
+/** Embed the result in the statement that stores a customer message. */
 export function buildNoReplyCancellation(
   database: Database,
   chatId: string | SQLWrapper,
-): SQLWrapper & PromiseLike<unknown> {
+): SQLWrapper {
   return database
     .update(followUpJobs)
     .set({ state: 'cancelled', reason: 'customer_replied' })
     .where(and(eq(followUpJobs.chatId, chatId), eq(followUpJobs.trigger, 'no_reply'), isScheduled));
 }
 
-export async function cancelNoReplyJobs(database: Database, chatId: string): Promise<void> {
-  await buildNoReplyCancellation(database, chatId);
+export async function cancelHiddenChatJobs(database: Database, chatId: string): Promise<void> {
+  await cancelScheduledJobs(database, eq(followUpJobs.chatId, chatId), 'chat_hidden');
 }
 
 /** Recomputes when the rule's scheduled jobs are due. It creates none, so old chats get no message. */

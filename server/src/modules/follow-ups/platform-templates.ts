@@ -13,6 +13,7 @@ import {
   isVariable,
   listPlaceholderNames,
   replacePlaceholders,
+  VARIABLES,
   type VariableValues,
 } from './template-text.ts';
 
@@ -27,6 +28,13 @@ export function getPlatformTemplateName(template: string): string {
 export function toPlatformBody(template: string): string {
   let position = 0;
   return replacePlaceholders(template, () => `{{${++position}}}`);
+}
+
+/** Returns the variable that starts or ends `template`. WhatsApp rejects such a text. */
+export function findDanglingVariable(template: string): string | undefined {
+  return VARIABLES.find(
+    (variable) => template.startsWith(`{${variable}}`) || template.endsWith(`{${variable}}`),
+  );
 }
 
 export function toPlatformParameters(template: string, values: VariableValues): string[] {

@@ -94,6 +94,17 @@ describe('a request for approval', () => {
     ]);
   });
 
+  it.for(['{date} is your day!', 'See you on {date}'])(
+    'refuses %j, which starts or ends with a variable',
+    async (template, { owner, followUps, reminder }) => {
+      await followUps.updateRule(reminder.ruleId, { template });
+
+      const response = await owner.api.post(reminder.approvalPath);
+
+      expect(response.body).toMatchObject({ code: 'dangling_variable' });
+    },
+  );
+
   it('submits only the texts that the platform does not have', async ({
     server,
     owner,

@@ -38,8 +38,9 @@ function assertValidVariables({ trigger, template, translations = [] }: CreateRu
   for (const { field, template } of fields) {
     for (const name of listPlaceholderNames(template)) {
       if (!isVariable(name)) throw createUnknownVariableError(field, name);
-      if (!VARIABLES_BY_TRIGGER[trigger].includes(name))
+      if (!VARIABLES_BY_TRIGGER[trigger].includes(name)) {
         throw createVisitVariableError(field, name);
+      }
     }
   }
 }

@@ -9,10 +9,7 @@ import { isScheduled, saveJobs } from './job-rows.ts';
 import { planVisitJob, type PlannedVisit } from './visit-plan.ts';
 
 /** In a transaction, the row locks serialize planning, so no visit gets the same job twice. */
-export function lockVisits(
-  transaction: Database,
-  condition: SQL | undefined,
-): Promise<PlannedVisit[]> {
+function lockVisits(transaction: Database, condition: SQL | undefined): Promise<PlannedVisit[]> {
   return transaction
     .select({
       ...getTableColumns(visits),
