@@ -104,7 +104,7 @@ describe('handoffs', () => {
   it('sends no second push after a staff reply', async ({ server, staff, channel }) => {
     await registerDevice(staff);
     const chat = await createChat(server, channel, { chat: HANDOFF });
-    await staff.api.post(`/chats/${chat.id}/messages`).send({ body: 'Let me check' });
+    await staff.api.post(`/chats/${chat.id}/messages`).send({ body: 'Let me check' }).expect(201);
 
     server.clock.setTime(IN_30_MINUTES);
     await server.runPeriodicTasks([remindOfHandoffsTask]);

@@ -5,8 +5,9 @@ import { getOnlyRow } from '../../db/queries.ts';
 import { chats, type Chat } from '../../db/schema/chats.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
+import { enqueueCrmSync } from '../crm/enqueue-crm-sync.ts';
 import { NO_HANDOFF, NO_REPLY_OWED } from '../delivery/chat-state.ts';
-import { cancelNoReplyJobs } from '../follow-ups/no-reply-jobs.ts';
+import { cancelHiddenChatJobs } from '../follow-ups/no-reply-jobs.ts';
 import { handOffChat } from '../handoffs/hand-off-chat.ts';
 import { handBackToAi, pauseAi, resumeAi } from '../replies/ai-control.ts';
 import { loadChatViews, type ChatViewDependencies } from './chat-view.ts';
@@ -47,8 +48,11 @@ async function setChatHidden(
     const values = isHidden
       ? { ...NO_REPLY_OWED, ...NO_HANDOFF, unreadCount: 0, isHidden }
       : { isHidden };
-    await transaction.update(chats).set(values).where(eq(chats.id, chat.id));
-    if (isHidden) await cancelNoReplyJobs(transaction, chat.id);
+    const { businessId, customerId } = getOnlyRow(
+      await transaction.update(chats).set(values).where(eq(chats.id, chat.id)).returning(),
+    );
+    if (isHidden) await cancelHiddenChatJobs(transaction, chat.id);
+    else await enqueueCrmSync(transaction, { businessId, customerId });
   });
   events.publish({ type: 'chat.updated', ...chat });
   events.publish({ type: 'resource.changed', businessId: chat.businessId, resource: 'customers' });
