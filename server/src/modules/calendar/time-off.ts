@@ -1,7 +1,7 @@
-import { and, eq, gt, lt } from 'drizzle-orm';
+import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { getDayPeriod } from '../../adapters/booking/period.ts';
 import type { Database } from '../../db/database.ts';
-import { getOnlyRow } from '../../db/queries.ts';
+import { definePreparedQuery, getOnlyRow } from '../../db/queries.ts';
 import { timeOff } from '../../db/schema/booking.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
@@ -23,22 +23,31 @@ const viewColumns = {
   note: timeOff.note,
 };
 
+const getOverlappingTimeOffQuery = definePreparedQuery((database) =>
+  database
+    .select(viewColumns)
+    .from(timeOff)
+    .where(
+      and(
+        eq(timeOff.integrationId, sql.placeholder('integrationId')),
+        gt(timeOff.endsAt, sql.placeholder('startsAt')),
+        lt(timeOff.startsAt, sql.placeholder('endsAt')),
+      ),
+    )
+    .orderBy(timeOff.startsAt)
+    .prepare('list_overlapping_time_off'),
+);
+
 export function listOverlappingTimeOff(
   database: Database,
   integrationId: string,
   { startsAt, endsAt }: { startsAt: Date; endsAt?: Date },
 ): Promise<TimeOffView[]> {
-  return database
-    .select(viewColumns)
-    .from(timeOff)
-    .where(
-      and(
-        eq(timeOff.integrationId, integrationId),
-        gt(timeOff.endsAt, startsAt),
-        endsAt && lt(timeOff.startsAt, endsAt),
-      ),
-    )
-    .orderBy(timeOff.startsAt);
+  return getOverlappingTimeOffQuery(database).execute({
+    integrationId,
+    startsAt,
+    endsAt: endsAt ?? 'infinity',
+  });
 }
 
 /** Returns the time off that touches `date`, or without a date all that has not ended. */
