@@ -4,11 +4,19 @@ import { isPossiblePhoneNumber } from 'libphonenumber-js';
 import { z } from 'zod';
 
 export const FAKE_ESPOCRM_API_KEY = 'fake-espocrm-key';
-export const FAKE_ESPOCRM_MODES = ['normal', 'down', 'refuses_key', 'read_only'] as const;
+/** In `loses_responses` a record is created, but a gateway answers with a timeout. */
+export const FAKE_ESPOCRM_MODES = [
+  'normal',
+  'down',
+  'refuses_key',
+  'read_only',
+  'loses_responses',
+] as const;
 
 const contactAttributesSchema = z.object({
   firstName: z.string().max(100).optional(),
   lastName: z.string().min(1).max(100),
+  description: z.string().optional(),
   phoneNumber: z
     .string()
     .refine((phone) => isPossiblePhoneNumber(phone))
@@ -20,17 +28,21 @@ const noteSchema = z.object({
   parentType: z.literal('Contact'),
   parentId: z.string(),
 });
-const phoneSearchSchema = z.object({
+const contactSearchSchema = z.object({
   maxSize: z.int().max(200),
   where: z.tuple([
-    z.object({ type: z.literal('equals'), attribute: z.literal('phoneNumber'), value: z.string() }),
+    z.object({
+      type: z.literal('equals'),
+      attribute: z.enum(['phoneNumber', 'description']),
+      value: z.string(),
+    }),
   ]),
 });
 
 export const espoCrmRecordsSchema = z.object({
-  /** `isRestricted` stands for a contact that the API user's role may not access. */
+  /** Every request for a contact with an `errorStatusCode` fails with that status. */
   contacts: z.array(
-    contactAttributesSchema.extend({ id: z.string(), isRestricted: z.boolean().optional() }),
+    contactAttributesSchema.extend({ id: z.string(), errorStatusCode: z.int().optional() }),
   ),
   notes: z.array(noteSchema),
 });
@@ -51,13 +63,21 @@ function sendError(response: Response, statusCode: number, reason: string): void
 export function createEspoCrmApi(site: FakeEspoCrmSite): Router {
   const router = Router().use(express.json());
 
+  function sendCreatedRecord(response: Response, record: object): void {
+    if (site.mode === 'loses_responses') sendError(response, 504, 'Gateway Timeout');
+    else response.json(record);
+  }
+
   router.use((request, response, next) => {
-    if (site.mode === 'down') sendError(response, 503, 'Service Unavailable');
-    else if (site.mode === 'refuses_key' || request.get('X-Api-Key') !== FAKE_ESPOCRM_API_KEY)
+    if (site.mode === 'down') {
+      sendError(response, 503, 'Service Unavailable');
+    } else if (site.mode === 'refuses_key' || request.get('X-Api-Key') !== FAKE_ESPOCRM_API_KEY) {
       sendError(response, 401, 'Unauthorized');
-    else if (site.mode === 'read_only' && request.method !== 'GET')
+    } else if (site.mode === 'read_only' && request.method !== 'GET') {
       sendError(response, 403, 'No access');
-    else next();
+    } else {
+      next();
+    }
   });
 
   router.get('/App/user', (_request, response) => {
@@ -72,12 +92,10 @@ export function createEspoCrmApi(site: FakeEspoCrmSite): Router {
   });
 
   router.get('/Contact', (request, response) => {
-    const { where } = phoneSearchSchema.parse(
-      JSON.parse(z.string().parse(request.query.searchParams)),
-    );
-    const list = site.contacts.filter(
-      ({ phoneNumber, isRestricted }) => phoneNumber === where[0].value && !isRestricted,
-    );
+    const {
+      where: [{ attribute, value }],
+    } = contactSearchSchema.parse(JSON.parse(z.string().parse(request.query.searchParams)));
+    const list = site.contacts.filter((contact) => contact[attribute] === value);
     response.json({ total: list.length, list });
   });
 
@@ -94,7 +112,7 @@ export function createEspoCrmApi(site: FakeEspoCrmSite): Router {
     } else {
       const contact = { id: createRecordId(), ...attributes };
       site.contacts.push(contact);
-      response.json(contact);
+      sendCreatedRecord(response, contact);
     }
   });
 
@@ -104,9 +122,14 @@ export function createEspoCrmApi(site: FakeEspoCrmSite): Router {
       .partial()
       .safeParse(request.method === 'PUT' ? request.body : {});
     if (!contact) sendError(response, 404, 'Not Found');
-    else if (contact.isRestricted) sendError(response, 403, 'No access');
+    else if (contact.errorStatusCode) sendError(response, contact.errorStatusCode, 'Error');
     else if (!changes) sendError(response, 400, 'Field validation failure');
     else response.json(Object.assign(contact, changes));
+  });
+
+  router.get('/Contact/:id/posts', (request, response) => {
+    const notes = site.notes.filter(({ parentId }) => parentId === request.params.id).reverse();
+    response.json({ total: notes.length, list: notes.slice(0, Number(request.query.maxSize)) });
   });
 
   router.post('/Note', (request, response) => {
@@ -115,7 +138,7 @@ export function createEspoCrmApi(site: FakeEspoCrmSite): Router {
       sendError(response, 400, 'Field validation failure');
     } else if (site.contacts.some(({ id }) => id === note.parentId)) {
       site.notes.push(note);
-      response.json({ id: createRecordId(), ...note });
+      sendCreatedRecord(response, { id: createRecordId(), ...note });
     } else {
       sendError(response, 403, 'No create access');
     }

@@ -34,11 +34,8 @@ export async function startFakeEspoCrm({
   };
 
   function saveState(): void {
-    if (stateFile)
-      writeFileSync(
-        stateFile,
-        JSON.stringify({ port, contacts: fake.contacts, notes: fake.notes }),
-      );
+    if (!stateFile) return;
+    writeFileSync(stateFile, JSON.stringify({ port, contacts: fake.contacts, notes: fake.notes }));
   }
 
   app.use((_request, response, next) => {

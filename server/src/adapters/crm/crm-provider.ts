@@ -36,8 +36,12 @@ export interface CrmProvider {
   /** Resolves only if the credentials allow every other method. */
   verifyCredentials(credentials: CrmCredentials): Promise<void>;
   findContactIdsByPhone(credentials: CrmCredentials, phone: string): Promise<string[]>;
-  /** Always creates a contact, even if another has the same name. Returns its id. */
-  createContact(credentials: CrmCredentials, contact: CrmContact): Promise<string>;
+  /** Returns the new contact's id. Idempotent for a `customerId`, and never merges by name. */
+  createContact(
+    credentials: CrmCredentials,
+    customerId: string,
+    contact: CrmContact,
+  ): Promise<string>;
   /** False if the contact was deleted in the CRM. */
   hasContact(credentials: CrmCredentials, contactId: string): Promise<boolean>;
   /** Leaves the fields that `changes` omits as they are. */
@@ -46,6 +50,6 @@ export interface CrmProvider {
     contactId: string,
     changes: Partial<CrmContact>,
   ): Promise<void>;
-  /** Appends plain text to the contact's history. */
+  /** Appends plain text to the contact's history, unless it equals the latest note, as in a retry. */
   addNote(credentials: CrmCredentials, contactId: string, text: string): Promise<void>;
 }

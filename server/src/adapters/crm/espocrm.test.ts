@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { FAKE_ESPOCRM_API_KEY } from '../../../dev/fakes/espocrm/api.ts';
 import { startFakeEspoCrm, type FakeEspoCrm } from '../../../dev/fakes/espocrm/index.ts';
@@ -58,28 +59,34 @@ describe('createContact', () => {
   ] as const)(
     'fits the name %s into the name fields',
     async ([name, firstName, lastName], { site, credentials }) => {
-      await crm.createContact(credentials, { name, phone: null });
+      await crm.createContact(credentials, randomUUID(), { name, phone: null });
 
       expect(site.contacts).toMatchObject([{ firstName, lastName }]);
     },
   );
 
   it('creates a second contact with the same name', async ({ site, credentials }) => {
-    await crm.createContact(credentials, { name: 'Ana Silva', phone: null });
-    await crm.createContact(credentials, { name: 'Ana Silva', phone: null });
+    await crm.createContact(credentials, randomUUID(), { name: 'Ana Silva', phone: null });
+    await crm.createContact(credentials, randomUUID(), { name: 'Ana Silva', phone: null });
 
     expect(site.contacts).toHaveLength(2);
   });
 });
 
 it('finds a contact by its international phone number', async ({ credentials }) => {
-  const contactId = await crm.createContact(credentials, { name: 'Ana Silva', phone: PHONE });
+  const contactId = await crm.createContact(credentials, randomUUID(), {
+    name: 'Ana Silva',
+    phone: PHONE,
+  });
 
   expect(await crm.findContactIdsByPhone(credentials, PHONE)).toEqual([contactId]);
 });
 
 it('escapes Markdown in a note', async ({ site, credentials }) => {
-  const contactId = await crm.createContact(credentials, { name: 'Ana Silva', phone: null });
+  const contactId = await crm.createContact(credentials, randomUUID(), {
+    name: 'Ana Silva',
+    phone: null,
+  });
 
   await crm.addNote(credentials, contactId, '[Cut](x) *VIP*');
 

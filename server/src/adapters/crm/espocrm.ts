@@ -15,6 +15,7 @@ const MARKDOWN_SYNTAX_PATTERN = /[\\`*_[\]<>#|~]/g;
 
 const recordSchema = z.object({ id: z.string() });
 const recordListSchema = z.object({ list: z.array(recordSchema) });
+const postListSchema = z.object({ list: z.array(z.object({ post: z.string().nullish() })) });
 const currentUserSchema = z.object({
   acl: z.object({ table: z.object({ Contact: z.record(z.string(), z.string()).optional() }) }),
 });
@@ -103,6 +104,34 @@ export function createEspoCrm(httpClient: PublicHttpClient): CrmProvider {
     }
   }
 
+  async function findContactIds(
+    credentials: CrmCredentials,
+    attribute: 'phoneNumber' | 'description',
+    value: string,
+  ): Promise<string[]> {
+    const searchParams = {
+      select: ['id'],
+      maxSize: 20,
+      where: [{ type: 'equals', attribute, value }],
+    };
+    const response = await callApi(credentials, {
+      path: 'Contact',
+      query: { searchParams: JSON.stringify(searchParams) },
+    });
+    return parseResponse(response, recordListSchema).list.map(({ id }) => id);
+  }
+
+  async function findLatestPost(
+    credentials: CrmCredentials,
+    contactId: string,
+  ): Promise<string | null> {
+    const response = await callApi(credentials, {
+      path: `${getContactPath(contactId)}/posts`,
+      query: { maxSize: '1' },
+    });
+    return parseResponse(response, postListSchema).list[0]?.post ?? null;
+  }
+
   return {
     async verifyCredentials(credentials) {
       const response = await callApi(credentials, { path: 'App/user' });
@@ -118,26 +147,21 @@ export function createEspoCrm(httpClient: PublicHttpClient): CrmProvider {
       }
     },
 
-    async findContactIdsByPhone(credentials, phone) {
-      const searchParams = {
-        select: ['id'],
-        maxSize: 20,
-        where: [{ type: 'equals', attribute: 'phoneNumber', value: phone }],
-      };
-      const response = await callApi(credentials, {
-        path: 'Contact',
-        query: { searchParams: JSON.stringify(searchParams) },
-      });
-      return parseResponse(response, recordListSchema).list.map(({ id }) => id);
-    },
+    findContactIdsByPhone: (credentials, phone) =>
+      findContactIds(credentials, 'phoneNumber', phone),
 
-    async createContact(credentials, contact) {
+    async createContact(credentials, customerId, contact) {
+      // EspoCRM accepts no idempotency key, so the description identifies an earlier attempt.
+      const description = `Foyer ID: ${customerId}`;
+      const [existingContactId] = await findContactIds(credentials, 'description', description);
+      if (existingContactId !== undefined) return existingContactId;
+
       const response = await callApi(credentials, {
         method: 'POST',
         path: 'Contact',
         // The default duplicate check compares names, and two customers can share one.
         headers: { 'x-skip-duplicate-check': 'true' },
-        json: toContactAttributes(contact),
+        json: { ...toContactAttributes(contact), description },
       });
       return parseResponse(response, recordSchema).id;
     },
@@ -158,6 +182,8 @@ export function createEspoCrm(httpClient: PublicHttpClient): CrmProvider {
 
     async addNote(credentials, contactId, text) {
       const post = text.replace(MARKDOWN_SYNTAX_PATTERN, '\\$&');
+      if ((await findLatestPost(credentials, contactId)) === post) return;
+
       const response = await callApi(credentials, {
         method: 'POST',
         path: 'Note',

@@ -17,13 +17,14 @@ export const crmContactSyncs = pgTable(
       .references(() => integrations.id, { onDelete: 'cascade' }),
     /** A count, not a flag, so that a change made during a sync is still pending after it. */
     pendingChangeCount: integer().notNull().default(1),
+    lastAttemptAt: createTimestampColumn(),
     /** The values at the last sync. Only a difference is written, so edits in the CRM stay. */
     syncedName: text(),
     syncedPhone: text(),
   },
   (table) => [
     index('crm_contact_syncs_pending_index')
-      .on(table.integrationId)
+      .on(table.integrationId, table.lastAttemptAt.nullsFirst())
       .where(sql`${table.pendingChangeCount} > 0`),
   ],
 );

@@ -47,6 +47,7 @@ export async function enqueueFullCrmSync(
       customerId: customers.id,
       integrationId: sql`${integration.id}::uuid`.as('integration_id'),
       pendingChangeCount: sql`1`.as('pending_change_count'),
+      lastAttemptAt: sql`null`.as('last_attempt_at'),
       syncedName: sql`null`.as('synced_name'),
       syncedPhone: sql`null`.as('synced_phone'),
     })

@@ -21,7 +21,7 @@ export async function logVisits(
       and(eq(crmVisitLogs.visitId, visits.id), eq(crmVisitLogs.contactId, contactId)),
     )
     .where(and(eq(visits.customerId, customerId), eq(visits.isImportedHistory, false)))
-    .orderBy(visits.startsAt);
+    .orderBy(visits.updatedAt, visits.startsAt);
 
   for (const { visit, business, log } of rows) {
     const event = getUnloggedEvent(visit, log);

@@ -23,7 +23,7 @@ async function findOrCreateContact(
     );
     if (contactId !== undefined && otherContactIds.length === 0) return contactId;
   }
-  return crm.createContact(credentials, contact);
+  return crm.createContact(credentials, customer.id, contact);
 }
 
 async function writeContact(
@@ -39,8 +39,9 @@ async function writeContact(
   const changes: Partial<CrmContact> = {};
   if (name !== sync.syncedName) changes.name = name;
   if (phone !== null && phone !== sync.syncedPhone) changes.phone = phone;
-  if (Object.keys(changes).length > 0)
+  if (Object.keys(changes).length > 0) {
     await crm.updateContact(credentials, customer.crmId, changes);
+  }
   return customer.crmId;
 }
 

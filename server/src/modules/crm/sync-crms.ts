@@ -1,30 +1,21 @@
 import { addMinutes } from 'date-fns';
 import { and, eq, exists, gt, inArray, isNull, lte, ne, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { CrmError, type CrmCredentials } from '../../adapters/crm/crm-provider.ts';
+import { CrmError } from '../../adapters/crm/crm-provider.ts';
 import type { Database } from '../../db/database.ts';
 import { secrets } from '../../db/schema/channels.ts';
-import { chats } from '../../db/schema/chats.ts';
-import { crmContactSyncs, type CrmContactSync } from '../../db/schema/crm.ts';
-import { customers, type Customer } from '../../db/schema/customers.ts';
+import { crmContactSyncs } from '../../db/schema/crm.ts';
 import { integrations, type Integration } from '../../db/schema/integrations.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { logVisits } from './log-visits.ts';
-import { syncContact } from './sync-contact.ts';
+import { syncCustomers, type CustomerSyncDependencies } from './sync-customers.ts';
 
 export const RETRY_DELAY_MINUTES = 2;
 const LEASE_DURATION_MINUTES = 10;
-/** No further customer starts after this time, so a batch on a slow CRM ends within its lease. */
-const BATCH_DURATION_MINUTES = 1;
 const MAX_INTEGRATIONS_PER_RUN = 10;
-const MAX_CUSTOMERS_PER_BATCH = 25;
 
 const credentialsSchema = z.object({ baseUrl: z.string(), apiKey: z.string() });
 
-type SyncDependencies = Pick<
-  Dependencies,
-  'database' | 'crm' | 'cipher' | 'clock' | 'events' | 'logger'
->;
+type SyncDependencies = CustomerSyncDependencies & Pick<Dependencies, 'cipher' | 'events'>;
 
 interface ClaimedIntegration {
   id: string;
@@ -72,64 +63,6 @@ function claimIntegrations(database: Database, now: Date): Promise<ClaimedIntegr
     });
 }
 
-async function hasOnlyHiddenChats(database: Database, customerId: string): Promise<boolean> {
-  const rows = await database
-    .select({ isHidden: chats.isHidden })
-    .from(chats)
-    .where(eq(chats.customerId, customerId));
-  return rows.length > 0 && rows.every(({ isHidden }) => isHidden);
-}
-
-async function syncCustomer(
-  dependencies: SyncDependencies,
-  credentials: CrmCredentials,
-  customer: Customer,
-  sync: CrmContactSync,
-): Promise<void> {
-  if (await hasOnlyHiddenChats(dependencies.database, customer.id)) return;
-  try {
-    const contactId = await syncContact(dependencies, credentials, customer, sync);
-    await logVisits(dependencies, credentials, { customerId: customer.id, contactId });
-  } catch (error) {
-    if (!(error instanceof CrmError) || error.kind !== 'rejected') throw error;
-    // A revoked permission looks like a refused record, but fails this check.
-    await dependencies.crm.verifyCredentials(credentials);
-    // One refused record must not block the others. Its next change tries again.
-    dependencies.logger.warn({ err: error, customerId: customer.id }, 'CRM refused a customer');
-  }
-}
-
-async function syncBatch(
-  dependencies: SyncDependencies,
-  integration: ClaimedIntegration,
-): Promise<void> {
-  const { database, cipher, clock } = dependencies;
-  const credentials = credentialsSchema.parse(JSON.parse(cipher.decrypt(integration.ciphertext)));
-  const deadline = addMinutes(clock.now(), BATCH_DURATION_MINUTES);
-  const rows = await database
-    .select({ customer: customers, sync: crmContactSyncs })
-    .from(crmContactSyncs)
-    .innerJoin(customers, eq(customers.id, crmContactSyncs.customerId))
-    .where(
-      and(
-        eq(crmContactSyncs.integrationId, integration.id),
-        gt(crmContactSyncs.pendingChangeCount, 0),
-      ),
-    )
-    .limit(MAX_CUSTOMERS_PER_BATCH);
-
-  for (const { customer, sync } of rows) {
-    await syncCustomer(dependencies, credentials, customer, sync);
-    await database
-      .update(crmContactSyncs)
-      .set({
-        pendingChangeCount: sql`greatest(${crmContactSyncs.pendingChangeCount} - ${sync.pendingChangeCount}, 0)`,
-      })
-      .where(eq(crmContactSyncs.customerId, customer.id));
-    if (clock.now() > deadline) return;
-  }
-}
-
 async function recordOutcome(
   { database, events }: SyncDependencies,
   { id, businessId, secretId }: ClaimedIntegration,
@@ -147,9 +80,11 @@ async function syncIntegration(
   dependencies: SyncDependencies,
   integration: ClaimedIntegration,
 ): Promise<void> {
-  const { clock, logger } = dependencies;
+  const { cipher, clock, logger } = dependencies;
+  const { id: integrationId, secretId, ciphertext } = integration;
   try {
-    await syncBatch(dependencies, integration);
+    const credentials = credentialsSchema.parse(JSON.parse(cipher.decrypt(ciphertext)));
+    await syncCustomers(dependencies, { integrationId, secretId, credentials });
     await recordOutcome(dependencies, integration, {
       status: 'connected',
       lastError: null,
@@ -157,17 +92,18 @@ async function syncIntegration(
       nextSyncAt: null,
     });
   } catch (error) {
-    const isProviderFailure = error instanceof CrmError;
-    logger[isProviderFailure ? 'warn' : 'error'](
-      { err: error, integrationId: integration.id },
-      'CRM sync failed',
-    );
     const nextSyncAt = addMinutes(clock.now(), RETRY_DELAY_MINUTES);
-    await recordOutcome(
-      dependencies,
-      integration,
-      isProviderFailure ? { status: 'error', lastError: error.kind, nextSyncAt } : { nextSyncAt },
-    );
+    if (error instanceof CrmError) {
+      logger.warn({ err: error, integrationId }, 'CRM request failed');
+      await recordOutcome(dependencies, integration, {
+        status: 'error',
+        lastError: error.kind,
+        nextSyncAt,
+      });
+    } else {
+      logger.error({ err: error, integrationId }, 'CRM sync failed');
+      await recordOutcome(dependencies, integration, { nextSyncAt });
+    }
   }
 }
 
