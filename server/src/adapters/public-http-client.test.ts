@@ -4,6 +4,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { z } from 'zod';
 import {
   createPublicHttpClient,
+  isHostListed,
   isPublicAddress,
   PrivateAddressError,
 } from './public-http-client.ts';
@@ -55,6 +56,16 @@ describe('isPublicAddress', () => {
     ['6to4', '2002:a00:1::1'],
   ])('refuses the %s address %s', (_range, address) => {
     expect(isPublicAddress(address)).toBe(false);
+  });
+});
+
+describe('isHostListed', () => {
+  it.each([
+    ['CRM.internal', 'crm.internal', '8080'],
+    ['crm.internal:443', 'crm.internal', ''],
+    ['[fd00::5]:8080', 'fd00::5', '8080'],
+  ])('matches the entry %s', (listedHost, hostname, port) => {
+    expect(isHostListed([listedHost], { hostname, port, protocol: 'https:' })).toBe(true);
   });
 });
 

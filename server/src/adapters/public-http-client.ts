@@ -1,5 +1,5 @@
 import { lookup } from 'node:dns';
-import { isIP, type LookupFunction } from 'node:net';
+import { isIP, isIPv6, type LookupFunction } from 'node:net';
 import ipaddr from 'ipaddr.js';
 import { Agent, buildConnector } from 'undici';
 import { sendHttpRequest, type HttpRequest, type HttpResponse } from './http-client.ts';
@@ -54,18 +54,27 @@ const lookUpPublicAddresses: LookupFunction = (hostname, options, callback) => {
   });
 };
 
-/** @param allowedPrivateHosts Host names or IP addresses, each with an optional `:port`. */
+/** Each of `listedHosts` is written as in a URL: `crm.internal`, `10.0.0.5:8080` or `[fd00::5]`. */
+export function isHostListed(
+  listedHosts: readonly string[],
+  { hostname, port, protocol }: Pick<buildConnector.Options, 'hostname' | 'port' | 'protocol'>,
+): boolean {
+  // undici removes the brackets from an IPv6 `hostname`.
+  const host = isIPv6(hostname) ? `[${hostname}]` : hostname;
+  const defaultPort = protocol === 'https:' ? '443' : '80';
+  const matchingEntries = [host, `${host}:${port || defaultPort}`];
+  return listedHosts.some((listedHost) => matchingEntries.includes(listedHost.toLowerCase()));
+}
+
 export function createPublicHttpClient(allowedPrivateHosts: readonly string[]): PublicHttpClient {
-  const allowedHosts = new Set(allowedPrivateHosts.map((host) => host.toLowerCase()));
   const connectToAnyAddress = buildConnector({});
   const connectToPublicAddress = buildConnector({ lookup: lookUpPublicAddresses });
 
   const dispatcher = new Agent({
     maxResponseSize: MAX_RESPONSE_SIZE_BYTES,
     connect(options, callback): void {
-      const { hostname, protocol } = options;
-      const port = options.port || (protocol === 'https:' ? '443' : '80');
-      if (allowedHosts.has(hostname) || allowedHosts.has(`${hostname}:${port}`)) {
+      const { hostname } = options;
+      if (isHostListed(allowedPrivateHosts, options)) {
         connectToAnyAddress(options, callback);
       } else if (isIP(hostname) && !isPublicAddress(hostname)) {
         // Node does not call `lookup` for an IP literal.
