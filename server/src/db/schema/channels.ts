@@ -1,5 +1,14 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import {
   CHANNEL_ERROR_CODES,
   CHANNEL_KINDS,
@@ -64,4 +73,26 @@ export const channelAuthorizations = pgTable('channel_authorizations', {
   expiresAt: createTimestampColumn().notNull(),
 });
 
+/** Edits and unsends whose message is not stored yet, since webhooks arrive in any order. */
+export const pendingMessageChanges = pgTable(
+  'pending_message_changes',
+  {
+    channelId: uuid()
+      .notNull()
+      .references(() => channels.id, { onDelete: 'cascade' }),
+    externalChatId: text().notNull(),
+    externalMessageId: text().notNull(),
+    /** Null for an unsend. */
+    body: text(),
+    expiresAt: createTimestampColumn().notNull(),
+  },
+  (table) => [
+    primaryKey({
+      name: 'pending_message_changes_pk',
+      columns: [table.channelId, table.externalChatId, table.externalMessageId],
+    }),
+  ],
+);
+
+export type PendingMessageChange = typeof pendingMessageChanges.$inferSelect;
 export type Channel = typeof channels.$inferSelect;

@@ -1,3 +1,4 @@
+import { addHours } from 'date-fns/addHours';
 import { eq } from 'drizzle-orm';
 import { describe, expect } from 'vitest';
 import { createChatOnNewChannel, sendStaffText } from '../../../test/channels.ts';
@@ -72,5 +73,22 @@ describe('on Instagram', () => {
     expect(await chat.loadMessages()).toMatchObject([
       { id: message.id, status: 'sent', failureCode: null },
     ]);
+  });
+
+  it('does not take the owner’s message for a send that timed out hours earlier', async ({
+    server,
+    owner,
+  }) => {
+    const chat = await createChatOnNewChannel(server, owner, 'instagram');
+    server.fakes.messengers.failNextSend(chat.channel, 'connection_lost');
+    const message = await sendStaffText(server, owner, chat);
+    server.clock.setTime(addHours(server.clock.now(), 2));
+
+    await server.fakes.messengers.sendAsOwner(chat.channel, {
+      customer: chat.fakeCustomer,
+      text: message.body,
+    });
+
+    expect(await chat.loadMessages()).toMatchObject([{ status: 'failed' }, { status: 'sent' }]);
   });
 });

@@ -1,4 +1,5 @@
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { subMinutes } from 'date-fns/subMinutes';
+import { and, eq, gt, isNotNull } from 'drizzle-orm';
 import { z } from 'zod';
 import type { EchoAuthor } from '../../adapters/messengers/channel-adapter.ts';
 import { MESSAGE_KINDS, type InboundMessage } from '../../adapters/messengers/messenger.ts';
@@ -12,6 +13,9 @@ import { downloadMediaJob } from '../files/download-media.ts';
 import { restartNoReplyJobs } from '../follow-ups/no-reply-jobs.ts';
 import { findOrCreateChat } from '../inbound/find-or-create-chat.ts';
 import { findChannelMessage } from './find-message.ts';
+
+/** An echo is matched by its text alone, so an older send with the same text is another message. */
+const MAX_ECHO_DELAY_MINUTES = 60;
 
 type EchoDependencies = Pick<Dependencies, 'database' | 'clock' | 'events'>;
 
@@ -71,7 +75,7 @@ async function hasSendInFlight({ database }: EchoDependencies, chatId: string): 
 
 /** The echo of a send that timed out proves that it arrived. Returns false if there is no such send. */
 async function confirmTimedOutSend(
-  { database, events }: EchoDependencies,
+  { database, clock, events }: EchoDependencies,
   { chatId, text, externalMessageId }: Echo,
 ): Promise<boolean> {
   const [message] = await database
@@ -82,6 +86,7 @@ async function confirmTimedOutSend(
         eq(messages.chatId, chatId),
         eq(messages.failureCode, 'unknown_outcome'),
         eq(messages.body, text),
+        gt(messages.createdAt, subMinutes(clock.now(), MAX_ECHO_DELAY_MINUTES)),
       ),
     )
     .limit(1);
@@ -105,8 +110,9 @@ export const resolveEchoJob = defineJob({
   name: 'resolve-echo',
   payloadSchema: echoSchema,
   async run(dependencies, echo, { isLastAttempt }) {
-    if (!isLastAttempt && (await hasSendInFlight(dependencies, echo.chatId)))
+    if (!isLastAttempt && (await hasSendInFlight(dependencies, echo.chatId))) {
       throw new Error(`chatId ${echo.chatId} has a send in flight`);
+    }
     await storeUnlessOwnSend(dependencies, echo);
   },
 });

@@ -25,7 +25,6 @@ export async function findChannelMessage(
   database: Database,
   channelId: string,
   key: SentMessageKey,
-  condition?: SQL,
 ): Promise<Message | undefined> {
   const hasExternalId = or(
     eq(messages.externalMessageId, key.externalMessageId),
@@ -35,7 +34,7 @@ export async function findChannelMessage(
     'messageId' in key
       ? eq(messages.id, key.messageId)
       : and(eq(chats.externalChatId, key.externalChatId), hasExternalId);
-  const [message] = await selectChannelMessages(database, channelId, hasKey, condition);
+  const [message] = await selectChannelMessages(database, channelId, hasKey);
   return message;
 }
 

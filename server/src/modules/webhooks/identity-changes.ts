@@ -30,13 +30,15 @@ export async function applyIdentityChange(
         chats,
         and(isInChannel, eq(chats.externalChatId, externalChatId)),
       )) > 0;
-    if (!isIdTaken)
+    if (!isIdTaken) {
       await transaction.update(chats).set({ externalChatId }).where(eq(chats.id, chat.id));
-    if (phone)
+    }
+    if (phone) {
       await transaction
         .update(customers)
         .set({ phone, isPhoneVerified: true })
         .where(eq(customers.id, chat.customerId));
+    }
   });
   events.publish({ type: 'chat.updated', businessId: channel.businessId, id: chat.id });
 }

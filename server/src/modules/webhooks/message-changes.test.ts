@@ -1,9 +1,14 @@
-import { expect } from 'vitest';
+import { addHours } from 'date-fns/addHours';
+import { eq } from 'drizzle-orm';
+import { describe, expect } from 'vitest';
 import { createInstagramPayload } from '../../../dev/fakes/messengers/instagram-webhooks.ts';
 import { createChatOnNewChannel } from '../../../test/channels.ts';
 import { createChat, type TestChat } from '../../../test/chats.ts';
 import { it } from '../../../test/fixtures.ts';
 import type { TestServer } from '../../../test/test-server.ts';
+import { pendingMessageChanges } from '../../db/schema/channels.ts';
+import { chats } from '../../db/schema/chats.ts';
+import { applyPendingChangesTask } from './message-changes.ts';
 
 async function postInstagramItem(
   server: TestServer,
@@ -67,4 +72,43 @@ it('erases every attachment of an unsent message', async ({ server, owner }) => 
   await postInstagramItem(server, chat, { message: { mid: 'm1', is_deleted: true } });
 
   expect(await chat.loadMessages()).toMatchObject([{ status: 'deleted' }, { status: 'deleted' }]);
+});
+
+describe('a change that arrives before its message', () => {
+  const original = { message: { mid: 'm1', text: 'Open on Friday?' } };
+  const edit = { message_edit: { mid: 'm1', text: 'Open on Saturday?' } };
+  const unsend = { message: { mid: 'm1', is_deleted: true } };
+
+  it.for([
+    ['an edit', [edit], { body: 'Open on Saturday?' }],
+    ['an unsend', [unsend], { status: 'deleted', body: '' }],
+    ['an unsend followed by an edit', [unsend, edit], { status: 'deleted', body: '' }],
+  ] as const)('is applied if it is %s', async ([, changes, expectedMessage], { server, owner }) => {
+    const chat = await createChatOnNewChannel(server, owner, 'instagram');
+    for (const change of changes) await postInstagramItem(server, chat, change);
+
+    await postInstagramItem(server, chat, original);
+    await server.runPeriodicTasks([applyPendingChangesTask]);
+
+    expect(await chat.loadMessages()).toMatchObject([expectedMessage, { sender: 'ai' }]);
+  });
+
+  it('is discarded after a day', async ({ server, owner }) => {
+    const chat = await createChatOnNewChannel(server, owner, 'instagram');
+    await postInstagramItem(server, chat, edit);
+
+    server.clock.setTime(addHours(server.clock.now(), 24));
+    await server.runPeriodicTasks([applyPendingChangesTask]);
+
+    expect(await server.database.$count(pendingMessageChanges)).toBe(0);
+  });
+
+  it('is not stored for a chat that is marked as not a customer', async ({ server, owner }) => {
+    const chat = await createChatOnNewChannel(server, owner, 'instagram');
+    await server.database.update(chats).set({ isHidden: true }).where(eq(chats.id, chat.id));
+
+    await postInstagramItem(server, chat, edit);
+
+    expect(await server.database.$count(pendingMessageChanges)).toBe(0);
+  });
 });

@@ -44,8 +44,9 @@ export async function applyDeliveredStatus(
   key: SentMessageKey,
 ): Promise<void> {
   const message = await findChannelMessage(dependencies.database, channelId, key);
-  if (message)
+  if (message) {
     await updateStatus(dependencies, message, { status: 'delivered', failureCode: null });
+  }
 }
 
 /** A platform can accept a send and report its failure later. */

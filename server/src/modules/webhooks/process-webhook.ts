@@ -6,7 +6,7 @@ import type { ActiveChannel } from '../channels/connections.ts';
 import { receiveCustomerMessage } from '../inbound/receive-customer-message.ts';
 import { receiveEcho } from './echoes.ts';
 import { applyIdentityChange } from './identity-changes.ts';
-import { applyEdit, applyUnsend } from './message-changes.ts';
+import { receiveMessageChange } from './message-changes.ts';
 import { applyDeliveredStatus, applyFailedStatus } from './message-statuses.ts';
 
 function applyChatEvent(
@@ -14,19 +14,20 @@ function applyChatEvent(
   channel: Channel,
   event: Exclude<WebhookEvent, { type: 'state_change' }>,
 ): Promise<void> {
+  const channelId = channel.id;
   switch (event.type) {
     case 'message':
       return receiveCustomerMessage(dependencies, channel, event.message);
     case 'echo':
       return receiveEcho(dependencies, channel, event.message, event.author);
     case 'edit':
-      return applyEdit(dependencies, channel.id, event.key, event.text);
+      return receiveMessageChange(dependencies, { channelId, ...event.key, body: event.text });
     case 'unsend':
-      return applyUnsend(dependencies, channel.id, event.key);
+      return receiveMessageChange(dependencies, { channelId, ...event.key, body: null });
     case 'delivered':
-      return applyDeliveredStatus(dependencies, channel.id, event.key);
+      return applyDeliveredStatus(dependencies, channelId, event.key);
     case 'failed':
-      return applyFailedStatus(dependencies, channel.id, event.key, event.error);
+      return applyFailedStatus(dependencies, channelId, event.key, event.error);
     case 'identity_change':
       return applyIdentityChange(dependencies, channel, event.change);
   }
@@ -45,15 +46,18 @@ export async function processWebhook(
   let channel = initialChannel;
   for (const event of await adapter.readWebhook(connection, payload, dependencies.clock.now())) {
     try {
-      if (event.type === 'state_change')
+      if (event.type === 'state_change') {
         channel = (await applyChannelState(dependencies, channel, event.state)) ?? channel;
-      else await applyChatEvent(dependencies, channel, event);
+      } else {
+        await applyChatEvent(dependencies, channel, event);
+      }
     } catch (error) {
       errors.push(error);
     }
   }
-  if (errors.length > 0)
+  if (errors.length > 0) {
     throw new Error(`${errors.length} webhook events of channelId ${channel.id} failed`, {
       cause: errors[0],
     });
+  }
 }

@@ -33,19 +33,15 @@ function createChannelHandler(dependencies: Dependencies, platform: Platform): R
   return async (request, response) => {
     const webhookRequest = toWebhookRequest(request);
     const activeChannel = await findAddressedChannel(dependencies, platform, request);
-    if (
-      activeChannel &&
-      !activeChannel.adapter.verifyWebhook(activeChannel.connection, webhookRequest)
-    ) {
+    if (!activeChannel) {
+      response.end();
+      return;
+    }
+    if (!activeChannel.adapter.verifyWebhook(activeChannel.connection, webhookRequest)) {
       response.sendStatus(401);
       return;
     }
-    if (activeChannel)
-      await processWebhook(
-        dependencies,
-        activeChannel,
-        parseJson(webhookRequest.rawBody.toString()),
-      );
+    await processWebhook(dependencies, activeChannel, parseJson(webhookRequest.rawBody.toString()));
     response.end();
   };
 }
@@ -59,10 +55,13 @@ function createInstagramHandler(dependencies: Dependencies): RequestHandler {
       return;
     }
     const payload = parseJson(webhookRequest.rawBody.toString());
-    for (const accountId of instagram.readAccountIds(payload)) {
-      const activeChannel = await findActiveChannelByAccount(dependencies, 'instagram', accountId);
-      if (activeChannel) await processWebhook(dependencies, activeChannel, payload);
-    }
+    // Concurrently, so that a failure in one business's account does not hold back the others.
+    await Promise.all(
+      instagram.readAccountIds(payload).map(async (accountId) => {
+        const channel = await findActiveChannelByAccount(dependencies, 'instagram', accountId);
+        if (channel) await processWebhook(dependencies, channel, payload);
+      }),
+    );
     response.end();
   };
 }
@@ -82,21 +81,14 @@ export function createWebhookRouter(dependencies: Dependencies): Router {
     .post('/webhooks/instagram', readRawBody, createInstagramHandler(dependencies))
     .get('/webhooks/whatsapp/:id', async (request, response) => {
       const activeChannel = await findAddressedChannel(dependencies, 'whatsapp', request);
-      answerHandshake(
-        request,
-        response,
+      const verifyToken = request.query['hub.verify_token'];
+      const isVerified =
         activeChannel !== undefined &&
-          messengers.whatsapp.verifyHandshake(
-            activeChannel.connection,
-            request.query['hub.verify_token'],
-          ),
-      );
+        messengers.whatsapp.verifyHandshake(activeChannel.connection, verifyToken);
+      answerHandshake(request, response, isVerified);
     })
     .get('/webhooks/instagram', (request, response) => {
-      answerHandshake(
-        request,
-        response,
-        messengers.instagram.verifyHandshake(request.query['hub.verify_token']),
-      );
+      const isVerified = messengers.instagram.verifyHandshake(request.query['hub.verify_token']);
+      answerHandshake(request, response, isVerified);
     });
 }

@@ -92,8 +92,9 @@ describe('a status', () => {
   it('never moves a read message backwards', async ({ server, owner, chat }) => {
     const message = await sendStaffText(server, owner, chat);
 
-    for (const status of ['read', 'sent', 'failed'])
+    for (const status of ['read', 'sent', 'failed']) {
       await postStatus(server, chat.channel, message, status);
+    }
 
     expect(await chat.loadMessages()).toMatchObject([{ status: 'delivered' }]);
   });
