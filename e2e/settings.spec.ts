@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { getCurrentUser } from '../src/api/generated';
 import { createAccount, expect, test } from './support';
 import { waitForMailText } from './support/mailbox';
+import { SAMPLE_PHOTO } from './support/thread';
 
 const SUPPORT_EMAIL = 'support@foyer.example';
 
@@ -18,6 +19,21 @@ test('Acceptance check 11: issue reports are validated', async ({ page, openApp 
   await page.getByRole('button', { name: 'Send report' }).click();
   await expect(page.getByText('Thanks for telling us')).toBeVisible();
   expect(await waitForMailText(SUPPORT_EMAIL, new RegExp(description))).toBe(description);
+});
+
+test('a report is saved with its screenshot', async ({ page, openApp }) => {
+  await openApp(await createAccount(), '/report-issue');
+  await page.getByLabel('What happened?').fill('The colours look wrong');
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Add a screenshot' }).click();
+  await (await fileChooser).setFiles(SAMPLE_PHOTO);
+  await expect(page.getByRole('button', { name: 'Remove screenshot' })).toBeVisible();
+  const reportRequest = page.waitForRequest('**/issues');
+
+  await page.getByRole('button', { name: 'Send report' }).click();
+
+  await expect(page.getByText('Thanks for telling us')).toBeVisible();
+  expect((await reportRequest).postDataJSON()).toHaveProperty('screenshotFileId');
 });
 
 test('the chosen interface language survives a restart', async ({ page, openApp }) => {
@@ -48,7 +64,9 @@ test('signing out ends the session on the server', async ({ page, openApp }) => 
   await page.getByTestId('confirm-dialog').getByRole('button', { name: 'Sign out' }).click();
 
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
-  await expect(getCurrentUser({ client: account.client })).rejects.toMatchObject({ status: 401 });
+  await expect(() =>
+    expect(getCurrentUser({ client: account.client })).rejects.toMatchObject({ status: 401 }),
+  ).toPass();
 });
 
 test('deleting the account returns to Sign in', async ({ page, openApp }) => {

@@ -54,3 +54,14 @@ test('accepting an invitation', async ({ page, openApp, t }) => {
   await page.getByLabel(t('auth:name')).fill('Leo');
   await captureScreen(page, 'auth/invitation-accept');
 });
+
+test('an invitation while signed in', async ({ page, openApp, t }) => {
+  const { client } = await createAccount({ name: 'Cedar Studio' });
+  const { data } = await createInvitation({
+    client,
+    body: { email: 'leo@example.com', role: 'staff' },
+  });
+  await openApp(await createAccount(), `/invitation?code=${data.invitation.code}`);
+  await expect(page.getByText(t('auth:switchAccount.submit'))).toBeVisible();
+  await captureScreen(page, 'auth/invitation-signed-in');
+});

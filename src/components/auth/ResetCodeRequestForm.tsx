@@ -13,12 +13,12 @@ import { EMAIL_INPUT_PROPS } from './inputProps';
 const formSchema = zResetCodeRequest.extend({ email: trimInput(zResetCodeRequest.shape.email) });
 
 interface ResetCodeRequestFormProps {
-  initialEmail?: string;
+  initialEmail: string;
   onRequested: (email: string) => void;
 }
 
 export function ResetCodeRequestForm({
-  initialEmail = '',
+  initialEmail,
   onRequested,
 }: ResetCodeRequestFormProps): ReactElement {
   const { t } = useTranslation('auth');

@@ -29,7 +29,7 @@ function getInitialValues(business: Business): BusinessFormValues {
 export function BusinessStep({ onComplete }: { onComplete: () => void }): ReactElement {
   const { t } = useTranslation(['onboarding', 'settings', 'common']);
   const { business } = useCurrentUser();
-  const { confirmSignOut, isSigningOut } = useSignOut();
+  const confirmSignOut = useSignOut();
   const updateBusiness = useUpdateBusiness();
   const form = useBusinessForm(getInitialValues(business));
   const submission = useFormSubmit(form, async (values) => {
@@ -45,7 +45,6 @@ export function BusinessStep({ onComplete }: { onComplete: () => void }): ReactE
           icon="log-out-outline"
           tone="muted"
           accessibilityLabel={t('settings:signOut.action')}
-          isLoading={isSigningOut}
           onPress={confirmSignOut}
         />
       }

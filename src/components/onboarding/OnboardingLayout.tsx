@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,7 +22,8 @@ export function OnboardingLayout({
   children,
 }: OnboardingLayoutProps): ReactElement {
   const { t } = useTranslation('onboarding');
-  useHardwareBack(() => onBack?.(), onBack !== undefined);
+  const isFocused = useIsFocused();
+  useHardwareBack(() => onBack?.(), isFocused && onBack !== undefined);
 
   return (
     <Screen>

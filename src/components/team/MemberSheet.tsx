@@ -28,8 +28,9 @@ export function MemberSheet({ member, isLastOwner, onClose }: MemberSheetProps):
       message: t(`changeRole.${role}.message`, { name }),
       confirmLabel: t('changeRole.confirm'),
     });
-    if (isConfirmed)
+    if (isConfirmed) {
       changeRole.mutate({ id, role }, { onSuccess: onClose, onError: showErrorToast });
+    }
   }
 
   async function confirmRemoval(): Promise<void> {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Team } from '../../api/generated';
+import type { Invitation, Team } from '../../api/generated';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormatters } from '../../hooks/useFormatters';
 import {
@@ -29,6 +29,14 @@ export function TeamList({
   const { t } = useTranslation(['team', 'common']);
   const currentUser = useCurrentUser();
   const { formatDate } = useFormatters();
+
+  function describeInvitation({ role, expiresAt, isExpired }: Invitation): string {
+    const validity = isExpired
+      ? t('invitation.expired')
+      : t('invitation.validUntil', { date: formatDate(expiresAt, 'short') });
+    return `${t(`common:roles.${role}`)} · ${validity}`;
+  }
+
   return (
     <>
       <Section label={t('memberCount', { count: members.length })}>
@@ -55,17 +63,20 @@ export function TeamList({
       {invitations.length > 0 && (
         <Section label={t('invited')}>
           <ListGroup>
-            {invitations.map(({ id, email, role, expiresAt, isExpired }) => (
+            {invitations.map((invitation) => (
               <ListRow
-                key={id}
+                key={invitation.id}
                 hasChevron
                 numberOfLines={1}
                 leading={
-                  <IconTile icon="mail-outline" variant={isExpired ? 'danger' : 'neutral'} />
+                  <IconTile
+                    icon="mail-outline"
+                    variant={invitation.isExpired ? 'danger' : 'neutral'}
+                  />
                 }
-                title={email}
-                subtitle={`${t(`common:roles.${role}`)} · ${isExpired ? t('invitation.expired') : t('invitation.validUntil', { date: formatDate(expiresAt, 'short') })}`}
-                onPress={() => onSelect(id)}
+                title={invitation.email}
+                subtitle={describeInvitation(invitation)}
+                onPress={() => onSelect(invitation.id)}
                 className="py-3.5"
               />
             ))}

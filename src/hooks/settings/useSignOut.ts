@@ -1,53 +1,42 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { isTransientError } from '../../api/errors';
-import { signOut } from '../../api/generated';
 import { useConfirm } from '../../components/ui';
-import { endSession } from '../../stores/sessionStore';
+import { useServices } from '../../services/services';
+import { endSession, getSessionToken } from '../../stores/sessionStore';
 import { useUnsentMessages } from '../thread/useUnsentMessages';
+import { useIsOnline } from '../useIsOnline';
 
-interface SignOut {
-  confirmSignOut: () => Promise<void>;
-  isSigningOut: boolean;
-}
-
-export function useSignOut(): SignOut {
+/**
+ * Returns a function that asks for confirmation and signs out without waiting for the server.
+ * `useSessionRevocation` then ends the session there.
+ */
+export function useSignOut(onConfirm?: () => void): () => Promise<void> {
   const { t } = useTranslation('settings');
+  const { crashReporter, signedOutTokenStorage } = useServices();
+  const isOnline = useIsOnline();
   const requestConfirmation = useConfirm();
   const { unsentCount, discardUnsentMessages } = useUnsentMessages();
-  const endServerSession = useMutation({ mutationFn: () => signOut() });
 
-  /** The session that the server keeps also keeps this phone's push token. */
-  function confirmLocalSignOut(): Promise<boolean> {
-    return requestConfirmation({
-      title: t('signOut.unreachableTitle'),
-      message: t('signOut.unreachableMessage'),
-      confirmLabel: t('signOut.unreachableConfirm'),
-      isDestructive: true,
-    });
+  function describeConsequence(): string {
+    if (unsentCount > 0) return t('signOut.unsentMessages', { count: unsentCount });
+    return isOnline ? t('signOut.message') : t('signOut.offlineMessage');
   }
 
-  async function confirmSignOut(): Promise<void> {
+  return async function confirmSignOut() {
     const isConfirmed = await requestConfirmation({
       title: t('signOut.title'),
-      message:
-        unsentCount > 0
-          ? t('signOut.unsentMessages', { count: unsentCount })
-          : t('signOut.message'),
+      message: describeConsequence(),
       confirmLabel: t('signOut.action'),
       isDestructive: unsentCount > 0,
     });
-    if (!isConfirmed) return;
+    const token = getSessionToken();
+    if (!isConfirmed || token === null) return;
 
-    try {
-      await endServerSession.mutateAsync();
-    } catch (error) {
-      if (isTransientError(error) && !(await confirmLocalSignOut())) return;
-    }
+    await signedOutTokenStorage
+      .writeToken(token)
+      .catch((error: unknown) => crashReporter.reportError(error));
+    onConfirm?.();
     discardUnsentMessages();
     endSession();
-  }
-
-  return { confirmSignOut, isSigningOut: endServerSession.isPending };
+  };
 }

@@ -1,5 +1,6 @@
 import { AcceptInvitationScreen } from '../../screens/auth/AcceptInvitationScreen';
 import { ForgotPasswordScreen } from '../../screens/auth/ForgotPasswordScreen';
+import { SignedInInvitationScreen } from '../../screens/auth/SignedInInvitationScreen';
 import { SignInScreen } from '../../screens/auth/SignInScreen';
 import { SignUpScreen } from '../../screens/auth/SignUpScreen';
 import { Stack } from '../stack';
@@ -11,6 +12,10 @@ export type AuthParamList = {
   ForgotPassword: { email?: string } | undefined;
   AcceptInvitation: { code?: string } | undefined;
 };
+
+const signedInInvitationScreen = (
+  <Stack.Screen name="AcceptInvitation" component={SignedInInvitationScreen} />
+);
 
 export const authRoutes: FeatureRoutes = {
   paths: {
@@ -31,4 +36,6 @@ export const authRoutes: FeatureRoutes = {
       />
     </>
   ),
+  onboardingScreens: signedInInvitationScreen,
+  memberScreens: signedInInvitationScreen,
 };

@@ -1,21 +1,32 @@
-import type { ReactElement } from 'react';
+import { clearInitialURL } from 'expo-linking';
+import { useEffect, type ReactElement } from 'react';
 
 import { AcceptInvitationForm } from '../../components/auth/AcceptInvitationForm';
 import { InvitationCodeForm } from '../../components/auth/InvitationCodeForm';
 import { OfflineBanner, Screen, ScreenHeader } from '../../components/ui';
-import { useInvitationPreview } from '../../hooks/auth/useInvitationPreview';
+import { useCheckInvitationCode } from '../../hooks/auth/useInvitationPreview';
 import type { RootScreenProps } from '../../navigation/types';
+import { setPendingInvitationCode } from '../../stores/pendingInvitationStore';
 
 export function AcceptInvitationScreen({
   navigation,
   route,
 }: RootScreenProps<'AcceptInvitation'>): ReactElement {
-  const preview = useInvitationPreview();
+  const preview = useCheckInvitationCode();
+
+  // Otherwise the navigator of the next session would open this invitation again.
+  useEffect(() => {
+    clearInitialURL();
+    setPendingInvitationCode(null);
+  }, []);
 
   // A link that starts the app makes this the only screen in the stack.
   function leaveScreen(): void {
-    if (navigation.canGoBack()) navigation.goBack();
-    else navigation.replace('SignIn');
+    if (navigation.canGoBack()) {
+      navigation.goBack();
+    } else {
+      navigation.replace('SignIn');
+    }
   }
 
   return (

@@ -1,22 +1,41 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { ResetCodeRequestForm } from '../../components/auth/ResetCodeRequestForm';
 import { ResetPasswordForm } from '../../components/auth/ResetPasswordForm';
 import { OfflineBanner, Screen, ScreenHeader } from '../../components/ui';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import type { RootScreenProps } from '../../navigation/types';
 
 export function ForgotPasswordScreen({
   navigation,
   route,
 }: RootScreenProps<'ForgotPassword'>): ReactElement {
-  const [recipientEmail, setRecipientEmail] = useState<string | null>(null);
+  const [email, setEmail] = useState(route.params?.email ?? '');
+  const [isCodeSent, setIsCodeSent] = useState(false);
+
+  function showCodeStep(recipientEmail: string): void {
+    setEmail(recipientEmail);
+    setIsCodeSent(true);
+  }
+
+  function goBack(): void {
+    if (isCodeSent) {
+      setIsCodeSent(false);
+    } else {
+      navigation.popTo('SignIn');
+    }
+  }
+
+  useHardwareBack(goBack, useIsFocused());
+
   return (
-    <Screen header={<ScreenHeader onLeadingPress={() => navigation.popTo('SignIn')} />}>
+    <Screen header={<ScreenHeader onLeadingPress={goBack} />}>
       <OfflineBanner />
-      {recipientEmail === null ? (
-        <ResetCodeRequestForm initialEmail={route.params?.email} onRequested={setRecipientEmail} />
+      {isCodeSent ? (
+        <ResetPasswordForm email={email} />
       ) : (
-        <ResetPasswordForm email={recipientEmail} />
+        <ResetCodeRequestForm initialEmail={email} onRequested={showCodeStep} />
       )}
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -15,6 +15,7 @@ import { Button, FormError, FormTextField, Notice } from '../../components/ui';
 import { useAuthenticate } from '../../hooks/auth/useAuthenticate';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import type { RootScreenProps } from '../../navigation/types';
+import { usePendingInvitationStore } from '../../stores/pendingInvitationStore';
 import { useSessionStore } from '../../stores/sessionStore';
 import { trimInput } from '../../utils/trimInput';
 
@@ -29,6 +30,11 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
   });
   const authenticate = useAuthenticate<SignInRequest>(signIn);
   const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, authenticate);
+  const invitationCode = usePendingInvitationStore((invitation) => invitation.code);
+
+  useEffect(() => {
+    if (invitationCode !== null) navigation.navigate('AcceptInvitation', { code: invitationCode });
+  }, [invitationCode, navigation]);
 
   return (
     <AuthLayout

@@ -3,6 +3,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { createBusiness, createCurrentUser, fakeServer, renderApp } from '../../../test';
 
 const NEW_SESSION = { token: 'new-token', userId: 'user-1' };
+const INVITATION_PREVIEW = { businessName: 'Juniper', email: 'leo@example.com', role: 'staff' };
 
 async function submitSignUp({
   email = 'nora@example.com',
@@ -63,11 +64,7 @@ describe('Sign up', () => {
 
 describe('an invitation link', () => {
   it('opens the form for the inviting business', async () => {
-    fakeServer.stubResponse('POST /auth/invitation/preview', {
-      businessName: 'Juniper',
-      email: 'leo@example.com',
-      role: 'staff',
-    });
+    fakeServer.stubResponse('POST /auth/invitation/preview', INVITATION_PREVIEW);
 
     await renderApp({ isSignedIn: false, path: 'invitation?code=ABCDE-23456' });
 
@@ -86,4 +83,59 @@ describe('an invitation link', () => {
 
     expect(await screen.findByRole('alert')).toHaveTextContent(message);
   });
+});
+
+describe('an invitation link while signed in', () => {
+  const path = 'invitation?code=ABCDE-23456';
+
+  it('continues to the form after signing out', async () => {
+    fakeServer.stubResponse('POST /auth/invitation/preview', INVITATION_PREVIEW);
+    await renderApp({ path });
+
+    await userEvent.press(await screen.findByText('Sign out and join'));
+    await userEvent.press(screen.getByText('Sign out'));
+
+    expect(await screen.findByLabelText('Choose a password')).toBeOnTheScreen();
+  });
+
+  it('explains that the invited email already has this account', async () => {
+    fakeServer.stubResponse('POST /auth/invitation/preview', INVITATION_PREVIEW);
+
+    await renderApp({ path, currentUser: createCurrentUser({ email: INVITATION_PREVIEW.email }) });
+
+    expect(await screen.findByText(/only one Foyer account/)).toBeOnTheScreen();
+  });
+
+  it('returns to Onboarding when it is declined there', async () => {
+    fakeServer.stubResponse('POST /auth/invitation/preview', INVITATION_PREVIEW);
+    const business = createBusiness({ onboardingStep: 'business' });
+    await renderApp({ path, currentUser: createCurrentUser({ business }) });
+
+    await userEvent.press(await screen.findByText('Not now'));
+
+    expect(await screen.findByText('About your business')).toBeOnTheScreen();
+  });
+
+  it('opens Chats once it has been used', async () => {
+    fakeServer.stubError('POST /auth/invitation/preview', 404, {
+      code: 'invalid_invitation',
+      message: 'This code doesn’t work.',
+    });
+
+    await renderApp({ path });
+
+    expect(await screen.findByTestId('tab-Chats')).toBeOnTheScreen();
+  });
+});
+
+it('goes back from the reset code to the email that it was sent to', async () => {
+  fakeServer.stubResponse('POST /auth/reset-code');
+  await renderApp({ isSignedIn: false, path: 'forgot-password' });
+  fireEvent.changeText(await screen.findByLabelText('Email'), 'nora@exmaple.com');
+  await userEvent.press(screen.getByText('Send code'));
+  await screen.findByText('Check your email');
+
+  await userEvent.press(screen.getByLabelText('Back'));
+
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('nora@exmaple.com');
 });

@@ -1,6 +1,13 @@
-import { act, screen, userEvent, within } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
-import { createCurrentUser, renderApp, setOnline } from '../../../test';
+import {
+  createCurrentUser,
+  fakeServer,
+  renderApp,
+  setOnline,
+  TEST_SESSION_TOKEN,
+} from '../../../test';
+import { createTestServices } from '../../../test/testServices';
 import { useOutboxStore } from '../../stores/outboxStore';
 
 it('offers staff no business settings or account deletion', async () => {
@@ -46,13 +53,44 @@ it('warns about unsent messages before signing out', async () => {
   ).toBeOnTheScreen();
 });
 
-it('signs out offline after a second confirmation', async () => {
-  await renderApp({ path: 'settings' });
-  await userEvent.press(await screen.findByText('Sign out'));
-  setOnline(false);
+describe('signing out offline', () => {
+  async function signOutOffline(): Promise<void> {
+    await renderApp({ path: 'settings' });
+    setOnline(false);
+    await userEvent.press(await screen.findByText('Sign out'));
+    await userEvent.press(within(screen.getByTestId('confirm-dialog')).getByText('Sign out'));
+  }
 
-  await userEvent.press(within(screen.getByTestId('confirm-dialog')).getByText('Sign out'));
-  await userEvent.press(await screen.findByText('Sign out anyway'));
+  it('shows Sign in at once', async () => {
+    await signOutOffline();
 
-  expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
+  });
+
+  it('revokes the session on reconnect', async () => {
+    fakeServer.stubResponse('POST /auth/signout');
+    await signOutOffline();
+    await screen.findByLabelText('Email');
+
+    setOnline(true);
+
+    await waitFor(() =>
+      expect(fakeServer.getRequests('POST /auth/signout')).toMatchObject([
+        { headers: { Authorization: `Bearer ${TEST_SESSION_TOKEN}` } },
+      ]),
+    );
+  });
+
+  it('revokes only the earlier session at a later launch with a new one', async () => {
+    fakeServer.stubResponse('POST /auth/signout');
+    await createTestServices().signedOutTokenStorage.writeToken('earlier-token');
+
+    await renderApp({ path: 'settings' });
+
+    await waitFor(() =>
+      expect(fakeServer.getRequests('POST /auth/signout')).toMatchObject([
+        { headers: { Authorization: 'Bearer earlier-token' } },
+      ]),
+    );
+  });
 });

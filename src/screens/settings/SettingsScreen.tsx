@@ -14,7 +14,6 @@ import {
   Screen,
   ScreenHeader,
   Section,
-  Spinner,
   Text,
 } from '../../components/ui';
 import { APP_VERSION } from '../../config/appVersion';
@@ -26,7 +25,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
   const { t } = useTranslation(['settings', 'assistant', 'common']);
   const { name, email, business } = useCurrentUser();
   const isOwner = useIsOwner();
-  const { confirmSignOut, isSigningOut } = useSignOut();
+  const confirmSignOut = useSignOut();
 
   return (
     <Screen header={<ScreenHeader title={t('common:drawer.settings')} />}>
@@ -76,13 +75,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
               title={t('password.title')}
               onPress={() => navigation.navigate('ChangePassword')}
             />
-            <ListRow
-              icon="log-out-outline"
-              title={t('signOut.action')}
-              trailing={isSigningOut && <Spinner />}
-              disabled={isSigningOut}
-              onPress={confirmSignOut}
-            />
+            <ListRow icon="log-out-outline" title={t('signOut.action')} onPress={confirmSignOut} />
             {isOwner && (
               <ListRow
                 hasChevron
