@@ -105,8 +105,9 @@ export function createFakeMessengerDriver(
 
     async function postPayload(): Promise<void> {
       const statusCode = await postWebhook(account, format, payload);
-      if (statusCode !== 200)
+      if (statusCode !== 200) {
         throw new Error(`webhook of kind ${channel.kind} returned statusCode ${statusCode}`);
+      }
     }
     await postPayload();
     return { ...message, redeliver: postPayload };

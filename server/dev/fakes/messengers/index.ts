@@ -43,8 +43,9 @@ export async function startFakeMessengers({
   const server = createServer({ keepAliveTimeout: 120_000 }, app).listen(port, '127.0.0.1');
   await once(server, 'listening');
   const address = server.address();
-  if (address === null || typeof address === 'string')
+  if (address === null || typeof address === 'string') {
     throw new Error('fake messenger server has no TCP address');
+  }
   const baseUrl = `http://127.0.0.1:${address.port}`;
 
   const saveAfterResponse: RequestHandler = (_request, response, next) => {

@@ -96,10 +96,13 @@ export function createFakeInstagramApi(store: FakeStore, format: FakeWebhookForm
 
   router.use((request, response, next) => {
     const token = getToken(request);
-    if (getAccount(request).isUnreachable) response.sendStatus(502);
-    else if (!token.startsWith('IGAA.') || store.isRevoked(token))
+    if (getAccount(request).isUnreachable) {
+      response.sendStatus(502);
+    } else if (!token.startsWith('IGAA.') || store.isRevoked(token)) {
       sendRefusal(response, createGraphRefusal(190, 'Error validating access token'));
-    else next();
+    } else {
+      next();
+    }
   });
   router.get(['/access_token', '/refresh_access_token'], (request, response) => {
     const account = getAccount(request);
@@ -117,13 +120,14 @@ export function createFakeInstagramApi(store: FakeStore, format: FakeWebhookForm
     const photoUrl =
       customer?.photo &&
       `http://${request.host}${request.baseUrl}/downloads/${store.addFile(customer.photo)}`;
-    if (customer)
+    if (customer) {
       response.json({ name: customer.name, username: customer.handle, profile_pic: photoUrl });
-    else
+    } else {
       sendRefusal(
         response,
         createGraphRefusal(230, 'User consent is required to access user profile'),
       );
+    }
   });
   router.post('/:version/:accountId/subscribed_apps', (request, response) => {
     const account = getAccount(request);

@@ -51,11 +51,13 @@ export function createFakePages(store: FakeStore): Router {
   });
 
   router.get('/telegram/:username', (request, response) => {
-    if (request.query.start)
+    if (request.query.start) {
       response.send(
         renderPage('Fake Telegram', 'This is the chat with your bot.', { start: 'Start' }),
       );
-    else response.send(renderPage('Fake Telegram', 'Use the simulator to write as a customer.'));
+    } else {
+      response.send(renderPage('Fake Telegram', 'Use the simulator to write as a customer.'));
+    }
   });
   router.post('/telegram/:username', async (request, response) => {
     const account = store.findAccountByName(request.params.username);

@@ -70,6 +70,8 @@ export interface FakeAccount {
   isUnreachable: boolean;
   /** Telegram: the bot has business mode. WhatsApp: the number is registered for the Cloud API. */
   isRegistered: boolean;
+  /** WhatsApp's two-step verification PIN. */
+  pin?: string;
   shouldEchoSends: boolean;
   shouldFailNextDelete: boolean;
   nextSendFailures: FakeSendFailure[];

@@ -108,6 +108,7 @@ function callMethod(
       const photos = photo ? [[{ file_id: store.addFile(photo), width: 160, height: 160 }]] : [];
       return { result: { total_count: photos.length, photos } };
     }
+    case 'answerCallbackQuery':
     case 'sendChatAction':
       return { result: true };
     default:

@@ -118,10 +118,11 @@ export async function attachBot(
     ...account.businessConnections.filter((other) => other.id !== id),
     connection,
   ];
-  if (isReported)
+  if (isReported) {
     await postWebhook(account, telegramBotFormat, {
       update_id: 2,
       business_connection: connection,
     });
+  }
   return id;
 }

@@ -1,4 +1,6 @@
 import { createHmac } from 'node:crypto';
+import { addDays } from 'date-fns/addDays';
+import { getUnixTime } from 'date-fns/getUnixTime';
 import { Router, type RequestHandler } from 'express';
 import { z } from 'zod';
 import { sendHttpRequest } from '../../../src/adapters/http-client.ts';
@@ -15,7 +17,9 @@ import {
 import type { FakeStore } from './store.ts';
 
 export const FAKE_WHATSAPP_APP_SECRET = '0123456789abcdef0123456789abcdef';
+export const FAKE_TEMPORARY_TOKEN = 'EAAtemporary';
 const APP_ID = '700100200300';
+const HANDSHAKE_REFUSAL = createGraphRefusal(2200, 'Callback verification failed');
 
 const SEND_REFUSALS: FakeRefusals = {
   rejected: createGraphRefusal(131009, 'Parameter value is not valid'),
@@ -48,6 +52,8 @@ const templateSchema = z.object({
   language: z.string(),
   components: z.tuple([z.object({ text: z.string() })]),
 });
+const subscriptionSchema = z.object({ callback_url: z.string(), verify_token: z.string() });
+const registrationSchema = z.object({ pin: z.string().regex(/^\d{6}$/) });
 const callbackSchema = z.object({
   webhook_configuration: z.object({
     override_callback_uri: z.string(),
@@ -77,17 +83,21 @@ function authenticate(store: FakeStore): RequestHandler {
       (token.startsWith('EAA') && !store.isRevoked(token)) ||
       token === `${APP_ID}|${FAKE_WHATSAPP_APP_SECRET}`;
     const proof = request.query.appsecret_proof;
-    if (store.findAccountByToken(token)?.isUnreachable) response.sendStatus(502);
-    else if (!isValid) sendRefusal(response, createGraphRefusal(190, 'Invalid OAuth access token'));
-    else if (
+    if (store.findAccountByToken(token)?.isUnreachable) {
+      response.sendStatus(502);
+    } else if (!isValid) {
+      sendRefusal(response, createGraphRefusal(190, 'Invalid OAuth access token'));
+    } else if (
       proof &&
       proof !== createHmac('sha256', FAKE_WHATSAPP_APP_SECRET).update(token).digest('hex')
-    )
+    ) {
       sendRefusal(
         response,
         createGraphRefusal(100, 'Invalid appsecret_proof provided in the API argument'),
       );
-    else next();
+    } else {
+      next();
+    }
   };
 }
 
@@ -100,18 +110,22 @@ function addAccountRoutes(router: Router, store: FakeStore): void {
       })),
     });
   });
-  router.get('/app', (_request, response) => {
-    response.json({ id: APP_ID });
+  router.get('/debug_token', (request, response) => {
+    const isTemporary = request.query.input_token === FAKE_TEMPORARY_TOKEN;
+    const expiresAt = isTemporary ? getUnixTime(addDays(store.clock.now(), 1)) : 0;
+    response.json({ data: { app_id: APP_ID, is_valid: true, expires_at: expiresAt } });
   });
   router.get(`/${APP_ID}/subscriptions`, (_request, response) => {
     response.json({ data: [] });
   });
-  router.post(
-    [`/${APP_ID}/subscriptions`, '/:businessAccountId/subscribed_apps'],
-    (_request, response) => {
-      response.json({ success: true });
-    },
-  );
+  router.post(`/${APP_ID}/subscriptions`, async (request, response) => {
+    const { callback_url: url, verify_token: verifyToken } = subscriptionSchema.parse(request.body);
+    if (await passesHandshake(url, verifyToken)) response.json({ success: true });
+    else sendRefusal(response, HANDSHAKE_REFUSAL);
+  });
+  router.post('/:businessAccountId/subscribed_apps', (_request, response) => {
+    response.json({ success: true });
+  });
   router.get('/:businessAccountId/phone_numbers', (request, response) => {
     const account = store.getAccount(getFakePhoneNumberId(request.params.businessAccountId));
     account.token = getBearerToken(request);
@@ -126,7 +140,14 @@ function addAccountRoutes(router: Router, store: FakeStore): void {
     });
   });
   router.post('/:phoneNumberId/register', (request, response) => {
-    store.getAccount(request.params.phoneNumberId).isRegistered = true;
+    const account = store.getAccount(request.params.phoneNumberId);
+    const { pin } = registrationSchema.parse(request.body);
+    if (account.pin !== undefined && account.pin !== pin) {
+      sendRefusal(response, createGraphRefusal(133005, 'Two step verification PIN Mismatch'));
+      return;
+    }
+    account.pin = pin;
+    account.isRegistered = true;
     response.json({ success: true });
   });
   router.post('/:phoneNumberId', async (request, response) => {
@@ -134,7 +155,7 @@ function addAccountRoutes(router: Router, store: FakeStore): void {
       request.body,
     ).webhook_configuration;
     if (url && !(await passesHandshake(url, verifyToken))) {
-      sendRefusal(response, createGraphRefusal(2200, 'Callback verification failed'));
+      sendRefusal(response, HANDSHAKE_REFUSAL);
       return;
     }
     store.getAccount(request.params.phoneNumberId).webhook = url
@@ -222,16 +243,19 @@ function addMessageRoutes(router: Router, store: FakeStore): void {
   });
   router.get('/:objectId', (request, response) => {
     const { objectId } = request.params;
-    if (request.query.fields === 'status')
-      response.json({
-        id: objectId,
-        status: store.getAccount(objectId).isRegistered ? 'CONNECTED' : 'PENDING',
-      });
-    else
+    if (request.query.fields === undefined) {
       response.json({
         id: objectId,
         url: `http://${request.host}${request.baseUrl}/downloads/${objectId}`,
       });
+      return;
+    }
+    const { isRegistered, webhook } = store.getAccount(objectId);
+    response.json({
+      id: objectId,
+      status: isRegistered ? 'CONNECTED' : 'PENDING',
+      webhook_configuration: { phone_number: webhook?.url },
+    });
   });
 }
 

@@ -18,6 +18,8 @@ export interface ChannelAccount {
 
 export type CredentialsErrorCode =
   | 'invalid_token'
+  | 'temporary_token'
+  | 'registration_refused'
   | 'invalid_app_secret'
   | 'unknown_business_account'
   | 'unknown_phone_number'
@@ -122,6 +124,7 @@ export interface TemplateClient {
 export interface ChannelAdapter extends Messenger {
   /** Directs the account's webhook to this server. */
   activate(connection: ChannelConnection): Promise<ChannelState>;
+  /** Removes the webhook, unless another service has replaced it. */
   deactivate(connection: ChannelConnection): Promise<void>;
   /** Tests the credentials, renews them if they are due, and repairs a lost webhook. */
   checkHealth(connection: ChannelConnection, now: Date): Promise<ChannelState>;

@@ -4,8 +4,9 @@ import { MessengerError, type ChannelConnection } from './messenger.ts';
 
 export function getCredential({ channelId, credentials }: ChannelConnection, key: string): string {
   const value = credentials[key];
-  if (value === undefined)
+  if (value === undefined) {
     throw new Error(`credentials of channelId ${channelId} have no key ${key}`);
+  }
   return value;
 }
 

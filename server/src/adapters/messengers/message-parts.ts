@@ -64,8 +64,9 @@ export async function sendInParts(
   const sentIds: string[] = [];
   try {
     if (file) sentIds.push(await sender.sendFile(file, isCaption ? text : ''));
-    for (const part of isCaption ? [] : splitText(text, sender.textLimit))
+    for (const part of isCaption ? [] : splitText(text, sender.textLimit)) {
       sentIds.push(await sender.sendText(part));
+    }
   } catch (error) {
     // An automatic retry would repeat the parts that the customer already has.
     if (sentIds.length > 0 && error instanceof MessengerError && error.kind === 'transient') {
@@ -78,7 +79,8 @@ export async function sendInParts(
     throw error;
   }
   const [externalMessageId, ...externalPartIds] = sentIds;
-  if (externalMessageId === undefined)
+  if (externalMessageId === undefined) {
     throw new MessengerError('rejected', `messageId ${messageId} has neither text nor file`);
+  }
   return { externalMessageId, externalPartIds };
 }

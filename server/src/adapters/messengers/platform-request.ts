@@ -71,10 +71,11 @@ export function parseResult<Result>(
   operation: string,
 ): Result {
   const parsed = schema.safeParse(result);
-  if (!parsed.success)
+  if (!parsed.success) {
     throw new MessengerError('unknown_outcome', `${operation} returned an unexpected body`, {
       cause: parsed.error,
     });
+  }
   return parsed.data;
 }
 

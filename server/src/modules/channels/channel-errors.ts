@@ -17,11 +17,12 @@ export async function reportChannelError(
   const isActiveChannel = and(eq(channels.id, channelId), isNotNull(channels.secretId));
   if (error.channelErrorCode) {
     const [channel] = await database.select().from(channels).where(isActiveChannel);
-    if (channel)
+    if (channel) {
       await applyChannelState(dependencies, channel, {
         status: 'error',
         errorCode: error.channelErrorCode,
       });
+    }
   } else if (!isRefusal(error)) {
     await database.update(channels).set({ nextCheckAt: clock.now() }).where(isActiveChannel);
   }

@@ -39,13 +39,15 @@ export async function applyChannelState(
     if (!previous) return undefined;
 
     const isError = changes.status === 'error';
-    if (credentials)
+    if (credentials) {
       await transaction
         .update(secrets)
         .set({ ciphertext: cipher.encrypt(JSON.stringify(credentials)) })
         .where(eq(secrets.id, secretId));
-    if (isError && previous.status !== 'error')
+    }
+    if (isError && previous.status !== 'error') {
       await notifyMembers(transaction, { businessId, event: 'channel_error', channelId: id });
+    }
     const errorFields = {
       lastError: errorCode ?? null,
       lastErrorAt: isError ? (previous.lastErrorAt ?? clock.now()) : null,

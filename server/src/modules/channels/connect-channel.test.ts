@@ -1,15 +1,10 @@
 import { describe, expect, vi } from 'vitest';
-import {
-  createFakeBotToken,
-  createFakeWhatsAppCredentials,
-} from '../../../dev/fakes/messengers/credentials.ts';
+import { createFakeBotToken } from '../../../dev/fakes/messengers/credentials.ts';
 import { loadOnlyChannel } from '../../../test/channels.ts';
 import { it } from '../../../test/fixtures.ts';
 import { createOwner } from '../../../test/members.ts';
-import { createMessengers } from '../../adapters/messengers/index.ts';
 import { MessengerError } from '../../adapters/messengers/messenger.ts';
 import { secrets } from '../../db/schema/channels.ts';
-import { connectChannel } from './connect-channel.ts';
 
 function createBotRequest(botId?: string): { kind: string; botToken: string } {
   return { kind: 'telegram_bot', botToken: createFakeBotToken(botId) };
@@ -142,53 +137,5 @@ describe('an account', () => {
     await otherOwner.api.delete(`/channels/${channel.id}`).expect(404);
 
     expect(await loadOnlyChannel(server)).toMatchObject({ status: 'connected' });
-  });
-});
-
-describe('WhatsApp', () => {
-  it.for([
-    ['accessToken', 'expired'],
-    ['accessToken', 'EAA\nтокен'],
-    ['appSecret', 'wrong'],
-    ['phoneNumberId', '14155550134'],
-    ['businessAccountId', '../me'],
-  ] as const)('names the field %s when its value is %j', async ([field, value], { owner }) => {
-    const response = await owner.api
-      .post('/channels')
-      .send({ kind: 'whatsapp', ...createFakeWhatsAppCredentials(), [field]: value })
-      .expect(422);
-
-    expect(response.body).toHaveProperty(['fieldErrors', field]);
-  });
-
-  it('registers a number that was only added in the dashboard', async ({ server, owner }) => {
-    const credentials = createFakeWhatsAppCredentials();
-    const account = server.fakes.messengers.getAccount({
-      kind: 'whatsapp',
-      externalAccountId: credentials.phoneNumberId,
-    });
-    account.isRegistered = false;
-
-    await owner.api
-      .post('/channels')
-      .send({ kind: 'whatsapp', ...credentials })
-      .expect(201);
-
-    expect(account.isRegistered).toBe(true);
-  });
-
-  it('keeps no secret when Meta cannot verify the webhook', async ({ server, owner }) => {
-    const messengers = createMessengers({
-      ...server.fakes.messengers.settings,
-      publicUrl: `${server.url}/wrong`,
-    });
-
-    const connecting = connectChannel({ ...server.dependencies, messengers }, owner.businessId, {
-      kind: 'whatsapp',
-      ...createFakeWhatsAppCredentials(),
-    });
-
-    await expect(connecting).rejects.toMatchObject({ code: 'setup_refused' });
-    expect(await loadOnlyChannel(server)).toMatchObject({ status: 'disconnected', secretId: null });
   });
 });

@@ -72,8 +72,9 @@ async function saveChannel(
           set: changes,
         })
         .returning();
-      if (previousSecretId)
+      if (previousSecretId) {
         await transaction.delete(secrets).where(eq(secrets.id, previousSecretId));
+      }
       return getOnlyRow(rows);
     });
     return {
@@ -125,8 +126,9 @@ async function connectAccount(
     platform,
     account.externalAccountId,
   );
-  if (previous && (previous.channel.businessId !== businessId || previous.channel.kind !== kind))
+  if (previous && (previous.channel.businessId !== businessId || previous.channel.kind !== kind)) {
     throw createAccountInUseError(platform);
+  }
 
   // The row is committed first, because a platform calls the webhook while it is being registered.
   const credentials = { ...previous?.connection.credentials, ...account.credentials };

@@ -1,5 +1,5 @@
 import { addMinutes } from 'date-fns/addMinutes';
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 import { loadOnlyChannel, sendStaffText } from '../../../test/channels.ts';
 import { connectChannel } from '../../../test/chats.ts';
 import { it } from '../../../test/fixtures.ts';
@@ -126,7 +126,7 @@ it('discards a result that was observed before a disconnect', async ({
   expect(await loadOnlyChannel(server)).toMatchObject({ status: 'disconnected' });
 });
 
-it.for(['telegram_bot', 'instagram'] as const)(
+it.for(['telegram_bot', 'whatsapp', 'instagram'] as const)(
   'registers a lost %s webhook again',
   async (kind, { server, owner }) => {
     const account = server.fakes.messengers.getAccount(
@@ -141,15 +141,38 @@ it.for(['telegram_bot', 'instagram'] as const)(
   },
 );
 
-it('reports a bot whose webhook another service has taken', async ({ server, channel }) => {
-  server.fakes.messengers.getAccount(channel).webhook = {
-    url: 'https://other.example/hook',
-    secret: '',
-  };
+describe.for(['telegram_bot', 'whatsapp'] as const)(
+  'a %s webhook that another service has taken',
+  (kind) => {
+    const otherWebhook = { url: 'https://other.example/hook', secret: '' };
+
+    it('sets the channel error', async ({ server, owner }) => {
+      const channel = await connectChannel(server, owner.businessId, kind);
+      server.fakes.messengers.getAccount(channel).webhook = otherWebhook;
+
+      await runChecksAfter(server, 15);
+
+      expect(await loadOnlyChannel(server)).toMatchObject({ lastError: 'webhook_replaced' });
+    });
+
+    it('is not removed by a disconnect', async ({ server, owner }) => {
+      const channel = await connectChannel(server, owner.businessId, kind);
+      server.fakes.messengers.getAccount(channel).webhook = otherWebhook;
+
+      await owner.api.delete(`/channels/${channel.id}`).expect(200);
+
+      expect(server.fakes.messengers.getAccount(channel).webhook).toEqual(otherWebhook);
+    });
+  },
+);
+
+it('reports a WhatsApp number that is not registered', async ({ server, owner }) => {
+  const channel = await connectChannel(server, owner.businessId, 'whatsapp');
+  server.fakes.messengers.getAccount(channel).isRegistered = false;
 
   await runChecksAfter(server, 15);
 
-  expect(await loadOnlyChannel(server)).toMatchObject({ lastError: 'webhook_replaced' });
+  expect(await loadOnlyChannel(server)).toMatchObject({ lastError: 'permission_missing' });
 });
 
 it.for([

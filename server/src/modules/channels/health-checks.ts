@@ -14,6 +14,8 @@ import {
 } from './connections.ts';
 import { createChannelNotConnectedError, createPlatformUnreachableError } from './errors.ts';
 
+const CHECK_BATCH_SIZE = 200;
+
 /** Only a send reveals these, so a passed check does not show that they have ended. */
 const SEND_ONLY_ERRORS = new Set<ChannelErrorCode | null>([
   'permission_missing',
@@ -28,8 +30,9 @@ async function fetchChannelState(
   try {
     return await adapter.checkHealth(connection, now);
   } catch (error) {
-    if (error instanceof MessengerError)
+    if (error instanceof MessengerError) {
       return { status: 'error', errorCode: error.channelErrorCode ?? 'unreachable' };
+    }
     throw error;
   }
 }
@@ -43,10 +46,13 @@ export const checkChannelJob = defineJob({
     if (!activeChannel) return;
     const { channel } = activeChannel;
     const state = await fetchChannelState(activeChannel, dependencies.clock.now());
+    // Storing `connecting` again could undo a set-up that the owner finished during this check.
+    if (state.status === 'connecting' && channel.status === 'connecting') return;
     const isUnreachable = state.errorCode === 'unreachable';
     if (isUnreachable && channel.status === 'error') return;
-    if (isUnreachable && !isLastAttempt)
+    if (isUnreachable && !isLastAttempt) {
       throw new Error(`platform of channelId ${channelId} is unreachable`);
+    }
 
     const keptError =
       state.status === 'connected' && SEND_ONLY_ERRORS.has(channel.lastError)
@@ -70,7 +76,7 @@ export const scheduleChannelChecksTask: PeriodicTask = {
         .select({ id: channels.id, lastError: channels.lastError })
         .from(channels)
         .where(lte(channels.nextCheckAt, now))
-        .limit(200)
+        .limit(CHECK_BATCH_SIZE)
         .for('no key update', { skipLocked: true });
       for (const { id, lastError } of dueChannels) {
         await transaction
@@ -90,8 +96,9 @@ export async function checkChannelNow(
 ): Promise<Channel> {
   const activeChannel = await getActiveBusinessChannel(dependencies, businessId, channelId);
   const state = await fetchChannelState(activeChannel, dependencies.clock.now());
-  if (state.errorCode === 'unreachable')
+  if (state.errorCode === 'unreachable') {
     throw createPlatformUnreachableError(activeChannel.adapter.platform);
+  }
   const channel = await applyChannelState(dependencies, activeChannel.channel, state);
   if (!channel) throw createChannelNotConnectedError();
   return channel;

@@ -53,7 +53,13 @@ export const channelSetupSchema = z
   })
   .meta({ id: 'ChannelSetup' });
 
-const credentialSchema = z.string().trim().min(1).max(2000);
+/** Text copied from a web page can contain zero-width spaces and direction marks. */
+const credentialSchema = z
+  .string()
+  .overwrite((value) => value.replace(/\p{Cf}/gu, ''))
+  .trim()
+  .min(1)
+  .max(2000);
 
 export const connectChannelRequestSchema = z
   .discriminatedUnion('kind', [

@@ -155,3 +155,18 @@ it('deletes a sent message in the owner’s account', async ({ server, owner }) 
     { isDeleted: true },
   ]);
 });
+
+it('accepts a new token after Telegram has discarded the business connection', async ({
+  owner,
+  setup,
+}) => {
+  await openBotLink(setup.bot, setup.code);
+  await attachBot(setup.bot);
+  setup.bot.businessConnections = [];
+
+  const response = await owner.api
+    .post('/channels')
+    .send({ kind: 'telegram_business', botToken: createFakeBotToken(setup.bot.id) });
+
+  expect(response.body).toMatchObject({ status: 'error', lastError: 'account_detached' });
+});

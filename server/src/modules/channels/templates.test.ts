@@ -37,14 +37,12 @@ it('reports a template that WhatsApp refuses', async ({ server, owner }) => {
 
 it('omits a template with named placeholders', async ({ server, owner }) => {
   const channel = await connectChannel(server, owner.businessId, 'whatsapp');
-  server.fakes.messengers
-    .getAccount(channel)
-    .templates.push({
-      name: 'named',
-      language: 'en',
-      status: 'APPROVED',
-      body: 'Hi {{first_name}}!',
-    });
+  server.fakes.messengers.getAccount(channel).templates.push({
+    name: 'named',
+    language: 'en',
+    status: 'APPROVED',
+    body: 'Hi {{first_name}}!',
+  });
 
   const response = await owner.api.get(`/channels/${channel.id}/templates`);
 

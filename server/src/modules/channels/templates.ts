@@ -55,8 +55,9 @@ export async function createChannelTemplate(
   const template = await adapter.templates
     .createTemplate(connection, draft)
     .catch((error: unknown) => {
-      if (error instanceof MessengerError && error.kind === 'rejected')
+      if (error instanceof MessengerError && error.kind === 'rejected') {
         throw createTemplateRefusedError();
+      }
       return rethrowAsApiError(dependencies, activeChannel, error);
     });
   dependencies.events.publish({ type: 'resource.changed', businessId, resource: 'templates' });

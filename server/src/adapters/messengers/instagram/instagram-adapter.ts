@@ -157,8 +157,9 @@ export function createInstagramAdapter(settings: InstagramSettings): InstagramAd
       await subscribeAccount(connection);
       if (
         differenceInDays(now, getCredential(connection, 'tokenIssuedAt')) < TOKEN_REFRESH_AGE_DAYS
-      )
+      ) {
         return { status: 'connected' };
+      }
       const query = {
         grant_type: 'ig_refresh_token',
         access_token: getCredential(connection, 'accessToken'),
@@ -205,20 +206,17 @@ export function createInstagramAdapter(settings: InstagramSettings): InstagramAd
         query: { fields: 'name,username,profile_pic' },
       };
       try {
-        const {
-          name,
-          username,
-          profile_pic: photoUrl,
-        } = await callGraph(encodeURIComponent(externalChatId), request, profileSchema);
+        const profile = await callGraph(encodeURIComponent(externalChatId), request, profileSchema);
+        const photoUrl = profile.profile_pic;
         return {
-          name: name ?? null,
-          handle: username ?? null,
+          name: profile.name ?? null,
+          handle: profile.username ?? null,
           photo: photoUrl ? { id: photoUrl, fileName: null, mimeType: null } : null,
         };
       } catch (error) {
+        if (!isRefusal(error)) throw error;
         // Instagram withholds some profiles with a permission code, which is not a channel error.
-        if (isRefusal(error)) return { name: null, handle: null, photo: null };
-        throw error;
+        return { name: `Instagram #${externalChatId.slice(-4)}`, handle: null, photo: null };
       }
     },
   };

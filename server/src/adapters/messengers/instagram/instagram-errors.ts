@@ -12,15 +12,19 @@ export function classifyInstagramError({
 }: GraphError): MessengerError | null {
   const description = `Instagram error code ${code}, subcode ${subcode}: ${message}`;
   // Subcodes come first, because errors of one chat share their codes with permission errors.
-  if (WINDOW_CLOSED_SUBCODES.includes(subcode))
+  if (WINDOW_CLOSED_SUBCODES.includes(subcode)) {
     return new MessengerError('window_closed', description);
-  if (code === 551 || RECIPIENT_UNREACHABLE_SUBCODES.includes(subcode))
+  }
+  if (code === 551 || RECIPIENT_UNREACHABLE_SUBCODES.includes(subcode)) {
     return new MessengerError('recipient_unreachable', description);
-  if (code === 190)
+  }
+  if (code === 190) {
     return new MessengerError('channel_error', description, { channelErrorCode: 'token_revoked' });
-  if (isPermissionErrorCode(code))
+  }
+  if (isPermissionErrorCode(code)) {
     return new MessengerError('channel_error', description, {
       channelErrorCode: 'permission_missing',
     });
+  }
   return TRANSIENT_CODES.includes(code) ? new MessengerError('transient', description) : null;
 }

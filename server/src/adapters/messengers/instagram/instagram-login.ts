@@ -73,8 +73,9 @@ export function createInstagramLogin(
       'invalid_token',
     );
     // The login page lets the owner switch off access to messages.
-    if (token.permissions && !token.permissions.includes(MESSAGING_SCOPE))
+    if (token.permissions && !token.permissions.includes(MESSAGING_SCOPE)) {
       throw new CredentialsError('permission_missing');
+    }
     return token.access_token;
   }
 

@@ -67,8 +67,9 @@ function readAttachment(
   if (type === 'story_mention') return { kind: 'story_mention', text: payload?.url ?? '' };
   if (type === 'like_heart' || type === 'sticker') return { kind: 'sticker', text };
   const kind = FILE_KINDS.get(type);
-  if (kind && payload?.url)
+  if (kind && payload?.url) {
     return { kind, text, media: { id: payload.url, fileName: null, mimeType: null } };
+  }
   return readText(text);
 }
 
@@ -87,9 +88,10 @@ function readContents({ message, postback }: MessagingItem): MessageContent[] {
 function readItem(accountId: string, item: MessagingItem, now: Date): WebhookEvent[] {
   const isEcho = item.message?.is_echo === true || item.sender.id === accountId;
   const externalChatId = isEcho ? item.recipient.id : item.sender.id;
-  if (item.read)
+  if (item.read) {
     return [{ type: 'delivered', key: { externalChatId, externalMessageId: item.read.mid } }];
-  if (item.message_edit?.text)
+  }
+  if (item.message_edit?.text) {
     return [
       {
         type: 'edit',
@@ -97,11 +99,13 @@ function readItem(accountId: string, item: MessagingItem, now: Date): WebhookEve
         text: item.message_edit.text,
       },
     ];
+  }
 
   const mid = (item.message ?? item.postback)?.mid;
   if (!mid) return [];
-  if (item.message?.is_deleted)
+  if (item.message?.is_deleted) {
     return [{ type: 'unsend', key: { externalChatId, externalMessageId: mid } }];
+  }
 
   return readContents(item).map((content, index) => {
     const message: InboundMessage = {

@@ -28,11 +28,12 @@ export async function downloadMetaMedia({
 }: MediaDownload): Promise<DownloadedMedia> {
   let currentUrl = new URL(url);
   for (let redirectCount = 0; redirectCount <= MAX_REDIRECT_COUNT; redirectCount++) {
-    if (!isMetaMediaUrl(currentUrl, apiUrl))
+    if (!isMetaMediaUrl(currentUrl, apiUrl)) {
       throw new MessengerError(
         'rejected',
         `media host ${currentUrl.host} is not in MEDIA_HOST_SUFFIXES`,
       );
+    }
     const response = await requestFile(currentUrl.href, headers);
     const { location } = response.headers;
     if (typeof location !== 'string') return toDownloadedMedia(response, mimeType);

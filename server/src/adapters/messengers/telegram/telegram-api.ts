@@ -29,12 +29,15 @@ export function classifyTelegramError(
   { description = '', parameters }: z.infer<typeof responseSchema>,
 ): MessengerError {
   const message = `Telegram ${method} returned statusCode ${statusCode}: ${description}`;
-  if (statusCode === 401)
+  if (statusCode === 401) {
     return new MessengerError('channel_error', message, { channelErrorCode: 'token_revoked' });
-  if (description.includes('BUSINESS_CONNECTION_INVALID'))
+  }
+  if (description.includes('BUSINESS_CONNECTION_INVALID')) {
     return new MessengerError('channel_error', message, { channelErrorCode: 'account_detached' });
-  if (description.includes('BUSINESS_PEER_USAGE_MISSING'))
+  }
+  if (description.includes('BUSINESS_PEER_USAGE_MISSING')) {
     return new MessengerError('window_closed', message);
+  }
   if (
     statusCode === 403 ||
     description.includes('BUSINESS_PEER_INVALID') ||
@@ -42,10 +45,11 @@ export function classifyTelegramError(
   ) {
     return new MessengerError('recipient_unreachable', message);
   }
-  if (statusCode === 429)
+  if (statusCode === 429) {
     return new MessengerError('transient', message, {
       retryAfterMs: (parameters?.retry_after ?? 1) * 1000,
     });
+  }
   return new MessengerError(
     statusCode >= 400 && statusCode < 500 ? 'rejected' : 'unknown_outcome',
     message,

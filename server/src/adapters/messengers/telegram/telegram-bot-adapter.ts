@@ -1,4 +1,4 @@
-import type { WebhookEvent } from '../channel-adapter.ts';
+import { MessengerError, type ChannelConnection } from '../messenger.ts';
 import { callTelegram, ignoredResultSchema } from './telegram-api.ts';
 import {
   createTelegramClient,
@@ -6,17 +6,33 @@ import {
   type TelegramAdapter,
   type TelegramSettings,
 } from './telegram-client.ts';
-import { parseUpdate, toEditEvent, toInboundMessage } from './telegram-updates.ts';
-
-function readBotUpdate(payload: unknown, now: Date): WebhookEvent[] {
-  const update = parseUpdate(payload);
-  if (update.message) return [{ type: 'message', message: toInboundMessage(update.message, now) }];
-  return update.edited_message ? [toEditEvent(update.edited_message)] : [];
-}
+import {
+  parseUpdate,
+  toButtonPressMessage,
+  toEditEvent,
+  toInboundMessage,
+} from './telegram-updates.ts';
 
 /** Customers write to a bot that the owner created with BotFather. */
 export function createTelegramBotAdapter(settings: TelegramSettings): TelegramAdapter {
-  const client = createTelegramClient(settings, ['message', 'edited_message']);
+  const client = createTelegramClient(settings, ['message', 'edited_message', 'callback_query']);
+
+  async function answerCallbackQuery(
+    connection: ChannelConnection,
+    queryId: string,
+  ): Promise<void> {
+    try {
+      await callTelegram(
+        client.getBot(connection),
+        'answerCallbackQuery',
+        { callback_query_id: queryId },
+        ignoredResultSchema,
+      );
+    } catch (error) {
+      // The answer only stops the button's spinner, so its failure must not lose the message.
+      if (!(error instanceof MessengerError)) throw error;
+    }
+  }
 
   return {
     ...client.commonMethods,
@@ -44,7 +60,14 @@ export function createTelegramBotAdapter(settings: TelegramSettings): TelegramAd
       return { status: 'connected' };
     },
 
-    readWebhook: (_connection, payload, now) => Promise.resolve(readBotUpdate(payload, now)),
+    async readWebhook(connection, payload, now) {
+      const update = parseUpdate(payload);
+      if (update.edited_message) return [toEditEvent(update.edited_message)];
+      const buttonPress = update.callback_query;
+      if (buttonPress) await answerCallbackQuery(connection, buttonPress.id);
+      const message = buttonPress ? toButtonPressMessage(buttonPress) : update.message;
+      return message ? [{ type: 'message', message: toInboundMessage(message, now) }] : [];
+    },
 
     async deleteMessage(connection, { externalChatId, externalMessageIds }) {
       // `deleteMessages` skips a message that it cannot find, and still reports success.

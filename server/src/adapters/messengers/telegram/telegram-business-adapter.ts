@@ -1,6 +1,6 @@
 import { CredentialsError, type ChannelState, type WebhookEvent } from '../channel-adapter.ts';
 import { createRandomSecret, getCredential, isRefusal, isSameSecret } from '../credentials.ts';
-import type { ChannelConnection } from '../messenger.ts';
+import { MessengerError, type ChannelConnection } from '../messenger.ts';
 import { callTelegram, ignoredResultSchema } from './telegram-api.ts';
 import {
   createTelegramClient,
@@ -18,6 +18,9 @@ import {
   type TelegramMessage,
   type TelegramUpdate,
 } from './telegram-updates.ts';
+
+/** Telegram sends the account's login codes from this chat. */
+const SERVICE_CHAT_ID = '777000';
 
 /** Opening the verification link sends "/start <code>" from the owner's own Telegram account. */
 function readVerification(
@@ -48,7 +51,8 @@ function readBusinessMessage(
     sender_business_bot: senderBot,
     is_from_offline: isAutomatic,
   } = telegramMessage;
-  if (senderBot?.id === botId) return [];
+  const isFromBotChat = from?.id === chat.id && from.is_bot === true;
+  if (senderBot?.id === botId || isFromBotChat || chat.id === SERVICE_CHAT_ID) return [];
   const message = toInboundMessage(telegramMessage, now);
   if (!from || from.id === chat.id) return [{ type: 'message', message }];
   return [{ type: 'echo', message, author: senderBot || isAutomatic ? 'automation' : 'person' }];
@@ -110,10 +114,15 @@ export function createTelegramBusinessAdapter(settings: TelegramSettings): Teleg
   async function fetchChannelState(connection: ChannelConnection): Promise<ChannelState> {
     const { businessConnectionId } = connection.credentials;
     if (!businessConnectionId) return { status: 'connecting' };
-    return toChannelState(
-      connection,
-      await fetchBusinessConnection(connection, businessConnectionId),
-    );
+    try {
+      const businessConnection = await fetchBusinessConnection(connection, businessConnectionId);
+      return toChannelState(connection, businessConnection);
+    } catch (error) {
+      const isDetached =
+        error instanceof MessengerError && error.channelErrorCode === 'account_detached';
+      if (!isDetached) throw error;
+      return { status: 'error', errorCode: 'account_detached' };
+    }
   }
 
   function readBusinessConnection(
@@ -183,8 +192,9 @@ export function createTelegramBusinessAdapter(settings: TelegramSettings): Teleg
     async readWebhook(connection, payload, now) {
       const update = parseUpdate(payload);
       if (update.message) return readVerification(connection, update.message);
-      if (update.business_connection)
+      if (update.business_connection) {
         return readBusinessConnection(connection, update.business_connection);
+      }
 
       const connectionId = (
         update.business_message ??

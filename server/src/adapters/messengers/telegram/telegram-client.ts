@@ -15,6 +15,7 @@ import {
 } from '../messenger.ts';
 import { idSchema } from '../payload.ts';
 import { requestFile, toDownloadedMedia } from '../platform-request.ts';
+import { getWebhookUrl, isForeignWebhook } from '../webhook-url.ts';
 import {
   callTelegram,
   ignoredResultSchema,
@@ -85,10 +86,12 @@ function selectUploadMethod({ mimeType, content }: OutboundFile): {
   method: 'sendPhoto' | 'sendAudio' | 'sendDocument';
   fileField: string;
 } {
-  if (['image/jpeg', 'image/png'].includes(mimeType) && content.length <= MAX_PHOTO_SIZE_BYTES)
+  if (['image/jpeg', 'image/png'].includes(mimeType) && content.length <= MAX_PHOTO_SIZE_BYTES) {
     return { method: 'sendPhoto', fileField: 'photo' };
-  if (['audio/mpeg', 'audio/mp4', 'audio/x-m4a'].includes(mimeType))
+  }
+  if (['audio/mpeg', 'audio/mp4', 'audio/x-m4a'].includes(mimeType)) {
     return { method: 'sendAudio', fileField: 'audio' };
+  }
   return { method: 'sendDocument', fileField: 'document' };
 }
 
@@ -100,12 +103,16 @@ export function createTelegramClient(
     apiUrl,
     botToken: getCredential(connection, 'botToken'),
   });
-  const getWebhookUrl = ({ channelId }: ChannelConnection): string =>
-    `${publicUrl}/webhooks/telegram/${channelId}`;
+
+  async function fetchWebhookUrl(connection: ChannelConnection): Promise<string> {
+    const bot = getBot(connection);
+    const { url } = await callTelegram(bot, 'getWebhookInfo', undefined, webhookInfoSchema);
+    return url;
+  }
 
   async function registerWebhook(connection: ChannelConnection): Promise<void> {
     const webhook = {
-      url: getWebhookUrl(connection),
+      url: getWebhookUrl(publicUrl, 'telegram', connection),
       secret_token: getCredential(connection, 'webhookSecret'),
       allowed_updates: allowedUpdates,
     };
@@ -140,15 +147,9 @@ export function createTelegramClient(
     },
 
     async repairWebhook(connection) {
-      const { url } = await callTelegram(
-        getBot(connection),
-        'getWebhookInfo',
-        undefined,
-        webhookInfoSchema,
-      );
-      if (url === getWebhookUrl(connection)) return;
-      // A URL that ends in the channel id is ours, from an earlier PUBLIC_URL.
-      if (url !== '' && !url.endsWith(connection.channelId)) {
+      const url = await fetchWebhookUrl(connection);
+      if (url === getWebhookUrl(publicUrl, 'telegram', connection)) return;
+      if (isForeignWebhook(url, connection)) {
         throw new MessengerError(
           'channel_error',
           `webhook of channelId ${connection.channelId} points to another service`,
@@ -213,6 +214,7 @@ export function createTelegramClient(
       },
 
       async deactivate(connection) {
+        if (isForeignWebhook(await fetchWebhookUrl(connection), connection)) return;
         await callTelegram(
           getBot(connection),
           'deleteWebhook',

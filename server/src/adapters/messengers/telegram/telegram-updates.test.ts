@@ -138,6 +138,13 @@ describe('a business update', () => {
     );
   });
 
+  it.each([
+    ['Telegram’s service account', { chat: { id: 777000, type: 'private' }, from: { id: 777000 } }],
+    ['a bot', { from: { ...customer, is_bot: true } }],
+  ])('ignores a message from %s', async (_name, fields) => {
+    expect(await readBusinessUpdate('business_message', fields)).toEqual([]);
+  });
+
   it('ignores the echo of our own send', async () => {
     expect(
       await readBusinessUpdate('business_message', {

@@ -28,6 +28,7 @@ const userSchema = z.object({
   ...nameFields,
   username: optionalNameSchema,
   language_code: optionalNameSchema,
+  is_bot: optionalFlagSchema,
 });
 const fileSchema = z.object({
   file_id: idSchema,
@@ -70,6 +71,16 @@ const messageSchema = z.object({
   chat_background_set: z.never().optional(),
 });
 
+const buttonSchema = z.object({ text: optionalTextSchema, callback_data: z.string().optional() });
+const callbackQuerySchema = z.object({
+  id: idSchema,
+  from: userSchema,
+  data: z.string(),
+  message: messageSchema.pick({ chat: true }).extend({
+    reply_markup: toLenient(z.object({ inline_keyboard: z.array(toLenientArray(buttonSchema)) })),
+  }),
+});
+
 export const businessConnectionSchema = z.object({
   id: idSchema,
   user: userSchema,
@@ -87,6 +98,7 @@ const updateSchema = z
   .object({
     message: toLenient(messageSchema),
     edited_message: toLenient(messageSchema),
+    callback_query: toLenient(callbackQuerySchema),
     business_connection: toLenient(businessConnectionSchema),
     business_message: toLenient(messageSchema),
     edited_business_message: toLenient(messageSchema),
@@ -116,11 +128,12 @@ export function getFullName(person: { first_name?: string; last_name?: string })
 function flattenRichText(node: unknown, separator: string, depth: number): string {
   if (typeof node === 'string') return node;
   if (typeof node !== 'object' || node === null || depth > MAX_RICH_TEXT_DEPTH) return '';
-  if (Array.isArray(node))
+  if (Array.isArray(node)) {
     return joinPresent(
       node.map((child) => flattenRichText(child, separator, depth + 1)),
       separator,
     );
+  }
   if ('text' in node) return flattenRichText(node.text, '', depth + 1);
   const blockList = Object.entries(node).find(([key]) => RICH_BLOCK_LIST_KEYS.has(key));
   return flattenRichText(blockList?.[1], '\n', depth + 1);
@@ -132,20 +145,23 @@ function readContent(message: TelegramMessage): MessageContent {
     message.caption ??
     toStorableText(flattenRichText(message.rich_message, '\n', 0));
   // A GIF is used like a sticker. Telegram also sets `document` for it.
-  if (message.sticker || message.animation)
+  if (message.sticker || message.animation) {
     return { kind: 'sticker', text: message.sticker?.emoji ?? text };
-  if (message.venue)
+  }
+  if (message.venue) {
     return describeLocation({
       ...message.venue.location,
       name: message.venue.title,
       address: message.venue.address,
     });
+  }
   if (message.location) return describeLocation(message.location);
-  if (message.contact)
+  if (message.contact) {
     return {
       kind: 'contact',
       text: joinPresent([getFullName(message.contact), message.contact.phone_number], '\n'),
     };
+  }
 
   // `photo` lists the sizes of one image, the largest last.
   const files: [MessageKind, z.infer<typeof fileSchema> | undefined][] = [
@@ -156,7 +172,7 @@ function readContent(message: TelegramMessage): MessageContent {
     ['video', message.video ?? message.video_note],
   ];
   for (const [kind, file] of files) {
-    if (file)
+    if (file) {
       return {
         kind,
         text,
@@ -166,6 +182,7 @@ function readContent(message: TelegramMessage): MessageContent {
           mimeType: file.mime_type ?? null,
         },
       };
+    }
   }
   return { kind: text ? 'text' : 'unsupported', text };
 }
@@ -173,7 +190,7 @@ function readContent(message: TelegramMessage): MessageContent {
 /** The customer is `chat`. In a business chat, `from` can be the owner. */
 export function toInboundMessage(message: TelegramMessage, now: Date): InboundMessage {
   const { chat, from, contact } = message;
-  const isFromCustomer = from?.id === chat.id;
+  const customer = from?.id === chat.id ? from : undefined;
   return {
     externalChatId: chat.id,
     externalMessageId: message.message_id,
@@ -183,12 +200,24 @@ export function toInboundMessage(message: TelegramMessage, now: Date): InboundMe
       message.business_connection_id === undefined &&
       START_COMMAND_PATTERN.test(message.text ?? ''),
     sender: {
-      name: getFullName(chat) || (isFromCustomer && getFullName(from)) || null,
-      handle: chat.username ?? (isFromCustomer ? from.username : null) ?? null,
-      phone: isFromCustomer && contact?.user_id === chat.id ? toE164(contact.phone_number) : null,
-      languageHint: isFromCustomer ? (from.language_code ?? null) : null,
+      name: getFullName({ ...customer, ...chat }) || null,
+      handle: chat.username ?? customer?.username ?? null,
+      phone: customer && contact?.user_id === customer.id ? toE164(contact.phone_number) : null,
+      languageHint: customer?.language_code ?? null,
     },
   };
+}
+
+/** Foyer sends no buttons, but those that the bot sent before it was connected stay in its chats. */
+export function toButtonPressMessage({
+  id,
+  from,
+  data,
+  message,
+}: z.infer<typeof callbackQuerySchema>): TelegramMessage {
+  const buttons = message.reply_markup?.inline_keyboard.flat();
+  const label = buttons?.find((button) => button.callback_data === data)?.text;
+  return { message_id: `callback:${id}`, chat: message.chat, from, text: label, photo: [] };
 }
 
 export function toEditEvent(message: TelegramMessage): WebhookEvent {

@@ -17,15 +17,15 @@ import {
 } from '../meta/graph-api.ts';
 import { downloadMetaMedia } from '../meta/media-download.ts';
 import { createUploadRequest } from '../platform-request.ts';
+import { getWebhookUrl, isForeignWebhook } from '../webhook-url.ts';
+import { identifyWhatsAppAccount, type WhatsAppCredentials } from './whatsapp-account.ts';
+import { classifyWhatsAppError } from './whatsapp-errors.ts';
 import {
-  fetchPhoneStatus,
-  identifyWhatsAppAccount,
+  fetchNumberState,
   registerPendingNumber,
   setNumberCallback,
   subscribeAppToMessages,
-  type WhatsAppCredentials,
-} from './whatsapp-account.ts';
-import { classifyWhatsAppError } from './whatsapp-errors.ts';
+} from './whatsapp-number.ts';
 import { createWhatsAppTemplateClient } from './whatsapp-templates.ts';
 import { readWhatsAppWebhook } from './whatsapp-webhook.ts';
 
@@ -157,21 +157,34 @@ export function createWhatsAppAdapter({ publicUrl, apiUrl }: WhatsAppSettings): 
     identifyAccount: (credentials) => identifyWhatsAppAccount(callGraph, credentials),
 
     async activate(connection) {
-      const webhookUrl = `${publicUrl}/webhooks/whatsapp/${connection.channelId}`;
-      await registerPendingNumber(callGraph, connection);
+      const webhookUrl = getWebhookUrl(publicUrl, 'whatsapp', connection);
+      // Subscribing comes first, so that a webhook that Meta cannot verify leaves the number as it is.
       await subscribeAppToMessages(callGraph, connection, webhookUrl);
+      await registerPendingNumber(callGraph, connection);
       await setNumberCallback(callGraph, connection, webhookUrl);
       return { status: 'connected' };
     },
 
     // The business account stays subscribed, because its other numbers may be in use.
-    deactivate: (connection) => setNumberCallback(callGraph, connection, ''),
+    async deactivate(connection) {
+      const { webhookUrl } = await fetchNumberState(callGraph, connection);
+      if (isForeignWebhook(webhookUrl, connection)) return;
+      await setNumberCallback(callGraph, connection, '');
+    },
 
     async checkHealth(connection) {
-      const phoneStatus = await fetchPhoneStatus(callGraph, connection);
-      return phoneStatus === 'BANNED'
-        ? { status: 'error', errorCode: 'account_restricted' }
-        : { status: 'connected' };
+      const { status, webhookUrl } = await fetchNumberState(callGraph, connection);
+      if (status === 'BANNED') return { status: 'error', errorCode: 'account_restricted' };
+      if (status === 'PENDING') return { status: 'error', errorCode: 'permission_missing' };
+      if (isForeignWebhook(webhookUrl, connection)) {
+        return { status: 'error', errorCode: 'webhook_replaced' };
+      }
+      const expectedUrl = getWebhookUrl(publicUrl, 'whatsapp', connection);
+      if (webhookUrl !== expectedUrl) {
+        await subscribeAppToMessages(callGraph, connection, expectedUrl);
+        await setNumberCallback(callGraph, connection, expectedUrl);
+      }
+      return { status: 'connected' };
     },
 
     verifyHandshake: (connection, verifyToken) =>
@@ -182,16 +195,11 @@ export function createWhatsAppAdapter({ publicUrl, apiUrl }: WhatsAppSettings): 
       Promise.resolve(readWhatsAppWebhook(connection.externalAccountId, payload, now)),
 
     async sendMessage(connection, message) {
-      if (message.template)
-        return {
-          externalMessageId: await sendContent(
-            connection,
-            message,
-            'template',
-            toTemplateContent(message.template),
-          ),
-          externalPartIds: [],
-        };
+      if (message.template) {
+        const content = toTemplateContent(message.template);
+        const externalMessageId = await sendContent(connection, message, 'template', content);
+        return { externalMessageId, externalPartIds: [] };
+      }
       return sendInParts(message, {
         textLimit: { maxSize: 4096, unit: 'characters' },
         maxCaptionLength: getMediaType(message.file) === 'audio' ? 0 : 1024,

@@ -5,6 +5,7 @@ const CHANNEL_ERRORS: Partial<Record<number, ChannelErrorCode>> = {
   0: 'token_revoked',
   190: 'token_revoked',
   3: 'permission_missing',
+  133010: 'permission_missing',
   368: 'account_restricted',
   131031: 'account_restricted',
   131042: 'payment_required',
@@ -27,8 +28,9 @@ export function classifyWhatsAppError({ code, message = '' }: GraphError): Messe
   const channelErrorCode = isPermissionErrorCode(code)
     ? 'permission_missing'
     : CHANNEL_ERRORS[code];
-  if (channelErrorCode)
+  if (channelErrorCode) {
     return new MessengerError('channel_error', description, { channelErrorCode });
+  }
   const kind = MESSAGE_ERRORS[code];
   return kind ? new MessengerError(kind, description) : null;
 }

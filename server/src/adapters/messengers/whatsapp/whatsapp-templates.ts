@@ -35,11 +35,12 @@ function toTemplateStatus(status: string): TemplateStatus {
 
 /** Foyer supplies only the numbered placeholders of the body: no media, codes or named values. */
 function isSendable({ type, text, buttons }: z.infer<typeof componentSchema>): boolean {
-  if (buttons)
+  if (buttons) {
     return buttons.every(
       (button) =>
         ['QUICK_REPLY', 'PHONE_NUMBER', 'URL'].includes(button.type) && !button.url?.includes('{{'),
     );
+  }
   if (text === undefined) return false;
   return !(type === 'BODY' ? renderTemplateBody(text, []) : text).includes('{{');
 }

@@ -135,14 +135,15 @@ function readMessage(item: MessageItem, now: Date): WebhookEvent[] {
   if (IDENTITY_CHANGE_TYPES.has(message.system?.type)) return readIdentityChange(item);
   const externalChatId = getChatId(customer);
   if (!externalChatId) return [];
-  if (message.revoke)
+  if (message.revoke) {
     return [
       {
         type: 'unsend',
         key: { externalChatId, externalMessageId: message.revoke.original_message_id },
       },
     ];
-  if (message.edit)
+  }
+  if (message.edit) {
     return [
       {
         type: 'edit',
@@ -150,6 +151,7 @@ function readMessage(item: MessageItem, now: Date): WebhookEvent[] {
         text: readContent(message.edit.message).text,
       },
     ];
+  }
   if (NOTIFICATION_TYPES.has(message.type)) return [];
 
   const inboundMessage: InboundMessage = {
@@ -176,8 +178,9 @@ function getStatusKey(
   status: z.infer<typeof statusSchema>,
   contacts: Contact[],
 ): SentMessageKey | null {
-  if (status.biz_opaque_callback_data)
+  if (status.biz_opaque_callback_data) {
     return { messageId: status.biz_opaque_callback_data, externalMessageId: status.id };
+  }
   const externalChatId = getChatId(
     findCustomer(contacts, status.recipient_user_id, status.recipient_id),
   );
