@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,49 +15,53 @@ const DISPLAYED_KINDS: ChannelKind[] = [
   'instagram',
 ];
 
+interface KindCardsProps {
+  kind: ChannelKind;
+  list: ChannelList;
+  onOpenGuide: () => void;
+}
+
+function KindCards({ kind, list, onOpenGuide }: KindCardsProps): ReactNode {
+  const { t } = useTranslation('integrations');
+  const activeChannels = list.items.filter(
+    (channel) => channel.kind === kind && channel.status !== 'disconnected',
+  );
+  if (activeChannels.length > 0) {
+    return activeChannels.map((channel) => (
+      <ChannelCard key={channel.id} channel={channel} onOpenGuide={onOpenGuide} />
+    ));
+  }
+
+  const name = t(`kinds.${kind}.name`);
+  const isAvailable = !list.unavailableKinds.includes(kind);
+  return (
+    <IntegrationCard
+      tile={<ChannelIcon kind={kind} />}
+      title={name}
+      subtitle={t(`kinds.${kind}.description`)}
+      status="disconnected"
+      message={isAvailable ? undefined : t('unavailable', { name })}
+      onConnect={isAvailable ? onOpenGuide : undefined}
+      testID={`channel-card-${kind}`}
+    />
+  );
+}
+
 interface ChannelChoiceListProps {
   onSelect: (kind: ChannelKind) => void;
 }
 
 /** A card for each active channel, and a Connect card for each kind that has none. */
 export function ChannelChoiceList({ onSelect }: ChannelChoiceListProps): ReactElement {
-  const { t } = useTranslation('integrations');
   const query = useChannelList();
-
-  function renderCards(
-    { items, unavailableKinds }: ChannelList,
-    kind: ChannelKind,
-  ): ReactElement | ReactElement[] {
-    const openGuide = (): void => onSelect(kind);
-    const channels = items.filter(
-      (channel) => channel.kind === kind && channel.status !== 'disconnected',
-    );
-    if (channels.length > 0)
-      return channels.map((channel) => (
-        <ChannelCard key={channel.id} channel={channel} onOpenGuide={openGuide} />
-      ));
-
-    const name = t(`kinds.${kind}.name`);
-    const availabilityProps = unavailableKinds.includes(kind)
-      ? { message: t('unavailable', { name }) }
-      : { onConnect: openGuide };
-    return (
-      <IntegrationCard
-        key={kind}
-        tile={<ChannelIcon kind={kind} />}
-        title={name}
-        subtitle={t(`kinds.${kind}.description`)}
-        status="disconnected"
-        testID={`channel-card-${kind}`}
-        {...availabilityProps}
-      />
-    );
-  }
-
   return (
     <QueryContent query={query} isCompact skeleton={<SkeletonList className="p-0" />}>
       {(list) => (
-        <View className="gap-3">{DISPLAYED_KINDS.flatMap((kind) => renderCards(list, kind))}</View>
+        <View className="gap-3">
+          {DISPLAYED_KINDS.map((kind) => (
+            <KindCards key={kind} kind={kind} list={list} onOpenGuide={() => onSelect(kind)} />
+          ))}
+        </View>
       )}
     </QueryContent>
   );

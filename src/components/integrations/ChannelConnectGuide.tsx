@@ -33,8 +33,9 @@ function GuidePages({
   const channel = channels.find(({ id }) => id === channelId);
   const selectChannel = ({ id }: Channel): void => setChannelId(id);
 
-  if (channel?.status === 'connected')
+  if (channel?.status === 'connected') {
     return <ConnectedSummary channel={channel} onDone={onDone} />;
+  }
   if (channel && needsAttaching(channel)) return <TelegramAttachGuide channelId={channel.id} />;
   if (kind === 'whatsapp') return <WhatsAppGuide onSubmitted={selectChannel} />;
   if (kind === 'instagram') return <InstagramGuide onSubmitted={selectChannel} />;

@@ -55,7 +55,7 @@ export function ClosedWindowNotice({
             )}
             {phone !== null && (
               <Button
-                variant="ghost"
+                variant="secondary"
                 size="small"
                 icon="call-outline"
                 label={t('closedWindow.call')}

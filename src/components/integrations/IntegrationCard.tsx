@@ -73,6 +73,8 @@ export function IntegrationCard({
               label={t(`status.${status}`)}
               variant={BADGE_VARIANTS[status]}
               icon={status === 'error' ? 'alert-circle' : undefined}
+              // On the red card the badge's fill is invisible, so its padding would look like an indent.
+              className={status === 'error' ? '-mx-2' : undefined}
             />
           )}
           {status === 'disconnected' && onConnect && (

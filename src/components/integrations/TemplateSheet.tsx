@@ -21,6 +21,34 @@ import {
   Text,
 } from '../ui';
 
+interface TemplateCardProps {
+  template: MessageTemplate;
+  onSelect: (template: MessageTemplate) => void;
+}
+
+function TemplateCard({ template, onSelect }: TemplateCardProps): ReactElement {
+  const { t } = useTranslation('integrations');
+  const text = fillTemplateBody(template.body);
+  if (template.status === 'pending') {
+    return (
+      <Card variant="neutral" className="gap-2">
+        <Text variant="bubble" tone="muted">
+          {text}
+        </Text>
+        <Badge label={t('templates.pending')} icon="time-outline" variant="accent" />
+      </Card>
+    );
+  }
+  return (
+    <Card className="flex-row items-center gap-2" onPress={() => onSelect(template)}>
+      <Text variant="bubble" numberOfLines={4} className="flex-1">
+        {text}
+      </Text>
+      <Icon name="chevron-forward" size={18} tone="muted" />
+    </Card>
+  );
+}
+
 interface TemplateSheetProps {
   channelId: string;
   onSelect: (template: MessageTemplate) => void;
@@ -33,36 +61,19 @@ export function TemplateSheet({ channelId, onSelect, onClose }: TemplateSheetPro
   const query = useTemplates(channelId);
   const { body: standardBody, submission } = useStandardTemplate(channelId);
 
-  function renderTemplate(template: MessageTemplate): ReactElement {
-    const key = `${template.name}/${template.language}`;
-    const text = fillTemplateBody(template.body);
-    if (template.status === 'pending') {
-      return (
-        <Card key={key} variant="neutral" className="gap-2">
-          <Text variant="bubble" tone="muted">
-            {text}
-          </Text>
-          <Badge label={t('templates.pending')} icon="time-outline" variant="accent" />
-        </Card>
-      );
-    }
-    return (
-      <Card key={key} className="flex-row items-center gap-2" onPress={() => onSelect(template)}>
-        <Text variant="bubble" numberOfLines={4} className="flex-1">
-          {text}
-        </Text>
-        <Icon name="chevron-forward" size={18} tone="muted" />
-      </Card>
-    );
-  }
-
   function renderTemplates(templates: MessageTemplate[]): ReactElement {
     const usableTemplates = templates.filter(({ status }) => status !== 'rejected');
     const canSubmitStandard =
       isOwner && !templates.some(({ name }) => name === STANDARD_TEMPLATE_NAME);
     return (
       <>
-        {usableTemplates.map(renderTemplate)}
+        {usableTemplates.map((template) => (
+          <TemplateCard
+            key={`${template.name}/${template.language}`}
+            template={template}
+            onSelect={onSelect}
+          />
+        ))}
         {usableTemplates.length === 0 && !canSubmitStandard && (
           <EmptyState
             isCompact

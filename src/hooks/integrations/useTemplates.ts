@@ -12,6 +12,7 @@ import {
   listChannelTemplates,
   type MessageTemplate,
 } from '../../api/generated';
+import { zInterfaceLanguage } from '../../api/generated/zod.gen';
 import { showErrorToast } from '../../components/ui';
 import { useCurrentUser } from '../useCurrentUser';
 
@@ -34,7 +35,9 @@ interface StandardTemplate {
 export function useStandardTemplate(channelId: string): StandardTemplate {
   const { t } = useTranslation('integrations');
   const queryClient = useQueryClient();
-  const { business, language } = useCurrentUser();
+  const { business, language: userLanguage } = useCurrentUser();
+  // Customers read this text, which exists only in the interface languages.
+  const language = zInterfaceLanguage.safeParse(business.defaultLanguage).data ?? userLanguage;
   const body = t('templates.standardBody', { business: business.name, lng: language });
 
   const submission = useMutation({

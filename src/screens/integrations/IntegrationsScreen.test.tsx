@@ -5,6 +5,7 @@ import { createCurrentUser, fakeServer, renderApp, renderScreen, setOnline } fro
 import { pressButton, renderThread, selectMenuOption, THREAD_CHAT } from '../../../test/thread';
 import type { Channel, ChannelKind } from '../../api/generated';
 import { ChannelErrorBanner } from '../../components/integrations/ChannelErrorBanner';
+import { TemplateSheet } from '../../components/integrations/TemplateSheet';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 
@@ -106,6 +107,7 @@ describe('a connect guide', () => {
 
     expect(await screen.findByText('The number leaves the WhatsApp app')).toBeOnTheScreen();
     expect(screen.getByText('Meta charges for messages')).toBeOnTheScreen();
+    expect(screen.getByText('A new number gets a PIN')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Access token')).toBeNull();
   });
 
@@ -143,4 +145,18 @@ it('offers no template in a closed chat of a channel without templates', async (
 
   expect(screen.getByText(/once they write to you/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Choose a message' })).toBeNull();
+});
+
+it('suggests a template in the business’s language, not the owner’s', async () => {
+  const owner = createCurrentUser({ language: 'en' });
+  fakeServer.stubResponse('GET /channels/:id/templates', { items: [], nextCursor: null });
+
+  await renderScreen(
+    <TemplateSheet channelId={BOT.id} onSelect={jest.fn()} onClose={jest.fn()} />,
+    {
+      currentUser: { ...owner, business: { ...owner.business, defaultLanguage: 'es' } },
+    },
+  );
+
+  expect(await screen.findByText(/Hola/)).toBeOnTheScreen();
 });

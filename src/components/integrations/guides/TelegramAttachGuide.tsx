@@ -6,6 +6,8 @@ import { useLinkActions } from '../../../hooks/integrations/useLinkActions';
 import { Button, Card, GuideStep, QueryContent, Spinner, Text } from '../../ui';
 import { GuideLayout, OpenLinkButton } from './GuideLayout';
 
+const PROFILE_SETTINGS_URL = 'tg://settings/edit';
+
 interface TelegramAttachGuideProps {
   channelId: string;
 }
@@ -48,6 +50,7 @@ export function TelegramAttachGuide({ channelId }: TelegramAttachGuideProps): Re
               className="self-start"
               onPress={() => copyText(`@${botUsername}`)}
             />
+            <OpenLinkButton label={t('attach.addBot.link')} url={PROFILE_SETTINGS_URL} />
           </GuideStep>
           <GuideStep
             number={3}

@@ -10,7 +10,7 @@ import { FormTextField, GuideStep, useUnsavedChangesGuard } from '../../ui';
 import { GuideLayout, OpenLinkButton, type GuideProps } from './GuideLayout';
 
 const META_APPS_URL = 'https://developers.facebook.com/apps';
-const SYSTEM_USERS_URL = 'https://business.facebook.com/settings/system-users';
+const SYSTEM_USERS_URL = 'https://business.facebook.com/latest/settings/system_users';
 const WHATSAPP_MANAGER_URL = 'https://business.facebook.com/wa/manage/home';
 const formSchema = zConnectWhatsAppRequest.omit({ kind: true });
 

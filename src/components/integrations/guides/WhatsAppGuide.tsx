@@ -34,6 +34,12 @@ export function WhatsAppGuide({ onSubmitted }: GuideProps): ReactElement {
         >
           <OpenLinkButton label={t('whatsapp.priceNotice.link')} url={PRICING_URL} />
         </Notice>
+        <Notice
+          variant="neutral"
+          icon="lock-closed-outline"
+          title={t('whatsapp.pinNotice.title')}
+          message={t('whatsapp.pinNotice.message')}
+        />
       </View>
     </GuideLayout>
   );
