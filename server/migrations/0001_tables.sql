@@ -13,7 +13,7 @@ CREATE TYPE "public"."follow_up_trigger" AS ENUM('no_reply', 'reminder', 'post_v
 CREATE TYPE "public"."integration_kind" AS ENUM('booking', 'crm');--> statement-breakpoint
 CREATE TYPE "public"."integration_provider" AS ENUM('built_in_calendar', 'easy_appointments', 'espocrm');--> statement-breakpoint
 CREATE TYPE "public"."issue_category" AS ENUM('bug', 'channel', 'ai', 'other');--> statement-breakpoint
-CREATE TYPE "public"."media_status" AS ENUM('downloading', 'failed');--> statement-breakpoint
+CREATE TYPE "public"."media_status" AS ENUM('downloading', 'failed', 'refused');--> statement-breakpoint
 CREATE TYPE "public"."message_kind" AS ENUM('text', 'image', 'document', 'audio', 'voice', 'video', 'sticker', 'location', 'contact', 'story_mention', 'unsupported');--> statement-breakpoint
 CREATE TYPE "public"."message_purpose" AS ENUM('start_command', 'handoff_notice', 'visit_notice', 'follow_up');--> statement-breakpoint
 CREATE TYPE "public"."message_sender" AS ENUM('customer', 'ai', 'staff', 'system');--> statement-breakpoint
@@ -388,6 +388,7 @@ CREATE TABLE "messages" (
 	"search_text" text GENERATED ALWAYS AS (fold_search_text(body)) STORED,
 	"file_id" uuid,
 	"media_status" "media_status",
+	"failed_media" jsonb,
 	"visit_id" uuid,
 	"template" jsonb,
 	"sources" jsonb,
