@@ -4,6 +4,7 @@ import { sendMessage, updateChat } from '../src/api/generated';
 import { INDEFINITE_PAUSE_END } from '../src/utils/chatPause';
 import {
   expect,
+  failRequests,
   getPlatformMessages,
   matchServerPath,
   sendCustomerMessage,
@@ -177,6 +178,24 @@ test('a sent photo opens full screen', async ({ page, openApp, t }) => {
   );
 });
 
+test('a photo that failed to load full screen loads on Retry', async ({ page, openApp, t }) => {
+  const { account, chat } = await createAnsweredChat();
+  await failRequests(page, '/files/:id');
+  await openApp(account, `/chats/${chat.id}`);
+  await attachFile(page, t, SAMPLE_PHOTO);
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await page.getByRole('button', { name: 'Open photo' }).click();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await page.unrouteAll();
+
+  await page.getByRole('button', { name: 'Retry' }).click();
+
+  await expect(page.getByTestId('image-viewer').locator('img')).toHaveJSProperty(
+    'naturalWidth',
+    800,
+  );
+});
+
 test('a received voice note plays inline', async ({ page, openApp }) => {
   const { account, chat, customer } = await createAnsweredChat();
   await openApp(account, `/chats/${chat.id}`);
@@ -225,6 +244,13 @@ test.describe('a thread of several pages', () => {
 
     await expect(page.getByRole('button', { name: 'Jump to latest message' })).toContainText('1');
     await expect(getMessage(page, 'Note 45')).toBeInViewport();
+  });
+
+  test('keeps the latest message in view when a keyboard takes its space', async ({ page }) => {
+    await page.setViewportSize({ width: 390, height: 500 });
+
+    await expect(page.getByTestId('chat-thread')).toHaveCSS('height', '500px');
+    await expect(getMessage(page, `Note ${MESSAGE_COUNT}`)).toBeInViewport();
   });
 
   test('jumps to the latest message', async ({ page }) => {

@@ -159,8 +159,9 @@ export async function selectMenuOption(label: string): Promise<void> {
     return;
   }
   const [sheet, selectIndex] = showActionSheetOnIos.mock.lastCall ?? [];
-  if (!sheet?.options.includes(label))
+  if (!sheet?.options.includes(label)) {
     throw new Error(`the menu has no option with label ${label}`);
+  }
   act(() => selectIndex?.(sheet.options.indexOf(label)));
 }
 

@@ -9,7 +9,15 @@ async function readBlob(uri: string): Promise<Blob> {
   return (await fetch(uri)).blob();
 }
 
-/** Keeps files in the browser's Cache Storage, and "shares" a file by downloading it. */
+function saveToDownloads({ uri, name }: { uri: string; name: string }): Promise<void> {
+  const link = document.createElement('a');
+  link.href = uri;
+  link.download = name;
+  link.click();
+  return Promise.resolve();
+}
+
+/** Keeps files in the browser's Cache Storage, and shares or opens a file by downloading it. */
 export function createFakeDeviceFiles(): DeviceFiles {
   return {
     getFileSize: async (uri) => (await readBlob(uri)).size,
@@ -60,12 +68,7 @@ export function createFakeDeviceFiles(): DeviceFiles {
       await caches.delete(DOWNLOADS_CACHE);
     },
 
-    shareFile({ uri, name }) {
-      const link = document.createElement('a');
-      link.href = uri;
-      link.download = name;
-      link.click();
-      return Promise.resolve();
-    },
+    shareFile: saveToDownloads,
+    openFile: saveToDownloads,
   };
 }

@@ -61,6 +61,17 @@ test('thread/media', async ({ page, openApp, t }) => {
   await captureScreen(page, 'thread/placeholders');
 });
 
+test('thread/photo-error', async ({ page, openApp, t }) => {
+  await failRequests(page, '/files/:id');
+  await openSeededChat(openApp, 'Zoe Rosen');
+  await expect(page.getByText(t('thread:file.photoFailed'))).toBeVisible();
+  await captureScreen(page, 'thread/photo-error');
+
+  await page.getByRole('button', { name: t('thread:file.openPhoto') }).click();
+  await expect(page.getByRole('button', { name: t('common:actions.retry') })).toBeVisible();
+  await captureScreen(page, 'thread/image-viewer-error');
+});
+
 test('thread/composer', async ({ page, openApp, t }) => {
   const { account, chat } = await createAccountWithChat();
   await openApp(account, `/chats/${chat.id}`);

@@ -2,7 +2,7 @@ import { createStubDeviceFiles } from '../../test';
 import { LOCAL_PDF } from '../../test/thread';
 import type { UploadRequest } from '../services/deviceFiles';
 import { getSessionToken, startSession } from '../stores/sessionStore';
-import { uploadFile } from './files';
+import { downloadFile, uploadFile } from './files';
 
 function startEndlessUpload(): Promise<UploadRequest> {
   return new Promise((resolve) => {
@@ -58,5 +58,20 @@ describe('uploadFile', () => {
     await uploadWithResponse(401, 'Unauthorized').catch(() => undefined);
 
     expect(getSessionToken()).toBeNull();
+  });
+});
+
+describe('downloadFile', () => {
+  it('rejects with a timeout after 15 s without progress', async () => {
+    jest.useFakeTimers();
+    const deviceFiles = createStubDeviceFiles({
+      downloadFile: ({ signal }) =>
+        new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
+    });
+    const download = downloadFile(deviceFiles, { id: 'file-1', name: 'Prices.pdf' });
+
+    jest.advanceTimersByTime(15_000);
+
+    await expect(download).rejects.toMatchObject({ reason: 'timeout' });
   });
 });

@@ -1,45 +1,39 @@
-import type { DeviceFiles, LocalFile } from '../services/deviceFiles';
+import type { DeviceFiles, LocalFile, TransferOptions } from '../services/deviceFiles';
 import { expireSession, getSessionToken } from '../stores/sessionStore';
 import { getRequestHeaders, httpClient, REQUEST_TIMEOUT_MS } from './client';
 import { ApiError, ConnectionError } from './errors';
 import type { StoredFile } from './generated';
 import { zErrorResponse, zStoredFile } from './generated/zod.gen';
 
-export interface UploadOptions {
-  signal?: AbortSignal;
-  /** Receives the fraction sent, from 0 to 1. */
-  onProgress?: (progress: number) => void;
-}
+type CallerOptions = Partial<Pick<TransferOptions, 'signal' | 'onProgress'>>;
 
 export function getFileUrl(fileId: string): string {
   return httpClient.getUri({ url: `/files/${fileId}` });
 }
 
 /** Returns the URI of a copy of `file` on this phone. */
-export async function downloadFile(
+export function downloadFile(
   deviceFiles: DeviceFiles,
   { id, name }: Pick<StoredFile, 'id' | 'name'>,
 ): Promise<string> {
-  try {
-    return await deviceFiles.downloadFile({
-      url: getFileUrl(id),
-      headers: getRequestHeaders(),
-      cacheKey: id,
-      name,
-    });
-  } catch {
-    throw new ConnectionError('network');
-  }
+  return runTransfer((options) =>
+    deviceFiles.downloadFile({ ...options, url: getFileUrl(id), cacheKey: id, name }),
+  );
 }
 
 /** Calls POST /files. Like the generated client, it rejects with ApiError or ConnectionError. */
 export async function uploadFile(
   deviceFiles: DeviceFiles,
   file: LocalFile,
-  options: UploadOptions = {},
+  options?: CallerOptions,
 ): Promise<StoredFile> {
   const token = getSessionToken();
-  const { status, body } = await transferFile(deviceFiles, file, options);
+  const url = httpClient.getUri({ url: '/files', params: { name: file.name } });
+  const { status, body } = await runTransfer(
+    (transferOptions) =>
+      deviceFiles.uploadFile(file, { ...transferOptions, url, fieldName: 'file' }),
+    options,
+  );
   if (status === 201) {
     return zStoredFile.parse(parseJson(body));
   }
@@ -50,20 +44,17 @@ export async function uploadFile(
 }
 
 /** Times out after REQUEST_TIMEOUT_MS without progress, so a slow connection can still finish. */
-async function transferFile(
-  deviceFiles: DeviceFiles,
-  file: LocalFile,
-  { signal, onProgress }: UploadOptions,
-): ReturnType<DeviceFiles['uploadFile']> {
+async function runTransfer<Result>(
+  startTransfer: (options: TransferOptions) => Promise<Result>,
+  { signal, onProgress }: CallerOptions = {},
+): Promise<Result> {
   const controller = new AbortController();
   const abortTransfer = (): void => controller.abort();
   let timer = setTimeout(abortTransfer, REQUEST_TIMEOUT_MS);
   signal?.addEventListener('abort', abortTransfer);
   try {
-    return await deviceFiles.uploadFile(file, {
-      url: httpClient.getUri({ url: '/files', params: { name: file.name } }),
+    return await startTransfer({
       headers: getRequestHeaders(),
-      fieldName: 'file',
       signal: controller.signal,
       onProgress(progress) {
         clearTimeout(timer);

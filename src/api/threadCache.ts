@@ -12,7 +12,8 @@ const MAX_THREAD_PAGES = 10;
 // page that loads would leave the count as it was.
 const DROPPED_PAGE_COUNT = 2;
 
-const CLOSED_THREAD_PAGES = 2;
+/** What a closed thread keeps for offline reading. */
+const NEWEST_PAGE_COUNT = 2;
 
 export type PageDirection = 'older' | 'newer';
 
@@ -27,6 +28,15 @@ export type ThreadData = InfiniteData<MessagePage, ThreadPageParam>;
 
 export function getThreadQueryKey(chatId: string): readonly ['messages', string] {
   return ['messages', chatId];
+}
+
+/** Holds the newest pages while the window is too far back to include them. */
+function getNewestPagesQueryKey(chatId: string): readonly ['messages', string, 'newest'] {
+  return ['messages', chatId, 'newest'];
+}
+
+function hasNewerPages(data: ThreadData | undefined): boolean {
+  return Boolean(data?.pages[0]?.previousCursor);
 }
 
 function toCursor(message: Message | undefined): string | null {
@@ -76,7 +86,8 @@ function mergeMessage(data: ThreadData, message: Message): ThreadData {
 function updateThread(chatId: string, update: (data: ThreadData) => ThreadData): void {
   const queryKey = getThreadQueryKey(chatId);
   const applyUpdate = (): void => {
-    queryClient.setQueryData<ThreadData>(queryKey, (data) => data && update(data));
+    // As a prefix, queryKey also matches the query of the newest pages.
+    queryClient.setQueriesData<ThreadData>({ queryKey }, (data) => data && update(data));
   };
   const isFetching = (): boolean => queryClient.getQueryState(queryKey)?.fetchStatus === 'fetching';
 
@@ -118,28 +129,43 @@ function slicePages(
 
 /** If the window is full, drops the pages farthest from the one about to load in `direction`. */
 export function dropDistantPages(chatId: string, direction: PageDirection): void {
-  queryClient.setQueryData<ThreadData>(getThreadQueryKey(chatId), (data) => {
-    if (!data || data.pages.length < MAX_THREAD_PAGES) {
-      return undefined;
-    }
-    return direction === 'older'
+  const queryKey = getThreadQueryKey(chatId);
+  const data = queryClient.getQueryData<ThreadData>(queryKey);
+  if (!data || data.pages.length < MAX_THREAD_PAGES) {
+    return;
+  }
+  if (!hasNewerPages(data)) {
+    queryClient.setQueryData(
+      getNewestPagesQueryKey(chatId),
+      slicePages(data, 0, NEWEST_PAGE_COUNT),
+    );
+  }
+  queryClient.setQueryData(
+    queryKey,
+    direction === 'older'
       ? slicePages(data, DROPPED_PAGE_COUNT)
-      : slicePages(data, 0, -DROPPED_PAGE_COUNT);
-  });
+      : slicePages(data, 0, -DROPPED_PAGE_COUNT),
+  );
+}
+
+/** If the window excludes the latest message, replaces it with the newest pages, even offline. */
+export function restoreNewestPages(chatId: string): void {
+  const queryKey = getThreadQueryKey(chatId);
+  if (!hasNewerPages(queryClient.getQueryData<ThreadData>(queryKey))) {
+    return;
+  }
+  const newestPages = queryClient.getQueryData<ThreadData>(getNewestPagesQueryKey(chatId));
+  // The reset cancels a fetch of the old window, and refetches the thread if it is open.
+  void queryClient.resetQueries({ queryKey });
+  queryClient.setQueryData(queryKey, newestPages);
 }
 
 /** Keeps the newest pages of a closed thread, so that it reopens at its latest message. */
 export function trimCachedThread(chatId: string): void {
-  const queryKey = getThreadQueryKey(chatId);
-  const data = queryClient.getQueryData<ThreadData>(queryKey);
-  if (data?.pages[0]?.previousCursor) {
-    queryClient.removeQueries({ queryKey });
-  } else if (data) {
-    queryClient.setQueryData<ThreadData>(queryKey, slicePages(data, 0, CLOSED_THREAD_PAGES));
-  }
-}
-
-/** Discards the cached window and loads the newest page. */
-export function resetCachedThread(chatId: string): Promise<void> {
-  return queryClient.resetQueries({ queryKey: getThreadQueryKey(chatId) });
+  restoreNewestPages(chatId);
+  queryClient.removeQueries({ queryKey: getNewestPagesQueryKey(chatId) });
+  queryClient.setQueryData<ThreadData>(
+    getThreadQueryKey(chatId),
+    (data) => data && slicePages(data, 0, NEWEST_PAGE_COUNT),
+  );
 }

@@ -9,22 +9,26 @@ export interface LocalFile {
   height: number | null;
 }
 
-export interface UploadRequest {
-  url: string;
+export interface TransferOptions {
   headers: Record<string, string>;
-  fieldName: string;
   signal: AbortSignal;
-  /** Receives the fraction sent, from 0 to 1. */
+  /** Receives the fraction transferred, from 0 to 1. */
   onProgress: (progress: number) => void;
 }
 
-export interface DownloadRequest {
+export interface UploadRequest extends TransferOptions {
   url: string;
-  headers: Record<string, string>;
+  fieldName: string;
+}
+
+interface DownloadRequest extends TransferOptions {
+  url: string;
   /** Identifies the content, which never changes. */
   cacheKey: string;
   name: string;
 }
+
+type DownloadedFile = Pick<LocalFile, 'uri' | 'name' | 'mimeType'>;
 
 /** The phone's file system, file transfers and share sheet. */
 export interface DeviceFiles {
@@ -40,6 +44,8 @@ export interface DeviceFiles {
   downloadFile(request: DownloadRequest): Promise<string>;
   /** Deletes every downloaded file and cached image. */
   clearDownloads(): Promise<void>;
-  /** Offers the file to other apps. */
-  shareFile(file: Pick<LocalFile, 'uri' | 'name' | 'mimeType'>): Promise<void>;
+  /** Shows the share sheet. */
+  shareFile(file: DownloadedFile): Promise<void>;
+  /** Offers the file to the apps that can display it. */
+  openFile(file: DownloadedFile): Promise<void>;
 }

@@ -1,11 +1,18 @@
+import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import { Image } from 'expo-image';
+import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { DeviceFiles } from './deviceFiles';
 
 const SAVED_FILES_DIRECTORY = 'attachments';
 const DOWNLOADS_DIRECTORY = 'downloads';
+const FLAG_GRANT_READ_URI_PERMISSION = 1;
+
+// expo-file-system can leave these unencoded in a file's URI, which java.net.URI then rejects.
+const UNSAFE_NAME_CHARACTERS = /[[\]^|{}<>"`]/g;
 
 function getSavedFile(key: string): File {
   return new File(Paths.document, SAVED_FILES_DIRECTORY, key);
@@ -48,14 +55,18 @@ export const expoDeviceFiles: DeviceFiles = {
     });
   },
 
-  async downloadFile({ url, headers, cacheKey, name }) {
+  async downloadFile({ url, headers, cacheKey, name, signal, onProgress }) {
     const directory = new Directory(Paths.cache, DOWNLOADS_DIRECTORY, cacheKey);
-    const cachedFile = new File(directory, name);
+    const cachedFile = new File(directory, name.replace(UNSAFE_NAME_CHARACTERS, '_'));
     if (!cachedFile.exists) {
       directory.create({ intermediates: true, idempotent: true });
       // On Android a failed download leaves a partial file, which must not pass for the cached copy.
-      const partialFile = new File(directory, 'partial');
-      await File.downloadFileAsync(url, partialFile, { headers, idempotent: true });
+      const partialFile = new File(directory, randomUUID());
+      await File.downloadFileAsync(url, partialFile, {
+        headers,
+        signal,
+        onProgress: ({ bytesWritten, totalBytes }) => onProgress(bytesWritten / totalBytes),
+      });
       await partialFile.move(cachedFile, { overwrite: true });
     }
     return cachedFile.uri;
@@ -70,4 +81,21 @@ export const expoDeviceFiles: DeviceFiles = {
   },
 
   shareFile: ({ uri, name, mimeType }) => shareAsync(uri, { mimeType, dialogTitle: name }),
+
+  async openFile(file) {
+    // The share sheet lists viewers on iOS, but on Android only the apps that send or store files.
+    if (Platform.OS !== 'android') {
+      return expoDeviceFiles.shareFile(file);
+    }
+    try {
+      await startActivityAsync('android.intent.action.VIEW', {
+        data: new File(file.uri).contentUri,
+        type: file.mimeType,
+        flags: FLAG_GRANT_READ_URI_PERMISSION,
+      });
+    } catch {
+      // No installed app displays mimeType.
+      await expoDeviceFiles.shareFile(file);
+    }
+  },
 };

@@ -12,24 +12,25 @@ jest.mock('expo-image-manipulator', () => {
   const image = {
     width: 4032,
     height: 3024,
+    release: jest.fn(),
     saveAsync: () => Promise.resolve({ uri: 'file:///converted.jpg', width: 2560, height: 1920 }),
   };
   const renderAsync = () => Promise.resolve(image);
   return {
     SaveFormat: { JPEG: 'jpeg' },
-    ImageManipulator: { manipulate: () => ({ renderAsync, resize: () => ({ renderAsync }) }) },
+    ImageManipulator: {
+      manipulate: () => ({ renderAsync, resize: () => ({ renderAsync }), release: jest.fn() }),
+    },
   };
 });
 
 const filePicker = createExpoFilePicker({ getFileSize: () => Promise.resolve(1000) });
 
 function stubPhoto(fileName: string, mimeType: string): void {
-  jest
-    .mocked(launchImageLibraryAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ uri: `file:///${fileName}`, fileName, mimeType, width: 4032, height: 3024 }],
-    });
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: `file:///${fileName}`, fileName, mimeType, width: 4032, height: 3024 }],
+  });
 }
 
 describe('file picker', () => {

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
 import {
   launchCameraAsync,
   launchImageLibraryAsync,
@@ -25,20 +25,21 @@ function needsConversion({ mimeType, sizeBytes }: LocalFile): boolean {
   return !isPortable && mimeType !== 'image/gif' && sizeBytes <= MAX_FILE_SIZE_BYTES;
 }
 
+async function saveResizedJpeg(uri: string): Promise<ImageResult> {
+  const context = ImageManipulator.manipulate(uri);
+  const original = await context.renderAsync();
+  const { width, height } = original;
+  const scale = Math.min(1, MAX_CONVERTED_PHOTO_DIMENSION / Math.max(width, height));
+  const resized = await context.resize({ width: Math.round(width * scale) }).renderAsync();
+  const result = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  // A 48-megapixel bitmap would otherwise hold about 190 MB until the next garbage collection.
+  for (const nativeObject of [context, original, resized]) nativeObject.release();
+  return result;
+}
+
 export function createExpoFilePicker(deviceFiles: Pick<DeviceFiles, 'getFileSize'>): FilePicker {
   async function convertToJpeg(file: LocalFile): Promise<LocalFile> {
-    const original = await ImageManipulator.manipulate(file.uri).renderAsync();
-    const scale = Math.min(
-      1,
-      MAX_CONVERTED_PHOTO_DIMENSION / Math.max(original.width, original.height),
-    );
-    const resized = await ImageManipulator.manipulate(original)
-      .resize({ width: Math.round(original.width * scale) })
-      .renderAsync();
-    const { uri, width, height } = await resized.saveAsync({
-      format: SaveFormat.JPEG,
-      compress: JPEG_QUALITY,
-    });
+    const { uri, width, height } = await saveResizedJpeg(file.uri);
     const name = `${file.name.replace(/\.[^.]*$/, '')}.jpg`;
     return {
       uri,

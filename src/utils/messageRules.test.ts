@@ -1,6 +1,6 @@
 import { createMessage, LOCAL_PDF, THREAD_CHAT } from '../../test/thread';
 import type { Message } from '../api/generated';
-import { canDeleteMessage, findAttachmentProblem } from './messageRules';
+import { canDeleteMessage, canDiscardMessage, findAttachmentProblem } from './messageRules';
 
 const MEGABYTE = 1024 * 1024;
 
@@ -25,6 +25,19 @@ describe('canDeleteMessage', () => {
 
   it('is false on a channel without a delete window', () => {
     expect(canDeleteMessage(deletable, null, now)).toBe(false);
+  });
+});
+
+describe('canDiscardMessage', () => {
+  const refused = createMessage(1, { sender: 'staff', status: 'failed', failureCode: 'rejected' });
+
+  it.each<[Partial<Message>, boolean]>([
+    [{ sender: 'ai' }, true],
+    [{ sender: 'system' }, false],
+    [{ status: 'pending' }, false],
+    [{ failureCode: 'unknown_outcome' }, false],
+  ])('for %j is %s', (values, expected) => {
+    expect(canDiscardMessage({ ...refused, ...values })).toBe(expected);
   });
 });
 

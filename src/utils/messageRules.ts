@@ -17,6 +17,10 @@ export function getDeleteWindowHours(channel: ChatChannel): number | null {
   return channel.supportsDelete ? channel.capabilities.deleteWindowHours : null;
 }
 
+function isStaffOrAi(sender: Message['sender']): boolean {
+  return sender === 'staff' || sender === 'ai';
+}
+
 export function canDeleteMessage(
   message: Message,
   deleteWindowHours: number | null,
@@ -24,10 +28,15 @@ export function canDeleteMessage(
 ): boolean {
   return (
     deleteWindowHours !== null &&
-    (message.sender === 'staff' || message.sender === 'ai') &&
+    isStaffOrAi(message.sender) &&
     (message.status === 'sent' || message.status === 'delivered') &&
     now < addHours(message.createdAt, deleteWindowHours)
   );
+}
+
+/** A message that certainly did not arrive can be removed on every channel. */
+export function canDiscardMessage({ sender, status, failureCode }: Message): boolean {
+  return isStaffOrAi(sender) && status === 'failed' && failureCode !== 'unknown_outcome';
 }
 
 /** Returns why `file` cannot be sent on `channel`, or null if it can. */

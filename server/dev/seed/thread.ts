@@ -48,6 +48,7 @@ async function createMessageContents({
   return [
     { ...fromCustomer, kind: 'location', body: 'Alder Street car park' },
     { ...fromCustomer, kind: 'video' },
+    { ...fromCustomer, kind: 'document', mediaStatus: 'refused' },
     { ...fromStaff, status: 'deleted' },
     {
       ...fromStaff,

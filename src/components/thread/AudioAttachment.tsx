@@ -46,8 +46,9 @@ function CurrentAudio({
 
 export function AudioAttachment({ file, isInverse }: AudioAttachmentProps): ReactElement {
   const { player, currentFileId, loadingFileId, playFile } = useAudioPlayback();
-  if (currentFileId === file.id)
+  if (currentFileId === file.id) {
     return <CurrentAudio player={player} file={file} isInverse={isInverse} />;
+  }
   return (
     <AudioControls
       isInverse={isInverse}

@@ -36,7 +36,8 @@ export function AudioPlaybackProvider({ children }: PropsWithChildren): ReactEle
     variables,
   } = useMutation({
     async mutationFn(file: StoredFile) {
-      await setAudioModeAsync({ playsInSilentMode: true });
+      // By default, the silent switch mutes a recording and other apps' music plays over it.
+      await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' });
       return downloadFile(deviceFiles, file);
     },
     onError: showErrorToast,
@@ -62,7 +63,8 @@ export function AudioPlaybackProvider({ children }: PropsWithChildren): ReactEle
 
 export function useAudioPlayback(): AudioPlayback {
   const playback = useContext(AudioPlaybackContext);
-  if (playback === null)
+  if (playback === null) {
     throw new Error('useAudioPlayback requires an AudioPlaybackProvider ancestor');
+  }
   return playback;
 }

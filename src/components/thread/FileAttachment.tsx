@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StoredFile } from '../../api/generated';
+import { useFileAction } from '../../hooks/thread/useFileAction';
 import { useFileSource } from '../../hooks/thread/useFileSource';
-import { useShareFile } from '../../hooks/thread/useShareFile';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { isImage, isPlayableAudio } from '../../utils/fileTypes';
 import { Touchable, type BubbleSender } from '../ui';
@@ -37,15 +37,15 @@ function ImageAttachment({ file, onLongPress }: FileAttachmentProps): ReactEleme
 
 function DocumentAttachment({ file, sender, onLongPress }: FileAttachmentProps): ReactElement {
   const { t } = useTranslation('thread');
-  const { mutate: shareFile, isPending } = useShareFile();
+  const { runAction: openFile, isDownloading } = useFileAction(file, 'openFile');
   return (
     <Touchable
       accessibilityLabel={t('file.open', { name: file.name })}
-      disabled={isPending}
-      onPress={() => shareFile(file)}
+      disabled={isDownloading}
+      onPress={openFile}
       onLongPress={onLongPress}
     >
-      <FileSummary file={file} sender={sender} isLoading={isPending} />
+      <FileSummary file={file} sender={sender} isLoading={isDownloading} />
     </Touchable>
   );
 }
@@ -53,7 +53,8 @@ function DocumentAttachment({ file, sender, onLongPress }: FileAttachmentProps):
 export function FileAttachment(props: FileAttachmentProps): ReactElement {
   const { file, sender } = props;
   if (isImage(file.mimeType)) return <ImageAttachment {...props} />;
-  if (isPlayableAudio(file.mimeType))
+  if (isPlayableAudio(file.mimeType)) {
     return <AudioAttachment file={file} isInverse={sender === 'staff'} />;
+  }
   return <DocumentAttachment {...props} />;
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { mergeClassNames } from '../../utils/mergeClassNames';
-import { Bubble, Icon, Text, Touchable, type BubbleSender } from '../ui';
+import { Bubble, Icon, Text, type BubbleSender } from '../ui';
 import { THUMBNAIL_WIDTH } from './Thumbnail';
 
 interface MessageBubbleProps extends PropsWithChildren {
@@ -12,7 +12,7 @@ interface MessageBubbleProps extends PropsWithChildren {
   /** Wraps a caption at the width of its photo. */
   hasImage: boolean;
   onLongPress: () => void;
-  /** A button beside the bubble. */
+  /** A button on the bubble's inner side. */
   accessory?: ReactNode;
 }
 
@@ -26,7 +26,10 @@ export function MessageBubble({
 }: MessageBubbleProps): ReactElement {
   return (
     <View
-      className={mergeClassNames('flex-row items-center', sender !== 'customer' && 'justify-end')}
+      className={mergeClassNames(
+        'items-center justify-end',
+        sender === 'customer' ? 'flex-row-reverse' : 'flex-row',
+      )}
     >
       {accessory}
       <Bubble
@@ -57,20 +60,5 @@ export function DeletedBubble({ sender }: { sender: BubbleSender }): ReactElemen
         {t('message.deleted')}
       </Text>
     </Bubble>
-  );
-}
-
-export function RetryButton({ onPress }: { onPress: () => void }): ReactElement {
-  const { t } = useTranslation('thread');
-  return (
-    <Touchable
-      accessibilityLabel={t('failure.retry')}
-      onPress={onPress}
-      className="h-11 w-11 items-center justify-center"
-    >
-      <View className="h-[26px] w-[26px] items-center justify-center rounded-full bg-danger">
-        <Icon name="refresh" size={16} tone="onInverse" />
-      </View>
-    </Touchable>
   );
 }

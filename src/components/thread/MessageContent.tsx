@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { Message } from '../../api/generated';
 import { getBubbleTone, Text, type IconName } from '../ui';
 import { FileAttachment } from './FileAttachment';
-import { MediaSummary } from './FileSummary';
+import { MediaSummary } from './MediaSummary';
 import { MessageText } from './MessageText';
 
 type MediaKind = Exclude<Message['kind'], 'text'>;

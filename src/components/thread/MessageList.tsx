@@ -1,25 +1,18 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import {
-  useCallback,
-  useImperativeHandle,
-  useRef,
-  useState,
-  type ReactElement,
-  type Ref,
-} from 'react';
+import { useCallback, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { View } from 'react-native';
 
-import { resetCachedThread } from '../../api/threadCache';
+import {
+  FOLLOW_THRESHOLD,
+  useFollowLatestMessage,
+} from '../../hooks/thread/useFollowLatestMessage';
 import { loadAdjacentPage, type ThreadQuery } from '../../hooks/thread/useThreadMessages';
 import { Button, Spinner } from '../ui';
 import { JumpToLatestButton } from './JumpToLatestButton';
 import { MessageRow } from './MessageRow';
 import { OutboxRow } from './OutboxRow';
 import type { ThreadRow } from './threadRows';
-
-/** Within this fraction of its height from the end, the list follows new messages. */
-const FOLLOW_THRESHOLD = 0.2;
 
 export interface MessageListHandle {
   showLatestMessage: () => void;
@@ -31,6 +24,8 @@ interface MessageListProps {
   rows: ThreadRow[];
   query: ThreadQuery;
   deleteWindowHours: number | null;
+  /** Called to show the latest message when `rows` end before it. */
+  onRestoreNewestPages: () => void;
 }
 
 function getRowKey(row: ThreadRow): string {
@@ -66,35 +61,27 @@ export function MessageList({
   rows,
   query,
   deleteWindowHours,
+  onRestoreNewestPages,
 }: MessageListProps): ReactElement {
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
-  /** The newest message at the time that the user scrolled up. Null while the list is at its end. */
-  const [lastSeenSequence, setLastSeenSequence] = useState<number | null>(null);
-  const { data: messages = [], hasPreviousPage: hasNewerMessages } = query;
-  const unseenCount = messages.filter(
-    ({ sender, sequence }) => sender === 'customer' && sequence > (lastSeenSequence ?? Infinity),
-  ).length;
+  const { isFollowing, unseenCount, handleScroll, handleLayout } = useFollowLatestMessage(
+    listRef,
+    query,
+  );
+  const hasNewerMessages = query.hasPreviousPage;
 
   const loadOlderPage = (): void => void loadAdjacentPage(chatId, query, 'older');
   const loadNewerPage = (): void => void loadAdjacentPage(chatId, query, 'newer');
 
   function showLatestMessage(): void {
-    if (hasNewerMessages) void resetCachedThread(chatId);
-    // A row that was added in this event is laid out by the next frame.
-    else requestAnimationFrame(() => listRef.current?.scrollToEnd());
+    if (hasNewerMessages) {
+      onRestoreNewestPages();
+    } else {
+      // A row that was added in this event is laid out by the next frame.
+      requestAnimationFrame(() => listRef.current?.scrollToEnd());
+    }
   }
   useImperativeHandle(ref, () => ({ showLatestMessage }));
-
-  function trackScrollPosition({
-    nativeEvent: { contentOffset, contentSize, layoutMeasurement },
-  }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
-    const isAtLatest =
-      !hasNewerMessages && distanceToEnd <= layoutMeasurement.height * FOLLOW_THRESHOLD;
-    setLastSeenSequence((sequence) =>
-      isAtLatest ? null : (sequence ?? messages.at(-1)?.sequence ?? 0),
-    );
-  }
 
   const renderRow = useCallback(
     ({ item: row }: ListRenderItemInfo<ThreadRow>) =>
@@ -112,7 +99,7 @@ export function MessageList({
   );
 
   return (
-    <View className="flex-1">
+    <View className="flex-1" onLayout={handleLayout}>
       <FlashList
         ref={listRef}
         testID="message-list"
@@ -129,11 +116,11 @@ export function MessageList({
         onStartReachedThreshold={1}
         onEndReached={hasNewerMessages ? loadNewerPage : null}
         onEndReachedThreshold={1}
-        onScroll={trackScrollPosition}
+        onScroll={handleScroll}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
       />
-      {lastSeenSequence !== null && (
-        <JumpToLatestButton unseenCount={unseenCount} onPress={showLatestMessage} />
-      )}
+      {!isFollowing && <JumpToLatestButton unseenCount={unseenCount} onPress={showLatestMessage} />}
     </View>
   );
 }

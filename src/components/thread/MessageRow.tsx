@@ -9,9 +9,10 @@ import { mergeClassNames } from '../../utils/mergeClassNames';
 import { VisitCard } from '../booking/VisitCard';
 import { DaySeparator } from './DaySeparator';
 import { FailureText } from './FooterLine';
-import { DeletedBubble, MessageBubble, RetryButton } from './MessageBubble';
+import { DeletedBubble, MessageBubble } from './MessageBubble';
 import { MessageContent } from './MessageContent';
 import { MessageFooter } from './MessageFooter';
+import { RetryButton } from './RetryButton';
 
 interface MessageRowProps {
   message: Message;
@@ -27,8 +28,10 @@ export const MessageRow = memo(function MessageRow({
   deleteWindowHours,
 }: MessageRowProps): ReactElement {
   const { t } = useTranslation('thread');
-  const { showMenu, retrySend, isDeleting } = useMessageActions(message, deleteWindowHours);
+  const { showMenu, retryTransfer, isDeleting } = useMessageActions(message, deleteWindowHours);
   const { sender, status, file, visitId } = message;
+  const canRetry = status === 'failed' || message.mediaStatus === 'failed';
+  const retryLabel = t(status === 'failed' ? 'failure.retry' : 'media.retry');
 
   return (
     <View
@@ -50,7 +53,7 @@ export const MessageRow = memo(function MessageRow({
             hasTail={isLastInGroup}
             hasImage={file !== null && isImage(file.mimeType)}
             onLongPress={showMenu}
-            accessory={status === 'failed' && <RetryButton onPress={retrySend} />}
+            accessory={canRetry && <RetryButton label={retryLabel} onPress={retryTransfer} />}
           >
             <MessageContent message={message} onLongPress={showMenu} />
           </MessageBubble>

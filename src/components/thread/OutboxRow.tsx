@@ -14,13 +14,14 @@ import {
   type OutboxEntry,
 } from '../../stores/outboxStore';
 import { isImage } from '../../utils/fileTypes';
+import { CancelUploadButton } from './CancelUploadButton';
 import { DaySeparator } from './DaySeparator';
 import { FileSummary } from './FileSummary';
-import { MessageBubble, RetryButton } from './MessageBubble';
 import { FailureText, FooterLine, FooterText, StatusIcon } from './FooterLine';
+import { MessageBubble } from './MessageBubble';
 import { MessageText } from './MessageText';
+import { RetryButton } from './RetryButton';
 import { Thumbnail } from './Thumbnail';
-import { CancelUploadButton } from './CancelUploadButton';
 
 function SavedThumbnail({ attachment }: { attachment: Attachment }): ReactElement {
   const source = useSavedFileSource(attachment.key);
@@ -67,7 +68,7 @@ export const OutboxRow = memo(function OutboxRow({
     showMessageMenu(body, [
       {
         label: t('message.discard'),
-        icon: 'close-circle-outline',
+        icon: 'trash-outline',
         isDestructive: true,
         onPress: discardEntry,
       },
@@ -80,7 +81,10 @@ export const OutboxRow = memo(function OutboxRow({
         <CancelUploadButton progress={uploadProgress} onPress={discardEntry} />
       )}
       {failureMessage !== null && (
-        <RetryButton onPress={() => updateOutboxEntry(idempotencyKey, { failureMessage: null })} />
+        <RetryButton
+          label={t('failure.retry')}
+          onPress={() => updateOutboxEntry(idempotencyKey, { failureMessage: null })}
+        />
       )}
     </>
   );

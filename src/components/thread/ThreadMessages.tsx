@@ -1,6 +1,7 @@
-import { memo, useMemo, type ReactElement, type Ref } from 'react';
+import { memo, useMemo, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { restoreNewestPages } from '../../api/threadCache';
 import { useOutboxEntries } from '../../hooks/thread/useOutboxEntries';
 import { useThreadMessages } from '../../hooks/thread/useThreadMessages';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -31,6 +32,13 @@ export const ThreadMessages = memo(function ThreadMessages({
     () => buildThreadRows(messages ?? [], hasNewerMessages ? [] : outboxEntries),
     [messages, hasNewerMessages, outboxEntries],
   );
+  const [listKey, setListKey] = useState(0);
+
+  function showNewestPages(): void {
+    restoreNewestPages(chatId);
+    // A remounted list starts at its end, without passing the rows that would load an older page.
+    setListKey(listKey + 1);
+  }
 
   if (rows.length === 0) {
     return (
@@ -61,11 +69,13 @@ export const ThreadMessages = memo(function ThreadMessages({
         />
       )}
       <MessageList
+        key={listKey}
         ref={listRef}
         chatId={chatId}
         rows={rows}
         query={query}
         deleteWindowHours={deleteWindowHours}
+        onRestoreNewestPages={showNewestPages}
       />
     </AudioPlaybackProvider>
   );

@@ -1,16 +1,23 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { deleteMessage, retryMessage, type Message } from '../../api/generated';
+import { deleteMessage, discardMessage, retryMessage, type Message } from '../../api/generated';
 import { upsertCachedMessage } from '../../api/threadCache';
-import { showErrorToast, useConfirm } from '../../components/ui';
-import { canDeleteMessage } from '../../utils/messageRules';
+import { showErrorToast, useConfirm, type MenuAction } from '../../components/ui';
+import { canDeleteMessage, canDiscardMessage } from '../../utils/messageRules';
 import { useMessageMenu } from './useMessageMenu';
 
 interface MessageActions {
   showMenu: () => void;
-  retrySend: () => void;
+  /** Repeats the failed send, or the failed download of the message's file. */
+  retryTransfer: () => void;
   isDeleting: boolean;
+}
+
+function toRetriedMessage(message: Message): Message {
+  return message.mediaStatus === 'failed'
+    ? { ...message, mediaStatus: 'downloading' }
+    : { ...message, status: 'pending', failureCode: null };
 }
 
 export function useMessageActions(
@@ -24,8 +31,7 @@ export function useMessageActions(
   // Events report the outcome of a retry, and may arrive before its response.
   const retry = useMutation({
     mutationFn: ({ id }: Message) => retryMessage({ path: { id } }),
-    onMutate: (failedMessage) =>
-      upsertCachedMessage({ ...failedMessage, status: 'pending', failureCode: null }),
+    onMutate: (failedMessage) => upsertCachedMessage(toRetriedMessage(failedMessage)),
     onError(error, failedMessage) {
       upsertCachedMessage(failedMessage);
       showErrorToast(error);
@@ -33,7 +39,10 @@ export function useMessageActions(
   });
 
   const deletion = useMutation({
-    mutationFn: async (id: string) => (await deleteMessage({ path: { id } })).data,
+    async mutationFn({ id, status }: Message) {
+      const sendRequest = status === 'failed' ? discardMessage : deleteMessage;
+      return (await sendRequest({ path: { id } })).data;
+    },
     onSuccess: upsertCachedMessage,
     onError: showErrorToast,
   });
@@ -45,26 +54,26 @@ export function useMessageActions(
       confirmLabel: t('common:actions.delete'),
       isDestructive: true,
     });
-    if (isConfirmed) deletion.mutate(message.id);
+    if (isConfirmed) deletion.mutate(message);
   }
 
-  function showMenu(): void {
-    const deleteAction = {
-      label: t('common:actions.delete'),
-      icon: 'trash-outline',
-      isDestructive: true,
-      onPress: confirmDeletion,
-    } as const;
-    showMessageMenu(
-      message.body,
-      canDeleteMessage(message, deleteWindowHours, new Date()) ? [deleteAction] : [],
-    );
+  function getRemovalActions(): MenuAction[] {
+    const appearance = { icon: 'trash-outline', isDestructive: true } as const;
+    if (canDiscardMessage(message)) {
+      return [
+        { ...appearance, label: t('message.discard'), onPress: () => deletion.mutate(message) },
+      ];
+    }
+    if (canDeleteMessage(message, deleteWindowHours, new Date())) {
+      return [{ ...appearance, label: t('common:actions.delete'), onPress: confirmDeletion }];
+    }
+    return [];
   }
 
   return {
-    showMenu,
-    retrySend: () => retry.mutate(message),
+    showMenu: () => showMessageMenu(message.body, getRemovalActions()),
+    retryTransfer: () => retry.mutate(message),
     // The list recycles rows, so this hook may have started the deletion of another message.
-    isDeleting: deletion.isPending && deletion.variables === message.id,
+    isDeleting: deletion.isPending && deletion.variables.id === message.id,
   };
 }

@@ -5,6 +5,7 @@ import { listMessages, type Message, type MessagePage } from '../../api/generate
 import {
   dropDistantPages,
   getThreadQueryKey,
+  restoreNewestPages,
   THREAD_PAGE_SIZE,
   trimCachedThread,
   type PageDirection,
@@ -60,6 +61,10 @@ export function useThreadMessages(chatId: string): ThreadQuery {
     // Structural sharing compares by index, so one insertion would copy, and re-render, every message.
     structuralSharing: false,
   });
-  useEffect(() => () => trimCachedThread(chatId), [chatId]);
+  useEffect(() => {
+    // The stored window is far back if the app was killed while it showed old messages.
+    restoreNewestPages(chatId);
+    return () => trimCachedThread(chatId);
+  }, [chatId]);
   return query;
 }

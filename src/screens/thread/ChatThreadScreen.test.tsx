@@ -29,7 +29,8 @@ describe('messages', () => {
     [/^Ines · /, STAFF_MESSAGE],
     [/^Follow-up · /, { sender: 'system', purpose: 'follow_up' }],
     [/^Sticker$/, { kind: 'sticker' }],
-    [/Ask them to resend it/, { kind: 'image', mediaStatus: 'failed' }],
+    [/Couldn’t be loaded/, { kind: 'image', mediaStatus: 'failed' }],
+    [/Too large/, { kind: 'document', mediaStatus: 'refused' }],
     [
       /customer can’t be reached/,
       { sender: 'staff', status: 'failed', failureCode: 'recipient_unreachable' },
@@ -53,6 +54,17 @@ describe('messages', () => {
     );
   });
 
+  it('repeats the failed download of a customer’s file', async () => {
+    const message = createMessage(1, { kind: 'image', mediaStatus: 'failed' });
+    fakeServer.stubResponse('POST /messages/:id/retry', { ...message, mediaStatus: 'downloading' });
+    await renderThread({ messages: [message] });
+
+    await pressButton('Load again');
+
+    await screen.findByText('Loading…');
+    expect(fakeServer.getRequests('POST /messages/:id/retry')).toHaveLength(1);
+  });
+
   it('expands the label of an AI reply to the FAQs that it used', async () => {
     const sources = { faqs: [{ id: 'faq-1', question: 'Do you have parking?' }], actions: [] };
     await renderThread({ messages: [createMessage(1, { sender: 'ai', sources })] });
@@ -63,17 +75,17 @@ describe('messages', () => {
   });
 
   it('offers a received document to other apps', async () => {
-    const shareFile = jest.fn();
+    const openFile = jest.fn().mockResolvedValue(undefined);
     const file = { ...LOCAL_PDF, id: 'file-1', durationMs: null };
     await renderThread({
       messages: [createMessage(1, { kind: 'document', file })],
-      services: { deviceFiles: createStubDeviceFiles({ shareFile }) },
+      services: { deviceFiles: createStubDeviceFiles({ openFile }) },
     });
 
     await pressButton('Open Prices.pdf');
 
     await waitFor(() =>
-      expect(shareFile).toHaveBeenCalledWith({
+      expect(openFile).toHaveBeenCalledWith({
         uri: 'file:///cache/Prices.pdf',
         name: 'Prices.pdf',
         mimeType: 'application/pdf',
@@ -103,6 +115,18 @@ describe('message menu', () => {
     await renderThread({ messages: [STAFF_MESSAGE] });
 
     await deleteStaffMessage();
+
+    expect(await screen.findByText('Message deleted')).toBeOnTheScreen();
+  });
+
+  it('removes a message that the messenger refused', async () => {
+    fakeServer.stubResponse('POST /messages/:id/discard', { ...STAFF_MESSAGE, status: 'deleted' });
+    await renderThread({
+      messages: [{ ...STAFF_MESSAGE, status: 'failed', failureCode: 'rejected' }],
+    });
+
+    fireEvent(screen.getByText(STAFF_MESSAGE.body), 'longPress');
+    await selectMenuOption('Don’t send');
 
     expect(await screen.findByText('Message deleted')).toBeOnTheScreen();
   });

@@ -106,8 +106,9 @@ describe('the cache of a thread with 10,000 messages', () => {
   it('holds 500 messages after 1,000 more arrive', async () => {
     await openThread(0);
 
-    for (let sequence = 10_001; sequence <= 11_000; sequence++)
+    for (let sequence = 10_001; sequence <= 11_000; sequence++) {
       upsertCachedMessage(createMessage(sequence));
+    }
 
     expect(getCachedRange()).toEqual({ oldest: 10_501, newest: 11_000, count: 500 });
   });
@@ -136,5 +137,25 @@ describe('the cache of a thread with 10,000 messages', () => {
     unmount();
 
     expect(getCachedRange()).toEqual({ oldest: 9901, newest: 10_000, count: 100 });
+  });
+
+  it('keeps the newest 100 messages when the thread is closed far back', async () => {
+    const { unmount } = await openThread(12);
+    upsertCachedMessage(createMessage(10_001));
+
+    unmount();
+
+    expect(getCachedRange()).toEqual({ oldest: 9902, newest: 10_001, count: 100 });
+  });
+
+  it('opens at the latest message although the stored window is far back', async () => {
+    queryClient.setQueryData<ThreadData>(getThreadQueryKey(CHAT_ID), {
+      pages: [{ items: [createMessage(70)], previousCursor: '70', nextCursor: '70' }],
+      pageParams: [{ cursor: '71' }],
+    });
+
+    await openThread(0);
+
+    await waitFor(() => expect(getCachedRange().newest).toBe(10_000));
   });
 });

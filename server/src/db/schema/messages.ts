@@ -14,6 +14,7 @@ import {
 import {
   MESSAGE_KINDS,
   MESSENGER_ERROR_KINDS,
+  type MediaReference,
   type OutboundTemplate,
 } from '../../adapters/messengers/messenger.ts';
 import { users } from './auth.ts';
@@ -54,7 +55,8 @@ export const messageStatus = pgEnum('message_status', [
   'deleted',
 ]);
 export const messageKind = pgEnum('message_kind', MESSAGE_KINDS);
-export const mediaStatus = pgEnum('media_status', ['downloading', 'failed']);
+/** A `failed` download can be repeated. A `refused` file is too large, unsupported or expired. */
+export const mediaStatus = pgEnum('media_status', ['downloading', 'failed', 'refused']);
 export const messagePurpose = pgEnum('message_purpose', [
   'start_command',
   'handoff_notice',
@@ -84,6 +86,8 @@ export const messages = pgTable(
     fileId: uuid().references(() => files.id, { onDelete: 'set null' }),
     /** Null once a customer's attachment is stored, and for a message without one. */
     mediaStatus: mediaStatus(),
+    /** Set while mediaStatus is `failed`, so that the download can be repeated. */
+    failedMedia: jsonb().$type<MediaReference>(),
     /** The visit that this message announces. */
     visitId: uuid(),
     template: jsonb().$type<OutboundTemplate>(),

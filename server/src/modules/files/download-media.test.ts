@@ -3,10 +3,17 @@ import { SAMPLE_FILES } from '../../../dev/samples/index.ts';
 import { connectChannel, createChat } from '../../../test/chats.ts';
 import { it } from '../../../test/fixtures.ts';
 import { padFile } from '../../../test/messages.ts';
+import type { TestServer } from '../../../test/test-server.ts';
 import { CHANNEL_KINDS } from '../../adapters/messengers/messenger.ts';
 import { files } from '../../db/schema/files.ts';
 import { downloadMediaJob } from './download-media.ts';
 import { MAX_FILE_SIZE_BYTES } from './file-types.ts';
+
+async function runAllAttempts(server: TestServer): Promise<void> {
+  for (let attempt = 0; attempt < Number(downloadMediaJob.maxAttempts); attempt++) {
+    await server.retryFailedJobs();
+  }
+}
 
 describe('downloadMediaJob', () => {
   it.for(CHANNEL_KINDS)(
@@ -38,13 +45,13 @@ describe('downloadMediaJob', () => {
     expect(Math.round(Number(file?.durationMs) / 1000)).toBe(6);
   });
 
-  it('marks a file over the limit as failed', async ({ server, chat }) => {
+  it('marks a file over the limit as refused', async ({ server, chat }) => {
     await chat.postCustomerMessage({
       file: padFile(SAMPLE_FILES.document, MAX_FILE_SIZE_BYTES + 1),
     });
     await server.runPendingJobs();
 
-    expect((await chat.loadMessages())[0]).toMatchObject({ mediaStatus: 'failed', fileId: null });
+    expect((await chat.loadMessages())[0]).toMatchObject({ mediaStatus: 'refused', fileId: null });
   });
 
   it('downloads the file once an unreachable platform is back', async ({ server, chat }) => {
@@ -62,9 +69,27 @@ describe('downloadMediaJob', () => {
     await chat.postCustomerMessage({ file: SAMPLE_FILES.document });
     server.fakes.messengers.setUnreachable(chat.channel, true);
 
-    for (let attempt = 0; attempt < Number(downloadMediaJob.maxAttempts); attempt++)
-      await server.retryFailedJobs();
+    await runAllAttempts(server);
 
     expect((await chat.loadMessages())[0]).toMatchObject({ mediaStatus: 'failed' });
+  });
+
+  it('stores the file once when two members retry a failed download', async ({
+    server,
+    owner,
+    staff,
+    chat,
+  }) => {
+    await chat.postCustomerMessage({ file: SAMPLE_FILES.document });
+    server.fakes.messengers.setUnreachable(chat.channel, true);
+    await runAllAttempts(server);
+    server.fakes.messengers.setUnreachable(chat.channel, false);
+    const [message] = await chat.loadMessages();
+    const path = `/messages/${String(message?.id)}/retry`;
+
+    await Promise.all([owner.api.post(path).expect(200), staff.api.post(path).expect(200)]);
+    await server.runPendingJobs();
+
+    expect(await server.database.select().from(files)).toMatchObject([{ name: 'aftercare.pdf' }]);
   });
 });

@@ -3,10 +3,10 @@ import { and, eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { MessengerError, type MediaReference } from '../../adapters/messengers/messenger.ts';
 import { chats } from '../../db/schema/chats.ts';
-import { messages } from '../../db/schema/messages.ts';
+import { messages, type Message } from '../../db/schema/messages.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { defineJob } from '../../jobs/job.ts';
+import { defineJob, enqueueJob } from '../../jobs/job.ts';
 import { findActiveChannel, type ActiveChannel } from '../channels/connections.ts';
 import { deleteFileIfUnused } from './delete-files.ts';
 import { openStoredFile } from './open-stored-file.ts';
@@ -63,31 +63,28 @@ async function storeMedia(
 }
 
 /** The platform refused the download, or storeFile refused the size or type. */
-function isPermanentFailure(error: unknown): boolean {
+function isRefusal(error: unknown): boolean {
   return (
     error instanceof ApiError || (error instanceof MessengerError && error.kind === 'rejected')
   );
 }
 
-/** Attaches the file to its message, or records a failure if fileId is null. */
 async function finishDownload(
   dependencies: Dependencies,
   messageId: string,
-  fileId: string | null,
+  outcome: Pick<typeof messages.$inferInsert, 'mediaStatus' | 'fileId' | 'failedMedia'>,
 ): Promise<void> {
   const [message] = await dependencies.database
     .update(messages)
-    .set({ fileId, mediaStatus: fileId === null ? 'failed' : null })
+    .set(outcome)
     .where(and(eq(messages.id, messageId), eq(messages.mediaStatus, 'downloading')))
-    .returning({ businessId: messages.businessId });
-  if (message)
-    dependencies.events.publish({
-      type: 'message.updated',
-      businessId: message.businessId,
-      id: messageId,
-    });
-  // The customer unsent the message during the download.
-  else if (fileId !== null) await deleteFileIfUnused(dependencies, fileId);
+    .returning({ id: messages.id, businessId: messages.businessId });
+  if (message) {
+    dependencies.events.publish({ type: 'message.updated', ...message });
+  } else if (outcome.fileId) {
+    // The customer unsent the message during the download.
+    await deleteFileIfUnused(dependencies, outcome.fileId);
+  }
 }
 
 /** Copies the media of a message with mediaStatus `downloading` from the platform to our storage. */
@@ -110,15 +107,38 @@ export const downloadMediaJob = defineJob({
       .where(and(eq(messages.id, messageId), eq(messages.mediaStatus, 'downloading')));
     if (!source) return;
     const activeChannel = await findActiveChannel(dependencies, source.channelId);
-    if (!activeChannel) return finishDownload(dependencies, messageId, null);
+    const failure = { mediaStatus: 'failed', failedMedia: media } as const;
+    if (!activeChannel) return finishDownload(dependencies, messageId, failure);
 
     try {
       const file = await storeMedia(dependencies, activeChannel, media, source.kind);
-      await finishDownload(dependencies, messageId, file.id);
+      await finishDownload(dependencies, messageId, { mediaStatus: null, fileId: file.id });
     } catch (error) {
-      if (!isLastAttempt && !isPermanentFailure(error)) throw error;
+      if (!isLastAttempt && !isRefusal(error)) throw error;
       dependencies.logger.warn({ err: error, messageId }, 'media download failed');
-      await finishDownload(dependencies, messageId, null);
+      await finishDownload(
+        dependencies,
+        messageId,
+        isRefusal(error) ? { mediaStatus: 'refused' } : failure,
+      );
     }
   },
 });
+
+/** Repeats a failed download. It does nothing to a message with another mediaStatus. */
+export async function restartDownload(
+  { database, events }: Pick<Dependencies, 'database' | 'events'>,
+  { id, businessId, failedMedia }: Message,
+): Promise<void> {
+  if (failedMedia === null) return;
+  await database.transaction(async (transaction) => {
+    const { rowCount } = await transaction
+      .update(messages)
+      .set({ mediaStatus: 'downloading', failedMedia: null })
+      .where(and(eq(messages.id, id), eq(messages.mediaStatus, 'failed')));
+    if (rowCount === 1) {
+      await enqueueJob(transaction, downloadMediaJob, { messageId: id, media: failedMedia });
+    }
+  });
+  events.publish({ type: 'message.updated', businessId, id });
+}

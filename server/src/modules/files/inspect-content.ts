@@ -55,8 +55,9 @@ export async function inspectContent(
   const mimeType = await detectMimeType(await fileStorage.openFile(path), extension);
   if (!mimeType || !isAcceptedMimeType(mimeType)) return null;
   if (mimeType.startsWith('image/')) return inspectImage(header, mimeType);
-  if (mimeType.startsWith('audio/'))
+  if (mimeType.startsWith('audio/')) {
     return inspectAudio(await fileStorage.openFile(path), mimeType, sizeBytes);
+  }
   return { mimeType };
 }
 

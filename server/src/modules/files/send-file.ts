@@ -32,10 +32,11 @@ export async function sendFile(
       'Cache-Control': 'private, max-age=31536000, immutable',
     })
     .vary('Authorization');
-  if (range)
+  if (range) {
     response
       .status(206)
       .set('Content-Range', `bytes ${range.start}-${range.end}/${file.sizeBytes}`);
+  }
 
   try {
     await pipeline(content, response);

@@ -6,7 +6,7 @@ import { it } from '../../../test/fixtures.ts';
 import { createOwner } from '../../../test/members.ts';
 import { sendStaffMessage, uploadFile } from '../../../test/messages.ts';
 import { getOnlyRow } from '../../db/queries.ts';
-import type { Message } from '../../db/schema/messages.ts';
+import { messages, type Message } from '../../db/schema/messages.ts';
 
 async function getMessageId(chat: TestChat, sender: Message['sender']): Promise<string> {
   return getOnlyRow((await chat.loadMessages()).filter((message) => message.sender === sender)).id;
@@ -104,5 +104,37 @@ describe('DELETE /messages/:id', () => {
     const otherOwner = await createOwner(server);
 
     expect((await otherOwner.api.delete(`/messages/${messageId}`)).status).toBe(404);
+  });
+});
+
+describe('POST /messages/:id/discard', () => {
+  it('erases a refused message on a channel without deletion', async ({ server, staff }) => {
+    const channel = await connectChannel(server, staff.businessId, 'whatsapp');
+    const chat = await createChat(server, channel);
+    server.fakes.messengers.failNextSend(chat.channel);
+    const messageId = await sendStaffMessage(server, staff, chat);
+
+    await staff.api.post(`/messages/${messageId}/discard`).expect(200);
+
+    expect(await chat.loadMessages()).toMatchObject([{ status: 'deleted', body: '' }]);
+  });
+
+  it('keeps a message that was sent', async ({ server, staff, chat }) => {
+    const messageId = await sendStaffMessage(server, staff, chat, { body: 'Hello' });
+
+    await staff.api.post(`/messages/${messageId}/discard`).expect(409);
+
+    expect(await chat.loadMessages()).toMatchObject([{ status: 'sent', body: 'Hello' }]);
+  });
+
+  it('refuses a message that may have arrived', async ({ server, staff, chat }) => {
+    const messageId = await sendStaffMessage(server, staff, chat);
+    await server.database
+      .update(messages)
+      .set({ status: 'failed', failureCode: 'unknown_outcome' });
+
+    const response = await staff.api.post(`/messages/${messageId}/discard`);
+
+    expect(response.body).toMatchObject({ code: 'message_not_discardable' });
   });
 });

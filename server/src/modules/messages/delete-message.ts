@@ -1,5 +1,5 @@
 import { addHours } from 'date-fns';
-import { eq } from 'drizzle-orm';
+import { and, eq, inArray, ne, type SQL } from 'drizzle-orm';
 import { MessengerError } from '../../adapters/messengers/messenger.ts';
 import { messages, type Message } from '../../db/schema/messages.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -12,10 +12,18 @@ import {
   createDeleteUnsupportedError,
   createDeleteWindowEndedError,
   createNotDeletableError,
+  createNotDiscardableError,
 } from './errors.ts';
 import { getBusinessMessage, getChatWithChannel, type ChatWithChannel } from './find-message.ts';
 import { requireMessageView } from './message-view.ts';
 import type { MessageView } from './schemas.ts';
+
+/** A follow-up is excluded, because its report takes the failure from its message. */
+const isDiscardable = and(
+  inArray(messages.sender, ['staff', 'ai']),
+  eq(messages.status, 'failed'),
+  ne(messages.failureCode, 'unknown_outcome'),
+);
 
 function assertDeletable(
   { sender, status, createdAt }: Message,
@@ -26,8 +34,9 @@ function assertDeletable(
   const isOwnMessage = sender === 'staff' || sender === 'ai';
   const isSent = status === 'sent' || status === 'delivered';
   if (!isOwnMessage || !isSent) throw createNotDeletableError();
-  if (now >= addHours(createdAt, deleteWindowHours))
+  if (now >= addHours(createdAt, deleteWindowHours)) {
     throw createDeleteWindowEndedError(deleteWindowHours);
+  }
 }
 
 async function deleteOnPlatform(
@@ -49,10 +58,11 @@ async function deleteOnPlatform(
   }
 }
 
-/** Erases the content of a message that is gone from the platform. Its row remains as a marker. */
+/** Erases the content of a message if its row meets condition. The row remains as a marker. */
 export async function markMessageDeleted(
   dependencies: Pick<Dependencies, 'database' | 'fileStorage' | 'events'>,
   message: MessageReference & Pick<Message, 'fileId'>,
+  condition?: SQL,
 ): Promise<void> {
   await dependencies.database
     .update(messages)
@@ -61,11 +71,12 @@ export async function markMessageDeleted(
       body: '',
       fileId: null,
       mediaStatus: null,
+      failedMedia: null,
       template: null,
       sources: null,
       editedAt: null,
     })
-    .where(eq(messages.id, message.id));
+    .where(and(eq(messages.id, message.id), condition));
   publishMessageEvent(dependencies.events, 'message.updated', message);
   if (message.fileId !== null) await deleteFileIfUnused(dependencies, message.fileId);
 }
@@ -90,4 +101,18 @@ export async function deleteMessage(
     await markMessageDeleted(dependencies, message);
   }
   return requireMessageView(dependencies, messageId);
+}
+
+/** Deletes a message that the platform never accepted, which is possible on every channel. */
+export async function discardMessage(
+  dependencies: Pick<Dependencies, 'database' | 'fileStorage' | 'events'>,
+  businessId: string,
+  messageId: string,
+): Promise<MessageView> {
+  const message = await getBusinessMessage(dependencies.database, businessId, messageId);
+  // The update itself checks the status, because another member may retry the message meanwhile.
+  await markMessageDeleted(dependencies, message, isDiscardable);
+  const view = await requireMessageView(dependencies, messageId);
+  if (view.status !== 'deleted') throw createNotDiscardableError();
+  return view;
 }

@@ -63,6 +63,15 @@ export function createDeleteWindowEndedError(hours: number): ApiError {
   });
 }
 
+export function createNotDiscardableError(): ApiError {
+  return new ApiError(409, 'message_not_discardable', {
+    en: 'This message may have reached the customer, so it stays in the chat.',
+    es: 'Puede que este mensaje haya llegado al cliente, así que se queda en el chat.',
+    pt: 'Esta mensagem pode ter chegado ao cliente, por isso fica na conversa.',
+    de: 'Diese Nachricht ist vielleicht angekommen und bleibt deshalb im Chat.',
+  });
+}
+
 export function createDeleteFailedError(): ApiError {
   return new ApiError(502, 'delete_failed', {
     en: 'The message couldn’t be deleted. The customer may still see it.',

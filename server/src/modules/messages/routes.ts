@@ -1,8 +1,9 @@
 import { defineRoute } from '../../http/route.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
-import { deleteMessage } from './delete-message.ts';
+import { deleteMessage, discardMessage } from './delete-message.ts';
 import { getChatWithChannel } from './find-message.ts';
-import { listMessageViews } from './message-view.ts';
+import { listMessageViews } from './list-messages.ts';
+import { retryMessage } from './retry-message.ts';
 import {
   listMessagesQuerySchema,
   messagePageSchema,
@@ -10,7 +11,7 @@ import {
   sendMessageSchema,
   sendTemplateSchema,
 } from './schemas.ts';
-import { retryMessage, sendMessage } from './send-message.ts';
+import { sendMessage } from './send-message.ts';
 import { sendTemplateMessage } from './send-template.ts';
 
 export const routes = [
@@ -60,6 +61,16 @@ export const routes = [
     response: messageSchema,
     handle: (dependencies, { session, params }) =>
       retryMessage(dependencies, session.businessId, params.id),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/messages/:id/discard',
+    operationId: 'discardMessage',
+    requiredRole: 'staff',
+    params: idParamsSchema,
+    response: messageSchema,
+    handle: (dependencies, { session, params }) =>
+      discardMessage(dependencies, session.businessId, params.id),
   }),
   defineRoute({
     method: 'delete',

@@ -6,7 +6,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { Session } from '../../http/session.ts';
 import { enqueueJob } from '../../jobs/job.ts';
 import { suggestFaqJob } from '../assistant/faqs/suggest-faq-job.ts';
-import { announceQueuedMessage, queueMessage, requeueMessage } from '../delivery/queue-message.ts';
+import { announceQueuedMessage, queueMessage } from '../delivery/queue-message.ts';
 import { createFileTooLargeError } from '../files/errors.ts';
 import { getBusinessFile } from '../files/find-file.ts';
 import { restartNoReplyJobs } from '../follow-ups/no-reply-jobs.ts';
@@ -85,17 +85,4 @@ export async function sendMessage(
     kind: getMessageKind(file),
     idempotencyKey,
   });
-}
-
-/** Sends a failed message again. A message in another status is returned unchanged. */
-export async function retryMessage(
-  dependencies: Dependencies,
-  businessId: string,
-  messageId: string,
-): Promise<MessageView> {
-  await requeueMessage(
-    dependencies,
-    await getBusinessMessage(dependencies.database, businessId, messageId),
-  );
-  return requireMessageView(dependencies, messageId);
 }
