@@ -18,16 +18,18 @@ function getOffsetMs(timezone: string, epochMs: number): number {
   return tzOffset(timezone, new Date(epochMs)) * millisecondsInMinute;
 }
 
-function toLocalIsoString(instant: Date, timezone: string): string {
-  return new Date(instant.getTime() + getOffsetMs(timezone, instant.getTime())).toISOString();
+export function toLocalDateTime(instant: Date, timezone: string): { date: string; time: string } {
+  const epochMs = instant.getTime();
+  const isoString = new Date(epochMs + getOffsetMs(timezone, epochMs)).toISOString();
+  return { date: isoString.slice(0, 10), time: isoString.slice(11, 16) };
 }
 
 export function toLocalDate(instant: Date, timezone: string): string {
-  return toLocalIsoString(instant, timezone).slice(0, 10);
+  return toLocalDateTime(instant, timezone).date;
 }
 
 export function toLocalTime(instant: Date, timezone: string): string {
-  return toLocalIsoString(instant, timezone).slice(11, 16);
+  return toLocalDateTime(instant, timezone).time;
 }
 
 /**

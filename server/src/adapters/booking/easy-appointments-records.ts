@@ -1,7 +1,7 @@
 import { tzOffset } from '@date-fns/tz';
 import { z } from 'zod';
 import { sanitizeText } from '../../text.ts';
-import { toInstant, toLocalDate, toLocalTime } from '../../zoned-time.ts';
+import { toInstant, toLocalDateTime } from '../../zoned-time.ts';
 import type {
   AppointmentCustomer,
   ExternalAppointment,
@@ -77,7 +77,8 @@ function parseLocalDateTime(text: string, timezone: string): Date {
 }
 
 export function formatLocalDateTime(instant: Date, timezone: string): string {
-  return `${toLocalDate(instant, timezone)} ${toLocalTime(instant, timezone)}:00`;
+  const { date, time } = toLocalDateTime(instant, timezone);
+  return `${date} ${time}:00`;
 }
 
 /** The API has no idempotency key, so the visit id is written to the appointment's notes. */
