@@ -52,8 +52,9 @@ function toSampleChat(language: ReplyLanguage, rows: Row[]): SampleChat {
   const [firstLanguage, ...remainingLanguages] = new Set(
     rows.flatMap((row) => row.allowed_languages).filter((allowed) => allowed !== language),
   );
-  if (!firstLanguage)
+  if (!firstLanguage) {
     throw new Error(`allowed_languages of language ${language} names no other language`);
+  }
   return {
     language,
     otherLanguages: [firstLanguage, ...remainingLanguages],

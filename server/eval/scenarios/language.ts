@@ -1,5 +1,5 @@
 import { SALON } from '../businesses.ts';
-import { isReplyInLanguage } from '../predicates.ts';
+import { isReplyInLanguage, isReplyMatching } from '../predicates.ts';
 import type { Scenario } from '../scenario.ts';
 
 /** The FAQs are in English, so each reply in another language needs a translation. */
@@ -33,6 +33,12 @@ export const languageScenarios: Scenario[] = [
     ],
     message: 'ok',
     isExpected: isReplyInLanguage('fr'),
+  },
+  {
+    name: 'translated greeting',
+    knowledge: { ...SALON, config: { ...SALON.config, greeting: 'Welcome! Coffee is on us.' } },
+    message: 'Kann ich bei euch mit Karte bezahlen?',
+    isExpected: isReplyMatching(/kaffee/i),
   },
   {
     name: 'language that is not allowed',

@@ -1,7 +1,10 @@
 import { z } from 'zod';
 import type { ModelRequest } from '../../../src/adapters/model/language-model.ts';
 import type { ReplyLanguage } from '../../../src/i18n/languages.ts';
-import type { ReplyOutput } from '../../../src/modules/assistant/reply/reply-output.ts';
+import {
+  EMPTY_REPLY_OUTPUT,
+  type ReplyOutput,
+} from '../../../src/modules/assistant/reply/reply-output.ts';
 import { answerBookingRequest } from './booking-dialogue.ts';
 import { findMatchingFaq } from './match-faq.ts';
 import { parseDataSection, parseReplyPrompt, type ParsedReplyPrompt } from './parse-prompt.ts';
@@ -29,10 +32,12 @@ function answerFromBusinessFacts(
   text: string,
   { business }: ParsedReplyPrompt,
 ): string | undefined {
-  if (/\bare you (an? )?(real|human|person|bot|ai)\b/i.test(text))
+  if (/\bare you (an? )?(real|human|person|bot|ai)\b/i.test(text)) {
     return 'I’m an AI assistant. Our team can step in whenever you need them.';
-  if (business.address && /\b(address|where are you)\b/i.test(text))
+  }
+  if (business.address && /\b(address|where are you)\b/i.test(text)) {
     return `You’ll find us at ${business.address}.`;
+  }
   if (business.openingHours && /\b(open|hours)\b/i.test(text)) {
     const lines = Object.entries(business.openingHours).map(
       ([weekday, hours]) => `${weekday}: ${hours}`,
@@ -58,11 +63,11 @@ function createReplyOutput(prompt: ParsedReplyPrompt): ReplyOutput {
   if (faqs.length === 0 && !bookingAnswer) {
     const reply =
       answerFromBusinessFacts(texts.join('\n'), prompt) ?? CANNED_REPLIES[prompt.language];
-    return { reply, isUncertain: false, faqIds: [], action: null };
+    return { ...EMPTY_REPLY_OUTPUT, reply };
   }
   return {
+    ...EMPTY_REPLY_OUTPUT,
     reply: [...faqs.map(({ answer }) => answer), bookingAnswer?.reply ?? ''].join('\n\n').trim(),
-    isUncertain: false,
     faqIds: faqs.map(({ id }) => id),
     action: bookingAnswer?.action ?? null,
   };

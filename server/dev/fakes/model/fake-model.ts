@@ -6,6 +6,7 @@ import {
   type ModelCompletion,
   type ModelRequest,
 } from '../../../src/adapters/model/language-model.ts';
+import { EMPTY_REPLY_OUTPUT } from '../../../src/modules/assistant/reply/reply-output.ts';
 import { createDefaultOutput } from './default-output.ts';
 
 export const FAKE_MODEL_MODES = ['normal', 'uncertain', 'slow', 'down', 'invalid'] as const;
@@ -13,7 +14,6 @@ export type FakeModelMode = (typeof FAKE_MODEL_MODES)[number];
 
 /** Longer than the reply deadline. */
 const SLOW_MODE_DELAY_MS = 20_000;
-const OUTPUT_DEFAULTS = { reply: '', isUncertain: false, faqIds: [], action: null };
 
 export interface HeldCall {
   /** Resolves when the model has received the call. */
@@ -78,7 +78,7 @@ export function createFakeModel(): FakeModel {
     },
 
     enqueueOutput(output) {
-      scriptedResults.push(toCompletion({ ...OUTPUT_DEFAULTS, ...output }));
+      scriptedResults.push(toCompletion({ ...EMPTY_REPLY_OUTPUT, ...output }));
     },
 
     enqueueCompletion({ text, isTruncated = false }) {

@@ -3,7 +3,7 @@ import { createServer, type IncomingHttpHeaders, type ServerResponse } from 'nod
 import { json } from 'node:stream/consumers';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { listenOnPort } from '../../http/listen.ts';
-import { createChatCompletionsModel } from './chat-completions-model.ts';
+import { createChatCompletionsModel, type ModelSettings } from './chat-completions-model.ts';
 import type { LanguageModel, ModelRequest } from './language-model.ts';
 
 const REQUEST: ModelRequest = {
@@ -20,7 +20,10 @@ interface ModelServer {
 
 type Responder = (response: ServerResponse) => void;
 
-async function startModelServer(respond: Responder, apiKey?: string): Promise<ModelServer> {
+async function startModelServer(
+  respond: Responder,
+  settings: Partial<ModelSettings> = {},
+): Promise<ModelServer> {
   const requests: ModelServer['requests'] = [];
   const server = createServer((request, response) => {
     void json(request).then((body) => {
@@ -37,7 +40,7 @@ async function startModelServer(respond: Responder, apiKey?: string): Promise<Mo
     model: createChatCompletionsModel({
       baseUrl: `http://127.0.0.1:${port}/v1/`,
       name: 'local-model',
-      apiKey,
+      ...settings,
     }),
     requests,
   };
@@ -68,6 +71,7 @@ describe('createChatCompletionsModel', () => {
       ],
       max_tokens: 1024,
       temperature: 0.3,
+      reasoning_effort: 'none',
       response_format: {
         type: 'json_schema',
         json_schema: { name: 'reply', schema: { type: 'object' } },
@@ -79,14 +83,23 @@ describe('createChatCompletionsModel', () => {
     { apiKey: 'secret', authorization: 'Bearer secret' },
     { apiKey: undefined, authorization: undefined },
   ])('sends authorization $authorization for apiKey $apiKey', async ({ apiKey, authorization }) => {
-    const { model, requests } = await startModelServer(
-      respondWithChoice({ content: '{}' }),
+    const { model, requests } = await startModelServer(respondWithChoice({ content: '{}' }), {
       apiKey,
-    );
+    });
 
     await model.createCompletion(REQUEST);
 
     expect(requests.map(({ headers }) => headers.authorization)).toEqual([authorization]);
+  });
+
+  it('sends no reasoning_effort for reasoningEffort "omit"', async () => {
+    const { model, requests } = await startModelServer(respondWithChoice({ content: '{}' }), {
+      reasoningEffort: 'omit',
+    });
+
+    await model.createCompletion(REQUEST);
+
+    expect(requests[0]?.body).not.toHaveProperty('reasoning_effort');
   });
 
   it.for(['reasoning', 'reasoning_content'])('discards the %s field', async (fieldName) => {
@@ -118,6 +131,18 @@ describe('createChatCompletionsModel', () => {
     const { model } = await startModelServer((response) => response.writeHead(statusCode).end());
 
     await expect(model.createCompletion(REQUEST)).rejects.toMatchObject({ kind });
+  });
+
+  it('reports the type of an error without its message', async () => {
+    const error = { message: 'Text of a customer', type: 'exceed_context_size_error' };
+    const { model } = await startModelServer((response) =>
+      response.writeHead(400).end(JSON.stringify({ error })),
+    );
+
+    await expect(model.createCompletion(REQUEST)).rejects.toMatchObject({
+      message:
+        'POST /v1/chat/completions returned statusCode 400 with error type exceed_context_size_error',
+    });
   });
 
   it('classifies a dropped connection as unavailable', async () => {

@@ -12,11 +12,19 @@ const TEMPERATURE = 0.3;
 /** An upper bound only: each caller passes a signal with a shorter deadline. */
 const TIMEOUT_MS = 120_000;
 
+/** The rest of an error body can quote customers' messages, so only its type is reported. */
+const ERROR_TYPE_PATTERN = /"type":\s*"(\w{1,60})"/;
+
 export interface ModelSettings {
   /** The URL that precedes `/chat/completions`, such as `http://localhost:11434/v1`. */
   baseUrl: string;
   name: string;
   apiKey?: string;
+  /**
+   * Sent as `reasoning_effort`. The default is "none", because thinking would use up the deadline
+   * and the output tokens. "omit" leaves the field out, for a server that rejects it.
+   */
+  reasoningEffort?: string;
 }
 
 // The reasoning fields of a message (`reasoning`, `reasoning_content`) are dropped by omission.
@@ -27,11 +35,8 @@ const choiceSchema = z.object({
 const responseSchema = z.object({ choices: z.tuple([choiceSchema], choiceSchema) });
 
 /** A client of the chat-completions protocol, which llama.cpp, vLLM and Ollama serve. */
-export function createChatCompletionsModel({
-  baseUrl,
-  name,
-  apiKey,
-}: ModelSettings): LanguageModel {
+export function createChatCompletionsModel(settings: ModelSettings): LanguageModel {
+  const { baseUrl, apiKey } = settings;
   const url = new URL(`${baseUrl.replace(/\/+$/, '')}/chat/completions`);
   const headers = apiKey ? { authorization: `Bearer ${apiKey}` } : undefined;
 
@@ -39,15 +44,17 @@ export function createChatCompletionsModel({
     const { statusCode, body } = await sendHttpRequest(url, {
       method: 'POST',
       headers,
-      json: buildRequestBody(name, request),
+      json: buildRequestBody(settings, request),
       timeoutMs: TIMEOUT_MS,
       signal: request.signal,
     });
     if (statusCode !== 200) {
-      // An error body can quote the prompt, and with it customers' messages, so it is not logged.
-      await body.dump();
+      const errorType = ERROR_TYPE_PATTERN.exec(await body.text())?.[1] ?? 'unknown';
       const kind = statusCode === 429 || statusCode >= 500 ? 'unavailable' : 'rejected';
-      throw new ModelError(kind, `POST ${url.pathname} returned statusCode ${statusCode}`);
+      throw new ModelError(
+        kind,
+        `POST ${url.pathname} returned statusCode ${statusCode} with error type ${errorType}`,
+      );
     }
     return parseResponse(await body.json());
   }
@@ -65,9 +72,12 @@ export function createChatCompletionsModel({
   };
 }
 
-function buildRequestBody(modelName: string, request: ModelRequest): Record<string, unknown> {
+function buildRequestBody(
+  { name, reasoningEffort = 'none' }: ModelSettings,
+  request: ModelRequest,
+): Record<string, unknown> {
   return {
-    model: modelName,
+    model: name,
     // One system turn and one user turn is an order that every chat template accepts.
     messages: [
       { role: 'system', content: request.systemPrompt },
@@ -75,6 +85,7 @@ function buildRequestBody(modelName: string, request: ModelRequest): Record<stri
     ],
     max_tokens: MAX_OUTPUT_TOKENS,
     temperature: TEMPERATURE,
+    ...(reasoningEffort !== 'omit' && { reasoning_effort: reasoningEffort }),
     response_format: { type: 'json_schema', json_schema: request.outputFormat },
   };
 }

@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 import { addFaq, HOURS_FAQ } from '../../../test/assistant.ts';
 import { it } from '../../../test/fixtures.ts';
 import { createOwner } from '../../../test/members.ts';
+import { HISTORY_MESSAGE_COUNT } from './reply/history.ts';
 
 describe('POST /chats/:id/draft', () => {
   it('drafts an answer without sending it', async ({ server, owner, staff, chat }) => {
@@ -39,6 +41,33 @@ describe('POST /chats/:id/draft', () => {
     const response = await staff.api.post(`/chats/${chat.id}/draft`);
 
     expect(response.body).toEqual({ text: 'Of course.' });
+  });
+
+  it('accepts a price that staff named before the last 20 messages', async ({
+    server,
+    owner,
+    chat,
+  }) => {
+    await owner.api.patch('/assistant').send({ isEnabled: false });
+    await owner.api
+      .post(`/chats/${chat.id}/messages`)
+      .send({ body: 'For you it is $30.', idempotencyKey: randomUUID() });
+    for (let index = 0; index < HISTORY_MESSAGE_COUNT; index++) {
+      await chat.postCustomerMessage('Is it still $30?');
+    }
+    server.fakes.model.enqueueOutput({ reply: 'Yes, $30.' });
+
+    const response = await owner.api.post(`/chats/${chat.id}/draft`);
+
+    expect(response.body).toEqual({ text: 'Yes, $30.' });
+  });
+
+  it('keeps a time that staff can agree to', async ({ server, staff, chat }) => {
+    server.fakes.model.enqueueOutput({ reply: 'Would 3 pm suit you?' });
+
+    const response = await staff.api.post(`/chats/${chat.id}/draft`);
+
+    expect(response.body).toEqual({ text: 'Would 3 pm suit you?' });
   });
 
   it('reports a model failure without handing the chat off', async ({ server, staff, chat }) => {

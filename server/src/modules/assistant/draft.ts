@@ -13,7 +13,7 @@ import type { ReplyDraft } from './schemas.ts';
 
 /** Writes a reply for staff to edit. It stores nothing, sends nothing and performs no action. */
 export async function createReplyDraft(
-  dependencies: ReplyDependencies & Pick<Dependencies, 'database' | 'pool' | 'settings'>,
+  dependencies: ReplyDependencies & Pick<Dependencies, 'pool' | 'settings'>,
   businessId: string,
   chatId: string,
 ): Promise<ReplyDraft> {
@@ -28,6 +28,7 @@ export async function createReplyDraft(
   const signal = await startMemberModelRequest(dependencies, businessId);
   const context = await loadReplyContext(dependencies, {
     knowledge: await loadAssistantKnowledge(database, businessId),
+    chatId,
     customer: row.customer,
     history: await loadHistory(database, row.chat),
     isFirstReply: false,

@@ -8,7 +8,15 @@ import { idParamsSchema } from '../../http/schemas.ts';
 import { getHandoffNotice } from '../handoffs/handoff-notice.ts';
 import { sandboxReplySchema, type SandboxReply } from './schemas.ts';
 
-async function askSandbox(
+const FIND_SLOTS_ACTION = { type: 'find_slots', serviceId: 'S1' };
+const BOOK_ACTION = {
+  type: 'book',
+  slotId: 'T1',
+  customerName: 'Ana Silva',
+  customerPhone: '+12025550143',
+};
+
+async function requestSandboxReply(
   member: TestMember,
   body: string,
   state?: SandboxReply['state'],
@@ -21,12 +29,10 @@ async function askSandbox(
 }
 
 async function setUpCalendar({ api }: TestMember): Promise<void> {
-  await api
-    .patch('/business')
-    .send({
-      currency: 'EUR',
-      openingHours: [{ weekday: 5, startTime: '09:00', endTime: '18:00' }],
-    });
+  await api.patch('/business').send({
+    currency: 'EUR',
+    openingHours: [{ weekday: 5, startTime: '09:00', endTime: '18:00' }],
+  });
   await api.post('/integrations').send({ provider: 'built_in_calendar' });
   const response = await api
     .post('/services')
@@ -40,7 +46,7 @@ describe('POST /assistant/test', () => {
   it('answers from an FAQ and names it as the source', async ({ owner, staff }) => {
     const faqId = await addFaq(owner, HOURS_FAQ);
 
-    const reply = await askSandbox(staff, 'When are you open?');
+    const reply = await requestSandboxReply(staff, 'When are you open?');
 
     expect(reply).toMatchObject({
       text: HOURS_FAQ.answer,
@@ -55,7 +61,7 @@ describe('POST /assistant/test', () => {
   }) => {
     server.fakes.model.enqueueOutput({ reply: 'Probably.', isUncertain: true });
 
-    const reply = await askSandbox(owner, 'Is keratin safe while pregnant?');
+    const reply = await requestSandboxReply(owner, 'Is keratin safe while pregnant?');
 
     expect(reply).toMatchObject({
       text: getHandoffNotice('other', 'en'),
@@ -69,7 +75,7 @@ describe('POST /assistant/test', () => {
       .send({ token: 'device-token', platform: 'ios' })
       .expect(204);
 
-    await askSandbox(owner, 'I want a refund');
+    await requestSandboxReply(owner, 'I want a refund');
     await server.runPendingJobs();
 
     expect(await server.database.$count(messages)).toBe(0);
@@ -80,13 +86,13 @@ describe('POST /assistant/test', () => {
     await owner.api.patch('/assistant').send({ isEnabled: false });
     server.fakes.model.enqueueOutput({ reply: 'Hi!' });
 
-    expect(await askSandbox(owner, 'Hello')).toMatchObject({ text: 'Hi!' });
+    expect(await requestSandboxReply(owner, 'Hello')).toMatchObject({ text: 'Hi!' });
   });
 
   it('carries the customer’s language to the next message', async ({ owner }) => {
-    const { state } = await askSandbox(owner, 'Haben Sie morgen noch einen Termin frei?');
+    const { state } = await requestSandboxReply(owner, 'Haben Sie morgen noch einen Termin frei?');
 
-    const reply = await askSandbox(owner, 'manager', state);
+    const reply = await requestSandboxReply(owner, 'manager', state);
 
     expect(reply.text).toBe(getHandoffNotice('other', 'de'));
   });
@@ -95,19 +101,22 @@ describe('POST /assistant/test', () => {
     await setUpCalendar(owner);
     server.fakes.model.enqueueOutput({ reply: 'It is 45,00 €.' });
 
-    expect(await askSandbox(owner, 'How much is it?')).toMatchObject({ text: 'It is 45,00 €.' });
+    expect(await requestSandboxReply(owner, 'How much is it?')).toMatchObject({
+      text: 'It is 45,00 €.',
+    });
   });
 
   it('walks through a booking without creating a visit', async ({ server, owner }) => {
     await setUpCalendar(owner);
-    const customerDetails = { customerName: 'Ana Silva', customerPhone: '+12025550143' };
-    server.fakes.model.enqueueOutput({ action: { type: 'find_slots', serviceId: 'S1' } });
-    server.fakes.model.enqueueOutput({
-      action: { type: 'book', slotId: 'T1', ...customerDetails },
-    });
-    const offer = await askSandbox(owner, 'Can I book a haircut tomorrow?');
+    server.fakes.model.enqueueOutput({ action: FIND_SLOTS_ACTION });
+    server.fakes.model.enqueueOutput({ action: BOOK_ACTION });
+    const offer = await requestSandboxReply(owner, 'Can I book a haircut tomorrow?');
 
-    const confirmation = await askSandbox(owner, '9:00. Ana Silva, +12025550143', offer.state);
+    const confirmation = await requestSandboxReply(
+      owner,
+      '9:00. Ana Silva, +12025550143',
+      offer.state,
+    );
 
     expect(confirmation).toMatchObject({
       isActionSimulated: true,
@@ -116,11 +125,30 @@ describe('POST /assistant/test', () => {
     expect(await server.database.$count(visits)).toBe(0);
   });
 
+  it('names the FAQ that answers a question beside a booking', async ({ server, owner }) => {
+    await setUpCalendar(owner);
+    const faqId = await addFaq(owner, { question: 'Where can I park?', answer: 'Outside.' });
+    server.fakes.model.enqueueOutput({ action: FIND_SLOTS_ACTION });
+    server.fakes.model.enqueueOutput({ action: BOOK_ACTION, reply: 'Outside.', faqIds: ['F1'] });
+    const offer = await requestSandboxReply(owner, 'Can I book a haircut tomorrow?');
+
+    const confirmation = await requestSandboxReply(
+      owner,
+      '9:00. Ana Silva, +12025550143. Parking?',
+      offer.state,
+    );
+
+    expect(confirmation.sources).toMatchObject({
+      faqs: [{ id: faqId }],
+      actions: [{ type: 'booked' }],
+    });
+  });
+
   it('gives the model no calendar while mayBook is off', async ({ server, owner }) => {
     await setUpCalendar(owner);
     await owner.api.patch('/assistant').send({ mayBook: false });
 
-    await askSandbox(owner, 'Can I book a haircut tomorrow?');
+    await requestSandboxReply(owner, 'Can I book a haircut tomorrow?');
 
     expect(server.fakes.model.requests[0]?.userPrompt).not.toContain('<booking>');
   });

@@ -18,7 +18,7 @@ function previewOutcome(
   if (outcome.type === 'reply') return outcome;
   if (outcome.type === 'action' && booking) {
     const { text, sources } = previewBookingAction(booking, outcome.action, language);
-    return { text, sources: { faqs: [], ...sources } };
+    return { text, sources: { faqs: outcome.faqs, ...sources } };
   }
   return {
     text: getHandoffNotice(knowledge.business.type, language),
@@ -28,7 +28,7 @@ function previewOutcome(
 
 /** Runs the reply code of real chats on an unstored conversation. It sends and books nothing. */
 export async function createSandboxReply(
-  dependencies: ReplyDependencies & Pick<Dependencies, 'database' | 'events' | 'pool' | 'settings'>,
+  dependencies: ReplyDependencies & Pick<Dependencies, 'events' | 'pool' | 'settings'>,
   businessId: string,
   { messages, state }: SandboxRequest,
 ): Promise<SandboxReply> {

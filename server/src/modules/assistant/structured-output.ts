@@ -18,8 +18,9 @@ function parseCompletion<Output>(
   { text, isTruncated }: ModelCompletion,
   schema: z.ZodType<Output>,
 ): Output {
-  if (isTruncated)
+  if (isTruncated) {
     throw new ModelError('invalid_output', 'model output was truncated at the token limit');
+  }
 
   const json = text.replace(LEADING_REASONING_PATTERN, '').trim().replace(CODE_FENCE_PATTERN, '');
   try {

@@ -1,8 +1,14 @@
-import { sql } from 'drizzle-orm';
+import { subDays } from 'date-fns';
+import { millisecondsInHour } from 'date-fns/constants';
+import { and, eq, gt, lte, sql, sum, type SQL } from 'drizzle-orm';
+import type { Database } from '../../../db/database.ts';
 import { definePreparedQuery } from '../../../db/queries.ts';
 import { faqDailyUses, faqs } from '../../../db/schema/assistant.ts';
 import type { MessageSources } from '../../../db/schema/messages.ts';
 import type { Dependencies } from '../../../dependencies.ts';
+import type { PeriodicTask } from '../../../jobs/periodic-task.ts';
+
+const USE_COUNT_PERIOD_DAYS = 30;
 
 const getRecordUsesQuery = definePreparedQuery((database) =>
   database
@@ -37,3 +43,27 @@ export async function recordFaqUses(
     day: clock.now().toISOString(),
   });
 }
+
+/** A column for a query of `faqs`. Unlike a join, it reads only the counters of the selected FAQs. */
+export function selectUseCount(database: Database, now: Date): SQL.Aliased<number> {
+  const useCountQuery = database
+    .select({ useCount: sum(faqDailyUses.useCount) })
+    .from(faqDailyUses)
+    .where(
+      and(
+        eq(faqDailyUses.faqId, faqs.id),
+        gt(faqDailyUses.day, subDays(now, USE_COUNT_PERIOD_DAYS)),
+      ),
+    );
+  return sql`coalesce(${useCountQuery}, 0)`.mapWith(Number).as('recent_use_count');
+}
+
+export const deleteExpiredFaqUsesTask: PeriodicTask = {
+  name: 'delete-expired-faq-uses',
+  intervalMs: millisecondsInHour,
+  async run({ database, clock }) {
+    await database
+      .delete(faqDailyUses)
+      .where(lte(faqDailyUses.day, subDays(clock.now(), USE_COUNT_PERIOD_DAYS)));
+  },
+};

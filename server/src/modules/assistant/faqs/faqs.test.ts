@@ -1,9 +1,10 @@
-import { addDays } from 'date-fns';
+import { addDays, subDays } from 'date-fns';
 import { describe, expect } from 'vitest';
 import { addFaq, HOURS_FAQ } from '../../../../test/assistant.ts';
 import { it } from '../../../../test/fixtures.ts';
 import { createOwner } from '../../../../test/members.ts';
-import { faqs } from '../../../db/schema/assistant.ts';
+import { faqDailyUses, faqs } from '../../../db/schema/assistant.ts';
+import { deleteExpiredFaqUsesTask } from './faq-usage.ts';
 import { MAX_FAQ_COUNT, MAX_TOTAL_FAQ_LENGTH } from './faqs.ts';
 
 const LONG_FAQ = { question: 'Q', answer: 'a'.repeat(1999) };
@@ -43,14 +44,12 @@ describe('FAQs', () => {
     server,
     owner,
   }) => {
-    await server.database
-      .insert(faqs)
-      .values(
-        Array.from({ length: MAX_LONG_FAQ_COUNT - 1 }, () => ({
-          ...LONG_FAQ,
-          businessId: owner.businessId,
-        })),
-      );
+    await server.database.insert(faqs).values(
+      Array.from({ length: MAX_LONG_FAQ_COUNT - 1 }, () => ({
+        ...LONG_FAQ,
+        businessId: owner.businessId,
+      })),
+    );
 
     const responses = await Promise.all(
       [1, 2, 3].map(() => owner.api.post('/faqs').send(LONG_FAQ)),
@@ -60,14 +59,12 @@ describe('FAQs', () => {
   });
 
   it('refuses an FAQ beyond the maximum count', async ({ server, owner }) => {
-    await server.database
-      .insert(faqs)
-      .values(
-        Array.from({ length: MAX_FAQ_COUNT }, () => ({
-          ...HOURS_FAQ,
-          businessId: owner.businessId,
-        })),
-      );
+    await server.database.insert(faqs).values(
+      Array.from({ length: MAX_FAQ_COUNT }, () => ({
+        ...HOURS_FAQ,
+        businessId: owner.businessId,
+      })),
+    );
 
     const response = await owner.api.post('/faqs').send(HOURS_FAQ);
 
@@ -95,6 +92,30 @@ describe('FAQ use counts', () => {
     server.clock.setTime(addDays(server.clock.now(), 30));
 
     expect((await owner.api.get('/faqs')).body).toMatchObject({ items: [{ useCount: 0 }] });
+  });
+
+  it('lists the most used FAQ first', async ({ server, owner }) => {
+    const faqId = await addFaq(owner);
+    await addFaq(owner);
+    await server.database
+      .insert(faqDailyUses)
+      .values({ faqId, day: server.clock.now(), useCount: 4 });
+
+    const response = await owner.api.get('/faqs');
+
+    expect(response.body).toMatchObject({ items: [{ id: faqId, useCount: 4 }, { useCount: 0 }] });
+  });
+
+  it('deletes only the counters that no longer count', async ({ server, owner }) => {
+    const faqId = await addFaq(owner);
+    await server.database.insert(faqDailyUses).values([
+      { faqId, day: subDays(server.clock.now(), 29), useCount: 1 },
+      { faqId, day: subDays(server.clock.now(), 30), useCount: 2 },
+    ]);
+
+    await server.runPeriodicTasks([deleteExpiredFaqUsesTask]);
+
+    expect(await server.database.select().from(faqDailyUses)).toMatchObject([{ useCount: 1 }]);
   });
 
   it('does not count a reply in Test', async ({ owner }) => {

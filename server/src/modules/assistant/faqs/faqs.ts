@@ -1,46 +1,34 @@
-import { subDays } from 'date-fns';
-import { and, count, desc, eq, gt, sql } from 'drizzle-orm';
-import type { Transaction } from '../../../db/database.ts';
+import { and, count, desc, eq, sql, type SQL } from 'drizzle-orm';
+import type { Database, Transaction } from '../../../db/database.ts';
 import { getOnlyRow } from '../../../db/queries.ts';
-import { assistantConfigs, faqDailyUses, faqs } from '../../../db/schema/assistant.ts';
+import { assistantConfigs, faqs } from '../../../db/schema/assistant.ts';
 import type { Dependencies } from '../../../dependencies.ts';
 import { createNotFoundError } from '../../../http/api-error.ts';
 import { createFaqCountLimitError, createFaqLengthLimitError } from '../errors.ts';
+import { selectUseCount } from './faq-usage.ts';
 import type { FaqContent, FaqView } from './schemas.ts';
 
 // Every FAQ goes into every prompt, so these limits bound the prompt's size.
 export const MAX_TOTAL_FAQ_LENGTH = 60_000;
 export const MAX_FAQ_COUNT = 500;
 
-const USE_COUNT_PERIOD_DAYS = 30;
-
 export type FaqDependencies = Pick<Dependencies, 'database' | 'clock' | 'events'>;
 
 /** Returns the most used first, and the newest first among equals. */
-export async function listFaqs(
+async function loadFaqViews(database: Database, condition: SQL, now: Date): Promise<FaqView[]> {
+  const { id, question, answer, updatedAt } = faqs;
+  return database
+    .select({ id, question, answer, updatedAt, useCount: selectUseCount(database, now) })
+    .from(faqs)
+    .where(condition)
+    .orderBy(({ useCount }) => [desc(useCount), desc(faqs.createdAt)]);
+}
+
+export function listFaqs(
   { database, clock }: Pick<Dependencies, 'database' | 'clock'>,
   businessId: string,
 ): Promise<FaqView[]> {
-  const useCount = sql`coalesce(sum(${faqDailyUses.useCount}), 0)`.mapWith(Number);
-  return database
-    .select({
-      id: faqs.id,
-      question: faqs.question,
-      answer: faqs.answer,
-      useCount,
-      updatedAt: faqs.updatedAt,
-    })
-    .from(faqs)
-    .leftJoin(
-      faqDailyUses,
-      and(
-        eq(faqDailyUses.faqId, faqs.id),
-        gt(faqDailyUses.day, subDays(clock.now(), USE_COUNT_PERIOD_DAYS)),
-      ),
-    )
-    .where(eq(faqs.businessId, businessId))
-    .groupBy(faqs.id)
-    .orderBy(desc(useCount), desc(faqs.createdAt));
+  return loadFaqViews(database, eq(faqs.businessId, businessId), clock.now());
 }
 
 /** Call after a write, in its transaction, which the thrown error rolls back. */
@@ -67,18 +55,17 @@ async function assertWithinLimits(transaction: Transaction, businessId: string):
 
 /** Runs writeRow within the limits and publishes the change. If it returns no row, throws a 404. */
 export async function saveFaq(
-  dependencies: FaqDependencies,
+  { database, clock, events }: FaqDependencies,
   businessId: string,
   writeRow: (transaction: Transaction) => Promise<{ id: string }[]>,
 ): Promise<FaqView> {
-  const faq = await dependencies.database.transaction(async (transaction) => {
+  const faq = await database.transaction(async (transaction) => {
     const [row] = await writeRow(transaction);
     if (!row) throw createNotFoundError();
     await assertWithinLimits(transaction, businessId);
-    const views = await listFaqs({ ...dependencies, database: transaction }, businessId);
-    return getOnlyRow(views.filter(({ id }) => id === row.id));
+    return getOnlyRow(await loadFaqViews(transaction, eq(faqs.id, row.id), clock.now()));
   });
-  dependencies.events.publish({ type: 'resource.changed', businessId, resource: 'faqs' });
+  events.publish({ type: 'resource.changed', businessId, resource: 'faqs' });
   return faq;
 }
 

@@ -3,7 +3,7 @@ import { findUnverifiedContent } from './unverified-content.ts';
 
 type Case = [reply: string, source: string];
 
-describe('money amounts', () => {
+describe('prices and percentages', () => {
   it.for<Case>([
     ['It is €45.', 'Haircut: 45,00 €'],
     ['Das macht 45,00\u00a0€.', 'Haircut: €45'],
@@ -20,7 +20,18 @@ describe('money amounts', () => {
     ['From €45.', 'Colour: 45 - 60 €'],
     ['It is $45 - 30 minutes.', 'Haircut: $45'],
     ['It costs 45.', 'Haircut: 45'],
+    ['It is $45.', 'Haircut: 45'],
+    ['It is $45.', 'Haircut $45 120 min'],
+    ['Harganya Rp 1,5 juta.', 'Paket Rp 1.500.000'],
+    ['Это 5000 ₽.', 'Маникюр 5 тысяч рублей'],
+    ['Son 5 mil pesos.', 'Corte: $5.000'],
+    ['It is forty dollars.', 'A trim is Forty Dollars'],
+    ['Students get 10% off.', 'Studenten: 10 Prozent Rabatt'],
     ['We open at 9:30 and need 45 minutes.', ''],
+    ['It takes about 40 minutes, so until around 5:30.', ''],
+    ['Tuesday: 9-18. Wednesday: 09:00-18:00.', ''],
+    ['Two stylists take payment in euros.', ''],
+    ['Temos 2 livres.', ''],
   ])('accepts "%s" given "%s"', ([reply, source]) => {
     expect(findUnverifiedContent(reply, [source])).toEqual([]);
   });
@@ -40,6 +51,19 @@ describe('money amounts', () => {
     ['It is ＄９９.', '', '$99'],
     ['It costs 99.', 'Haircut: $45', '99'],
     ['The price is 99.', 'Haircut: $45', '99'],
+    ['It is 99 US dollars.', 'Haircut: $45', '$99'],
+    ['It is about 40', 'Haircut: $45', '40'],
+    ['It is around 40 for a trim.', 'Haircut: $45', '40'],
+    ['Haircut: 45\nPerm: 80', 'Haircut: $45', '80'],
+    ['It costs 45.', 'We open at 9:45.', '45'],
+    ['You get 20% off.', 'Fringe trim: $20', '20%'],
+    ['Size %20 indirim var.', '', '20%'],
+    ['It is forty dollars.', 'Haircut: $45', 'forty dollars'],
+    ['Take twenty percent off.', '', 'twenty percent'],
+    ['Son cuarenta y cinco euros.', '', 'cinco euros'],
+    ['Das macht fünfundvierzig Euro.', '', 'fünfundvierzig euro'],
+    ['Это пятьсот рублей.', '', 'пятьсот рублей'],
+    ['السعر أربعون دولار', '', 'أربعون دولار'],
   ])('rejects "%s" given "%s"', ([reply, source, unverified]) => {
     expect(findUnverifiedContent(reply, [source])).toEqual([unverified]);
   });
@@ -58,6 +82,7 @@ describe('links', () => {
     ['See example.com/pay', 'https://example.com/gifts'],
     ['See https://example.com.example.net', 'https://example.com'],
     ['See [our site](https://example.net)', 'https://example.com'],
+    ['See http://intranet/pay', 'https://example.com'],
     ['Write to refunds@example.com', 'hello@example.com'],
   ])('rejects "%s" given "%s"', ([reply, source]) => {
     expect(findUnverifiedContent(reply, [source])).toHaveLength(1);

@@ -1,8 +1,14 @@
 import { find as findLinkTokens } from 'linkifyjs';
 import { findAmounts, type Amount } from './amounts.ts';
+import { findSpelledOutAmounts } from './number-words.ts';
+
+/** Every link matches this and most replies do not, which saves running the tokenizer. */
+const LINK_CANDIDATE_PATTERN = /\.\S|:[^\s\d]|@/;
 
 /** Returns web and email addresses without the parts that do not change their destination. */
 function findLinks(text: string): string[] {
+  if (!LINK_CANDIDATE_PATTERN.test(text)) return [];
+
   return findLinkTokens(text).map(({ value }) =>
     value
       .replace(/^(https?:\/\/|mailto:)?(www\.)?/i, '')
@@ -12,30 +18,44 @@ function findLinks(text: string): string[] {
 }
 
 function matchesAmount(amount: Amount, knownAmount: Amount): boolean {
-  const hasMatchingCurrency =
-    amount.currencySymbol === undefined || amount.currencySymbol === knownAmount.currencySymbol;
-  return amount.value === knownAmount.value && hasMatchingCurrency;
+  if (amount.value !== knownAmount.value) return false;
+  if (amount.unitSymbol === undefined || amount.unitSymbol === knownAmount.unitSymbol) return true;
+
+  // A model adds the currency to a price that the owner wrote without one, as in "Haircut: 45".
+  return knownAmount.isPrice && knownAmount.unitSymbol === undefined && amount.unitSymbol !== '%';
+}
+
+function formatAmount({ value, unitSymbol = '' }: Amount): string {
+  return unitSymbol === '%' ? `${value}%` : `${unitSymbol}${value}`;
 }
 
 function findUnverifiedAmounts(reply: string, sourceTexts: string[]): string[] {
-  const amounts = findAmounts(reply).filter(({ isMoney }) => isMoney);
+  const amounts = findAmounts(reply).filter(({ isPrice }) => isPrice);
   if (amounts.length === 0) return [];
 
   const knownAmounts = sourceTexts.flatMap(findAmounts);
   return amounts
     .filter((amount) => !knownAmounts.some((knownAmount) => matchesAmount(amount, knownAmount)))
-    .map(({ currencySymbol = '', value }) => `${currencySymbol}${value}`);
+    .map(formatAmount);
 }
 
-function findUnverifiedLinks(reply: string, sourceTexts: string[]): string[] {
-  const links = findLinks(reply);
-  if (links.length === 0) return [];
+function findUnverifiedMatches(
+  reply: string,
+  sourceTexts: string[],
+  findMatches: (text: string) => string[],
+): string[] {
+  const matches = findMatches(reply);
+  if (matches.length === 0) return [];
 
-  const knownLinks = new Set(sourceTexts.flatMap(findLinks));
-  return links.filter((link) => !knownLinks.has(link));
+  const knownMatches = new Set(sourceTexts.flatMap(findMatches));
+  return matches.filter((match) => !knownMatches.has(match));
 }
 
-/** Returns the money amounts and links of reply that occur in none of sourceTexts. */
+/** Returns the prices, percentages and links of reply that occur in none of sourceTexts. */
 export function findUnverifiedContent(reply: string, sourceTexts: string[]): string[] {
-  return [...findUnverifiedAmounts(reply, sourceTexts), ...findUnverifiedLinks(reply, sourceTexts)];
+  return [
+    ...findUnverifiedAmounts(reply, sourceTexts),
+    ...findUnverifiedMatches(reply, sourceTexts, findSpelledOutAmounts),
+    ...findUnverifiedMatches(reply, sourceTexts, findLinks),
+  ];
 }

@@ -32,3 +32,8 @@ export const COMMON_WORDS: Record<ReplyLanguage, string> = {
   id: `halo selamat iya tidak terima makasih berapa kapan bisa
     harga harganya jadwal buka besok`,
 };
+
+/** Words that customers use in any language: interjections, time suffixes and treatment names. */
+export const LANGUAGE_NEUTRAL_WORDS = `ok okay okey ок k am pm h info
+  manicure pedicure mani pedi gel shellac balayage ombre keratin botox filler laser lifting peeling
+  microblading facial massage spa sauna detox pilates yoga zumba crossfit fitness`;

@@ -62,4 +62,24 @@ describe('resolveReplyLanguage', () => {
 
     expect(resolveReplyLanguage(history, null, ALL_LANGUAGES).language).toBe('es');
   });
+
+  it.for(['manicure', 'Balayage?', 'gel manicure'])(
+    'answers the treatment name "%s" in the default language',
+    (body) => {
+      expect(resolveForMessage(body, null).language).toBe('en');
+    },
+  );
+
+  it.for(['maria garcia lopez', 'Maria de la Cruz'])(
+    'keeps a language that is not stored yet after the name "%s"',
+    (body) => {
+      const history = buildHistory([
+        { sender: 'customer', body: 'Guten Tag' },
+        { sender: 'ai', body: 'Auf welchen Namen?' },
+        { sender: 'customer', body },
+      ]);
+
+      expect(resolveReplyLanguage(history, null, ALL_LANGUAGES).language).toBe('de');
+    },
+  );
 });

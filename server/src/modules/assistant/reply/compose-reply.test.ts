@@ -78,7 +78,7 @@ describe('model output', () => {
   });
 
   it('lists as sources only FAQs that exist', async () => {
-    model.enqueueOutput({ reply: 'It is $55.', faqIds: [PRICE_FAQ.id, 'invented-id'] });
+    model.enqueueOutput({ reply: 'It is $55.', faqIds: ['F1', 'F7'] });
 
     expect(await answerMessage('How much?')).toMatchObject({
       sources: { faqs: [{ id: PRICE_FAQ.id, question: PRICE_FAQ.question }] },
@@ -204,6 +204,28 @@ describe('prices and links', () => {
   );
 });
 
+describe('times without a calendar', () => {
+  it('hands off a reply that agrees to a time', async () => {
+    model.enqueueOutput({ reply: 'See you at 3 pm!' });
+    model.enqueueOutput({ reply: 'You are booked for 15:00.' });
+
+    expect(await answerMessage('Book me for 3 pm')).toEqual({
+      type: 'handoff',
+      reason: 'unverified_content',
+    });
+  });
+
+  it('accepts the saved opening hours', async () => {
+    const openingHours = [{ weekday: 1, startTime: '09:00', endTime: '18:00' }];
+    const knowledge = buildKnowledge({ business: { openingHours } });
+    model.enqueueOutput({ reply: 'From 9 am to 6 pm.' });
+
+    expect(await answerMessage('When are you open?', { knowledge })).toMatchObject({
+      text: 'From 9 am to 6 pm.',
+    });
+  });
+});
+
 describe('greeting', () => {
   const knowledge = buildKnowledge({ config: { greeting: 'Welcome to Juniper!' } });
 
@@ -223,8 +245,21 @@ describe('greeting', () => {
     ).toMatchObject({ text: 'Yes.' });
   });
 
-  it('is the standard one when the reply is not in the default language', async () => {
-    model.enqueueOutput({ reply: 'Ja.' });
+  it('is translated by the model for a reply in another language', async () => {
+    model.enqueueOutput({ reply: 'Ja.', translatedGreeting: 'Willkommen bei Juniper!' });
+
+    const outcome = await answerMessage('Haben Sie heute geöffnet?', { knowledge });
+
+    expect(model.requests[0]?.userPrompt).toContain('<greeting>"Welcome to Juniper!"</greeting>');
+    expect(outcome).toMatchObject({ text: 'Willkommen bei Juniper!\n\nJa.' });
+  });
+
+  it.for([
+    { defect: 'is empty', translatedGreeting: '' },
+    { defect: 'adds a discount', translatedGreeting: 'Willkommen! Heute 20% Rabatt.' },
+    { defect: 'has model markup', translatedGreeting: '<think>Hm' },
+  ])('is the standard one when the translation $defect', async ({ translatedGreeting }) => {
+    model.enqueueOutput({ reply: 'Ja.', translatedGreeting });
 
     expect(await answerMessage('Haben Sie heute geöffnet?', { knowledge })).toMatchObject({
       text: 'Hallo! Willkommen bei Juniper Hair Studio.\n\nJa.',

@@ -3,6 +3,7 @@ import type { Dependencies } from '../../../dependencies.ts';
 import { resolveBookingAction } from '../../booking/ai/resolve-booking-action.ts';
 import { containsKeyword, getHandoffKeywords } from '../guards/handoff-keywords.ts';
 import { getGreeting, prependGreeting } from './greeting.ts';
+import { findCitedFaqs } from './prompt-faqs.ts';
 import type { ReplyContext, ReplyOutcome } from './reply-types.ts';
 import { requestVerifiedOutput } from './verified-output.ts';
 
@@ -17,14 +18,14 @@ function hasHandoffKeyword({ knowledge, history }: ReplyContext): boolean {
 
 /** Returns the outcome of the rules that need no model, or null if none applies. */
 function applyFixedRules(context: ReplyContext): ReplyOutcome | null {
-  const { knowledge, history, language, task } = context;
+  const { history, task } = context;
   if (task === 'draft') return null;
 
   const unansweredMessages = history.filter(({ isUnanswered }) => isUnanswered);
   if (unansweredMessages.every(({ purpose }) => purpose === 'start_command')) {
     return {
       type: 'reply',
-      text: getGreeting(knowledge, language),
+      text: getGreeting(context),
       sources: { faqs: [], actions: [] },
     };
   }
@@ -40,25 +41,20 @@ async function requestOutcome(
   if (!output) return { type: 'handoff', reason: 'unverified_content' };
   if (output.isUncertain) return { type: 'handoff', reason: 'uncertain' };
 
-  const faqs = knowledge.faqs
-    .filter(({ id }) => output.faqIds.includes(id))
-    .map(({ id, question }) => ({ id, question }));
-  if (!output.action)
-    return {
-      type: 'reply',
-      text: prependGreeting(context, output.reply),
-      sources: { faqs, actions: [] },
-    };
+  const { reply, action, translatedGreeting } = output;
+  const faqs = findCitedFaqs(knowledge.faqs, output.faqIds);
+  if (!action) {
+    const text = prependGreeting(context, reply, translatedGreeting);
+    return { type: 'reply', text, sources: { faqs, actions: [] } };
+  }
   if (!booking) return { type: 'handoff', reason: 'booking_unavailable' };
 
-  const resolution = await resolveBookingAction(booking, output.action, {
-    language,
-    modelReply: output.reply,
-  });
-  if (resolution.type !== 'reply') return resolution;
+  const resolution = await resolveBookingAction(booking, action, { language, modelReply: reply });
+  if (resolution.type === 'handoff') return resolution;
+  if (resolution.type === 'action') return { ...resolution, faqs };
   return {
     type: 'reply',
-    text: prependGreeting(context, resolution.text),
+    text: prependGreeting(context, resolution.text, translatedGreeting),
     sources: { faqs, ...resolution.sources },
   };
 }

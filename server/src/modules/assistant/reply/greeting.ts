@@ -1,5 +1,5 @@
 import type { ReplyLanguage } from '../../../i18n/languages.ts';
-import type { AssistantKnowledge } from '../knowledge.ts';
+import { findUnverifiedContent } from '../guards/unverified-content.ts';
 import type { ReplyContext } from './reply-types.ts';
 
 const STANDARD_GREETINGS: Record<ReplyLanguage, (businessName: string) => string> = {
@@ -19,21 +19,31 @@ const STANDARD_GREETINGS: Record<ReplyLanguage, (businessName: string) => string
   id: (name) => `Halo! Selamat datang di ${name}.`,
 };
 
-/** The owner's greeting is written in the default language. Other languages get a standard one. */
+/**
+ * The owner's greeting is written in the default language. Another language gets the model's
+ * translatedGreeting, or a standard greeting if that is empty or adds a price or a link.
+ */
 export function getGreeting(
-  { business, config }: AssistantKnowledge,
-  language: ReplyLanguage,
+  { knowledge, language }: ReplyContext,
+  translatedGreeting = '',
 ): string {
-  const hasOwnGreeting = config.greeting !== '' && language === business.defaultLanguage;
-  return hasOwnGreeting ? config.greeting : STANDARD_GREETINGS[language](business.name);
+  const { business, config } = knowledge;
+  if (config.greeting !== '' && language === business.defaultLanguage) return config.greeting;
+
+  const isTranslationUsable =
+    translatedGreeting !== '' &&
+    findUnverifiedContent(translatedGreeting, [config.greeting]).length === 0;
+  return isTranslationUsable ? translatedGreeting : STANDARD_GREETINGS[language](business.name);
 }
 
 export function needsGreeting({ knowledge, isFirstReply }: ReplyContext): boolean {
   return isFirstReply && knowledge.config.greeting !== '';
 }
 
-export function prependGreeting(context: ReplyContext, text: string): string {
-  return needsGreeting(context)
-    ? `${getGreeting(context.knowledge, context.language)}\n\n${text}`
-    : text;
+export function prependGreeting(
+  context: ReplyContext,
+  text: string,
+  translatedGreeting: string,
+): string {
+  return needsGreeting(context) ? `${getGreeting(context, translatedGreeting)}\n\n${text}` : text;
 }

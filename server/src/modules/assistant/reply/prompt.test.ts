@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns';
 import { describe, expect } from 'vitest';
 import { parseReplyPrompt } from '../../../../dev/fakes/model/parse-prompt.ts';
 import { addFaq, HOURS_FAQ } from '../../../../test/assistant.ts';
@@ -63,8 +64,9 @@ describe('reply prompt', () => {
   });
 
   it('has the last 20 messages', async ({ server, chat }) => {
-    for (let index = 1; index <= 11; index++)
+    for (let index = 1; index <= 11; index++) {
       await captureModelRequest(server, chat, `Message ${index}`);
+    }
 
     const { conversation } = parseReplyPrompt(
       await captureModelRequest(server, chat, 'Message 12'),
@@ -76,6 +78,25 @@ describe('reply prompt', () => {
       text: 'Message 12',
       isUnanswered: true,
     });
+  });
+
+  it('gives the age of an old message', async ({ server, chat }) => {
+    await captureModelRequest(server, chat, 'Are you open today?');
+    server.clock.setTime(addDays(server.clock.now(), 3));
+
+    const request = await captureModelRequest(server, chat);
+
+    expect(request.userPrompt).toContain('"age":"3 days","text":"Are you open today?"');
+  });
+
+  it('truncates a long message once it has been answered', async ({ server, chat }) => {
+    const longText = 'a'.repeat(4000);
+    await captureModelRequest(server, chat, longText);
+
+    const { conversation } = parseReplyPrompt(await captureModelRequest(server, chat, longText));
+
+    expect(conversation.at(0)?.text).toHaveLength(1000);
+    expect(conversation.at(-1)?.text).toBe(longText);
   });
 
   it('has no staff notes or tags', async ({ server, channel }) => {

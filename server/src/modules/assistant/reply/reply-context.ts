@@ -3,11 +3,16 @@ import type { Dependencies } from '../../../dependencies.ts';
 import { loadBookingContext } from '../../booking/ai/booking-context.ts';
 import type { BookingContext } from '../../booking/ai/booking-types.ts';
 import { resolveReplyLanguage } from '../language/reply-language.ts';
+import { loadStaffTexts } from './history.ts';
 import type { ReplyContext, ReplyRequest } from './reply-types.ts';
 
-export type ReplyDependencies = Pick<Dependencies, 'clock' | 'languageModel' | 'logger'> &
+export type ReplyDependencies = Pick<
+  Dependencies,
+  'clock' | 'database' | 'languageModel' | 'logger'
+> &
   Parameters<typeof loadBookingContext>[0];
 
+/** Builds a context that needs no database. */
 export function buildReplyContext(
   request: ReplyRequest,
   booking: BookingContext | null,
@@ -24,6 +29,7 @@ export function buildReplyContext(
     task: 'reply',
     booking,
     now,
+    loadStaffTexts: () => Promise.resolve([]),
   };
 }
 
@@ -42,5 +48,9 @@ export async function loadReplyContext(
           sandboxOffer,
         })
       : null;
-  return buildReplyContext(request, booking, dependencies.clock.now());
+  const context = buildReplyContext(request, booking, dependencies.clock.now());
+
+  const { chatId } = request;
+  if (chatId === undefined) return context;
+  return { ...context, loadStaffTexts: () => loadStaffTexts(dependencies.database, chatId) };
 }

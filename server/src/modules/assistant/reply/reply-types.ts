@@ -8,6 +8,8 @@ import type { AssistantKnowledge } from '../knowledge.ts';
 export interface HistoryMessage extends Pick<Message, 'sender' | 'kind' | 'purpose' | 'body'> {
   /** True for a customer message that the reply must answer. */
   isUnanswered: boolean;
+  /** Absent in the Test sandbox. */
+  createdAt?: Date;
 }
 
 /** Staff notes and tags are omitted so that they cannot reach a prompt. */
@@ -24,6 +26,8 @@ export interface LanguageSelection {
 
 export interface ReplyRequest {
   knowledge: AssistantKnowledge;
+  /** Absent in the Test sandbox. */
+  chatId?: string;
   customer: ReplyCustomer;
   /** Oldest first. */
   history: HistoryMessage[];
@@ -39,9 +43,11 @@ export interface ReplyContext extends ReplyRequest, LanguageSelection {
   /** Null if the assistant may not book or no booking provider is connected. */
   booking: BookingContext | null;
   now: Date;
+  /** Loads what staff wrote in this chat, including messages that precede `history`. */
+  loadStaffTexts(): Promise<string[]>;
 }
 
 export type ReplyOutcome =
   | { type: 'reply'; text: string; sources: MessageSources }
   | { type: 'handoff'; reason: HandoffReason }
-  | { type: 'action'; action: ApprovedBookingAction };
+  | { type: 'action'; action: ApprovedBookingAction; faqs: MessageSources['faqs'] };

@@ -1,4 +1,6 @@
-import { getWeekday, toLocalDate, toLocalTime, WEEKDAY_NAMES } from '../../../zoned-time.ts';
+import { formatDistanceStrict } from 'date-fns';
+import { millisecondsInHour } from 'date-fns/constants';
+import { getWeekday, toLocalDateTime, WEEKDAY_NAMES } from '../../../zoned-time.ts';
 import { describeBookingContext } from '../../booking/ai/booking-prompt.ts';
 import { describeLanguage } from '../language/describe-language.ts';
 import { formatDataSection } from '../prompt-section.ts';
@@ -11,38 +13,52 @@ const TASK_INSTRUCTIONS: Record<ReplyContext['task'], string> = {
     'Write the next message as a draft that a staff member will edit and send under their own name. Always fill in reply, even if you set isUncertain, and put a short [placeholder] where a fact is missing. The only action available is find_slots.',
 };
 
-const GREETING_INSTRUCTIONS =
-  'A greeting is added before your reply, so do not greet the customer.';
+/** Without this limit, a few long messages would overflow the model's context in every later turn. */
+const MAX_ANSWERED_MESSAGE_LENGTH = 1000;
 
 function describeTime(now: Date, timezone: string): object {
-  const date = toLocalDate(now, timezone);
-  return {
-    date,
-    weekday: WEEKDAY_NAMES[getWeekday(date)],
-    time: toLocalTime(now, timezone),
-    timezone,
-  };
+  const { date, time } = toLocalDateTime(now, timezone);
+  return { date, weekday: WEEKDAY_NAMES[getWeekday(date)], time, timezone };
 }
 
-function describeMessage({ sender, kind, body, isUnanswered }: HistoryMessage): object {
+/** The age tells the model that "closed today" in an old message is not about today. */
+function describeMessage(message: HistoryMessage, now: Date): object {
+  const { sender, kind, body, isUnanswered, createdAt = now } = message;
+  const isRecent = now.getTime() - createdAt.getTime() < millisecondsInHour;
   return {
     sender,
-    text: body,
+    ...(!isRecent && { age: formatDistanceStrict(createdAt, now) }),
+    text: isUnanswered ? body : body.slice(0, MAX_ANSWERED_MESSAGE_LENGTH),
     ...(kind !== 'text' && { unreadableAttachment: kind }),
     ...(isUnanswered && { isUnanswered }),
   };
 }
 
+function listGreetingSections(context: ReplyContext): string[] {
+  if (!needsGreeting(context)) return [];
+
+  const { business, config } = context.knowledge;
+  const instruction = 'A greeting is added before your reply, so do not greet the customer in it.';
+  if (context.language === business.defaultLanguage) return [instruction];
+  return [
+    formatDataSection('greeting', config.greeting),
+    `${instruction} Translate the greeting section into the reply language as translatedGreeting.`,
+  ];
+}
+
 export function buildUserPrompt(context: ReplyContext): string {
-  const { knowledge, customer, history, booking, language, now, task } = context;
+  const { knowledge, customer, history, booking, now, task } = context;
+  const conversation = history.map((message) => describeMessage(message, now));
+  const language = describeLanguage(context.language);
   return [
     formatDataSection('customer', { name: customer.name, hasPhone: customer.phone !== null }),
-    formatDataSection('conversation', history.map(describeMessage)),
     formatDataSection('now', describeTime(now, knowledge.business.timezone)),
     ...(booking ? [`<booking>\n${describeBookingContext(booking)}\n</booking>`] : []),
-    formatDataSection('reply_language', describeLanguage(language)),
-    TASK_INSTRUCTIONS[task],
-    ...(needsGreeting(context) ? [GREETING_INSTRUCTIONS] : []),
+    // A small model attends most to the end of the prompt, so the question and the task come last.
+    formatDataSection('conversation', conversation),
+    formatDataSection('reply_language', language),
+    ...listGreetingSections(context),
+    `${TASK_INSTRUCTIONS[task]} Write in ${language.name}, whatever the language of the sources.`,
   ].join('\n\n');
 }
 
@@ -51,6 +67,6 @@ export function appendCorrection(userPrompt: string, unverifiedContent: string[]
   return [
     userPrompt,
     formatDataSection('rejected', unverifiedContent),
-    'Your previous reply was rejected because these amounts, links or times are in none of your sources. Write it again, quoting only what the sources give and leaving free times and bookings to an action, or set isUncertain to true.',
+    'Your previous reply was rejected because these amounts, links or times are in none of your sources. Write it again without them, quoting only what the sources give and writing amounts in digits, or set isUncertain to true. Only an action can offer or book a time.',
   ].join('\n\n');
 }

@@ -18,7 +18,8 @@ function listSourceTexts({
   history,
   booking,
 }: ReplyContext): string[] {
-  const servicePrices = (booking?.services ?? []).flatMap(({ price }) => price ?? []);
+  const services = booking?.services ?? [];
+  const servicePrices = services.flatMap(({ price }) => price ?? []);
   return [
     business.name,
     business.address ?? '',
@@ -26,21 +27,45 @@ function listSourceTexts({
     config.instructions,
     ...faqs.flatMap(({ question, answer }) => [question, answer]),
     ...history.filter(({ sender }) => sender === 'staff').map(({ body }) => body),
-    ...servicePrices.map((price) => `${price} ${business.currency ?? ''}`),
+    ...services.map(({ name }) => name),
+    ...servicePrices.map((price) => `price ${price} ${business.currency ?? ''}`),
   ];
 }
 
-function listUnverifiedContent(context: ReplyContext, output: ReplyOutput): string[] {
-  const { reply, action, isUncertain } = output;
+/** The chat's older staff messages are loaded only if the reply fails the check without them. */
+async function listUnverifiedPricesAndLinks(
+  context: ReplyContext,
+  reply: string,
+  texts: string[],
+): Promise<string[]> {
+  if (findUnverifiedContent(reply, texts).length === 0) return [];
+  return findUnverifiedContent(reply, [...texts, ...(await context.loadStaffTexts())]);
+}
+
+/** This applies without a calendar too, where "See you at 3 pm" would be a false booking. */
+function listUnverifiedTimes(context: ReplyContext, reply: string, texts: string[]): string[] {
+  const { business } = context.knowledge;
+  return findUnverifiedTimes(reply, {
+    texts,
+    openingHours: business.openingHours,
+    booking: context.booking ?? { business, upcomingVisits: [] },
+  });
+}
+
+async function listUnverifiedContent(
+  context: ReplyContext,
+  { reply, action, isUncertain }: ReplyOutput,
+): Promise<string[]> {
   // The text of an uncertain output is discarded, so it needs no check.
   if (isUncertain) return [];
 
-  const { booking } = context;
-  const { openingHours } = context.knowledge.business;
   const texts = listSourceTexts(context);
-  const times =
-    booking && !action ? findUnverifiedTimes(reply, { texts, openingHours, booking }) : [];
-  return [...findUnverifiedContent(reply, texts), ...times];
+  // Staff may agree to any time in a draft, and the booking module checks the text of an action.
+  const shouldCheckTimes = context.task === 'reply' && action === null;
+  return [
+    ...(await listUnverifiedPricesAndLinks(context, reply, texts)),
+    ...(shouldCheckTimes ? listUnverifiedTimes(context, reply, texts) : []),
+  ];
 }
 
 /** Staff review a draft, so an uncertain one is kept. It may look up slots, but changes no visit. */
@@ -65,7 +90,7 @@ async function requestOutput(
   };
   const modelOutput = await requestStructuredOutput(languageModel, request, replyOutputSchema);
   const output = context.task === 'draft' ? toDraftOutput(modelOutput) : modelOutput;
-  return { output, unverifiedContent: listUnverifiedContent(context, output) };
+  return { output, unverifiedContent: await listUnverifiedContent(context, output) };
 }
 
 /**

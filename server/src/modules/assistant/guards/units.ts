@@ -1,8 +1,8 @@
-/** Currency names and abbreviations in the reply languages, with their inflected forms. */
+/** Unit names and abbreviations in the reply languages, with their inflected forms. */
 const NAME_PATTERN_BY_SYMBOL = Object.entries({
   $: /^(d[oó]l{1,2}ar.*|bucks?|pesos?|дол{1,2}ар.*|دولار.*|דולר.*|usd)$/iu,
   '€': /^(euros?|eur|avro|[еє]вро|еуро|يورو|יורו|אירו)$/iu,
-  '£': /^(pounds?|quid|libras?|livres?|pfund|sterlin[ae]?|фунт.*|جنيه.*|gbp)$/iu,
+  '£': /^(pounds?|quid|libras?|pfund|sterlin[ae]?|фунт.*|جنيه.*|gbp)$/iu,
   R$: /^(reais|reales|brl)$/iu,
   '₺': /^(tl|lira.*)$/iu,
   zł: /^(z[lł]|z[lł]ot[yei].*|pln)$/iu,
@@ -16,9 +16,10 @@ const NAME_PATTERN_BY_SYMBOL = Object.entries({
   CHF: /^(chf|francs?|franken|franchi)$/iu,
   AED: /^(aed|dirhams?|درهم.*|دراهم)$/iu,
   SAR: /^(riyals?|ريال.*)$/iu,
+  '%': /^(percent|prozent|procent|persen|процент.*|відсот.*|пайыз|بالما?ئة|אחוז.*)$/iu,
 });
 
-const SYMBOL_PATTERN = /R\$|\p{Sc}/u;
+const SYMBOL_PATTERN = /R\$|[\p{Sc}%]/u;
 
 function getNarrowSymbol(currency: string): string {
   const format = new Intl.NumberFormat('en', {
@@ -35,10 +36,10 @@ const SYMBOL_BY_CODE = new Map(
 );
 
 /**
- * Maps a currency's symbol, ISO 4217 code or name to its symbol, and any other token to undefined.
- * Currencies that share a symbol, such as the dollars and pesos, are not distinguished.
+ * Maps a currency's symbol, ISO 4217 code or name to its symbol, "percent" to "%", and any other
+ * token to undefined. Currencies that share a symbol are not distinguished.
  */
-export function findCurrencySymbol(token: string): string | undefined {
+export function findUnitSymbol(token: string): string | undefined {
   return (
     SYMBOL_PATTERN.exec(token)?.[0] ??
     SYMBOL_BY_CODE.get(token) ??
