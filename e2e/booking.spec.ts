@@ -78,6 +78,19 @@ test('booking a new customer without a chat offers a call', async ({ page, openA
   await expect(page.getByTestId('agenda-visit')).toContainText('Mia Weber');
 });
 
+test('a customer who was picked by mistake can be replaced', async ({ page, openApp }) => {
+  const { account, addCustomer } = await createCalendar();
+  await addCustomer('Mia Weber');
+  await addCustomer('Tom Becker');
+  await openApp(account, '/booking');
+  await page.getByText('Mia Weber').click();
+
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await page.getByText('Tom Becker').click();
+
+  await expect(page.getByRole('heading', { name: 'Book for Tom' })).toBeVisible();
+});
+
 test('a slot that was taken meanwhile is explained and no longer offered', async ({
   page,
   openApp,

@@ -49,6 +49,7 @@ export function stubCalendar(overrides: Partial<BookingSettings> = {}): void {
     ...overrides,
   };
   fakeServer.stubResponse('GET /booking/settings', settings);
+  stubList('/integrations', []);
   stubList('/services', [HAIRCUT]);
   stubList('/specialists', [NORA]);
   stubList('/time-off', []);

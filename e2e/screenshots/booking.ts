@@ -1,9 +1,14 @@
+import { deleteService } from '../../src/api/generated';
 import {
   captureScreen,
+  connectTelegramBot,
   createAccount,
   defineScene,
   expect,
+  failRequests,
   getChatByName,
+  sendCustomerMessage,
+  setOffline,
   signInAs,
   stallRequests,
 } from '../support';
@@ -61,11 +66,49 @@ defineScene('booking/saving', async ({ page, openApp, t }) => {
   await confirmButton.click();
 });
 
-defineScene('booking/move', async ({ page, openApp }) => {
-  const { account, addCustomer, bookVisit } = await createCalendar();
-  const visit = await bookVisit(await addCustomer('Sofia Alvarez'), '11:00');
+defineScene('booking/service-removed', async ({ page, openApp, t }) => {
+  const { account, bookVisit } = await createCalendar();
+  const { id: channelId } = await connectTelegramBot(account);
+  await sendCustomerMessage({ channelId, name: 'Sofia Alvarez' }, 'Hello');
+  const { customer } = await getChatByName(account, 'Sofia Alvarez');
+  const visit = await bookVisit(customer.id, '11:00');
   await openApp(account, `/booking?visitId=${visit.id}`);
   await page.getByTestId('slot').first().click();
+  await captureScreen(page, 'booking/move');
+
+  await stallRequests(page, '/slots');
+  await page.getByRole('radio', { name: 'Ines' }).click();
+  await captureScreen(page, 'booking/slots-loading');
+
+  await failRequests(page, '/slots');
+  await page.getByRole('radio', { name: t('booking:form.anyone') }).click();
+  await expect(page.getByText(t('ui:errorTitle'))).toBeVisible();
+  await captureScreen(page, 'booking/slots-error');
+
+  await setOffline(page, true);
+  await expect(page.getByText(t('ui:offline.message'))).toBeVisible();
+  await captureScreen(page, 'booking/offline');
+
+  await deleteService({ client: account.client, path: { id: visit.serviceId } });
+  await setOffline(page, false);
+  await expect(page.getByText(t('booking:form.serviceRemovedTitle'))).toBeVisible();
+});
+
+defineScene('booking/calendar-disconnected', async ({ page, openApp, t }) => {
+  await openApp((await createCalendar()).account, '/integrations');
+  const card = page.getByTestId('provider-card-built_in_calendar');
+  const disconnectLabel = t('integrations:actions.disconnect');
+  await card.getByRole('button').click();
+  await page.getByText(disconnectLabel, { exact: true }).click();
+  const confirmButton = page
+    .getByTestId('confirm-dialog')
+    .getByRole('button', { name: disconnectLabel });
+  await expect(confirmButton).toBeVisible();
+  await captureScreen(page, 'booking/disconnect');
+
+  await confirmButton.click();
+  await card.getByText(t('integrations:actions.connect'), { exact: true }).click();
+  await expect(page.getByText(t('booking:calendar.disconnectedTitle'))).toBeVisible();
 });
 
 defineScene('booking/visits-empty', async ({ page, openApp, t }) => {

@@ -22,6 +22,13 @@ defineScene('today/offline', async ({ page, openApp, t }) => {
   await captureScreen(page, 'today/day');
 
   await page.getByRole('button', { name: t('today:statistics.title') }).click();
+  await page.getByRole('button', { name: t('today:specialistFilter') }).click();
+  const specialistOption = page.getByRole('dialog').getByText('Nora');
+  await expect(specialistOption).toBeInViewport();
+  await captureScreen(page, 'today/specialist-filter');
+
+  await specialistOption.click();
+  await expect(specialistOption).toBeHidden();
   await setOffline(page, true);
   await expect(page.getByText(t('ui:offline.banner')).last()).toBeVisible();
 });
@@ -46,6 +53,10 @@ defineScene('today/cancelled-unreachable', async ({ page, openApp, t }) => {
   await expect(page.getByText(t('booking:visit.noReminder')).first()).toBeVisible();
   await captureScreen(page, 'today/blocked-time-and-reminders');
 
+  await page.getByRole('button', { name: /Colour training/ }).click();
+  await captureScreen(page, 'today/unblock');
+
+  await page.getByRole('button', { name: t('common:actions.cancel'), exact: true }).click();
   await page.getByTestId('agenda-visit').first().click();
   const cancelButton = page.getByRole('button', { name: t('booking:visit.cancel') });
   await expect(cancelButton).toBeInViewport();
@@ -78,7 +89,13 @@ test('today/unmarked', async ({ page, openApp, t }) => {
   await expect(page.getByText(t('today:empty.title'))).toBeVisible();
   await captureScreen(page, 'today/empty-day');
 
-  await page.getByRole('button', { name: t('today:unmarked.review') }).click();
+  await page.getByRole('button', { name: t('today:add') }).click();
+  await expect(page.getByText(t('today:blockTime'))).toBeInViewport();
+  await captureScreen(page, 'today/add-menu');
+
+  await page.getByText(t('today:blockTime')).click();
+  await page.getByRole('button', { name: t('ui:close'), exact: true }).click();
+  await page.getByRole('button', { name: t('today:unmarked.title', { count: 2 }) }).click();
   await expect(page.getByTestId('visit-row').last()).toBeInViewport();
   await captureScreen(page, 'today/unmarked');
 });
@@ -97,7 +114,8 @@ defineScene('today/loading', async ({ page, openApp }) => {
 defineScene('today/error', async ({ page, openApp, t }) => {
   await failRequests(page, '/(statistics|visits|visits/unmarked)');
   await openApp(await signInAs('owner'), '/today');
-  await expect(page.getByText(t('ui:errorTitle'))).toHaveCount(2);
+  await expect(page.getByText(t('today:statistics.loadFailed'))).toBeVisible();
+  await expect(page.getByText(t('ui:errorTitle'))).toBeVisible();
 });
 
 test.describe('while the booking system is down', () => {

@@ -5,8 +5,9 @@ import type { Visit } from '../../api/generated';
 import { useBusinessFormatters } from '../../hooks/booking/useBusinessTime';
 import { useVisitChangeFeedback } from '../../hooks/booking/useVisitChangeFeedback';
 import { useCancelVisit } from '../../hooks/booking/useVisitMutations';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { getFirstName } from '../../utils/getFirstName';
-import { Button, Sheet, showErrorToast, SwitchRow } from '../ui';
+import { Button, FieldMessage, Sheet, showErrorToast, SwitchRow } from '../ui';
 
 interface CancelVisitSheetProps {
   visit: Visit;
@@ -21,6 +22,7 @@ export function CancelVisitSheet({
 }: CancelVisitSheetProps): ReactElement {
   const { t } = useTranslation('booking');
   const { formatDateTime } = useBusinessFormatters();
+  const isOnline = useIsOnline();
   const [notifyCustomer, setNotifyCustomer] = useState(true);
   const mutation = useCancelVisit(visit.id);
   const showFeedback = useVisitChangeFeedback(onNavigate);
@@ -49,10 +51,12 @@ export function CancelVisitSheet({
           onValueChange={setNotifyCustomer}
         />
       )}
+      {!isOnline && <FieldMessage tone="muted" message={t('visit.offline')} />}
       <Button
         variant="danger"
         label={t('visit.cancel')}
         isLoading={mutation.isPending}
+        disabled={!isOnline}
         onPress={cancelVisit}
         className="mt-1"
       />

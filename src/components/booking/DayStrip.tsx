@@ -88,8 +88,9 @@ export function DayStrip({
 
   useEffect(() => {
     const visibleIndex = selectedIndex - firstVisibleIndexRef.current;
-    if (visibleIndex < 0 || visibleIndex >= visibleCount)
+    if (visibleIndex < 0 || visibleIndex >= visibleCount) {
       listRef.current?.scrollToIndex({ index: selectedIndex, animated: false });
+    }
   }, [selectedIndex, visibleCount]);
 
   function selectDate(date: string): void {

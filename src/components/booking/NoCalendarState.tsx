@@ -10,7 +10,7 @@ export function NoCalendarState({ isCompact }: { isCompact?: boolean }): ReactEl
   const navigation = useNavigation();
   const isOwner = useIsOwner();
 
-  if (!isOwner)
+  if (!isOwner) {
     return (
       <EmptyState
         isCompact={isCompact}
@@ -19,6 +19,7 @@ export function NoCalendarState({ isCompact }: { isCompact?: boolean }): ReactEl
         message={t('noCalendar.staffMessage')}
       />
     );
+  }
   return (
     <EmptyState
       isCompact={isCompact}

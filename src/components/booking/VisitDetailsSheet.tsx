@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Visit } from '../../api/generated';
+import { useLatestVisit } from '../../hooks/booking/useVisits';
 import { formatPhone } from '../../utils/formatPhone';
 import { Avatar, Button, Icon, Sheet, Text, Touchable } from '../ui';
 import { CancelVisitSheet } from './CancelVisitSheet';
@@ -50,12 +51,13 @@ interface VisitDetailsSheetProps {
 
 /** A visit with everything that a member can do to it. It is open while it is mounted. */
 export function VisitDetailsSheet({
-  visit,
+  visit: listedVisit,
   onClose,
   onNavigate,
 }: VisitDetailsSheetProps): ReactElement {
   const { t } = useTranslation('booking');
   const navigation = useNavigation();
+  const visit = useLatestVisit(listedVisit);
   const [isCancelling, setIsCancelling] = useState(false);
   const { chatId, customer } = visit;
   const { phone } = customer;
@@ -66,8 +68,9 @@ export function VisitDetailsSheet({
     navigate();
   }
 
-  if (isCancelling)
+  if (isCancelling) {
     return <CancelVisitSheet visit={visit} onClose={onClose} onNavigate={onNavigate} />;
+  }
 
   return (
     <Sheet isOpen onClose={onClose} accessibilityLabel={customer.name}>

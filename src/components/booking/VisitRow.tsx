@@ -39,7 +39,7 @@ export function VisitRow({ visit, title, onPress }: VisitRowProps): ReactElement
           {title}
         </Text>
         <Text variant="caption" tone="muted" numberOfLines={2}>
-          {isCurrentYear ? details : `${details} · ${year}`}
+          {isCurrentYear ? details : `${year} · ${details}`}
         </Text>
       </View>
       <VisitStatusBadge status={visit.status} />

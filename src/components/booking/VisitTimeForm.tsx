@@ -14,6 +14,7 @@ import { isDateInRange } from '../../utils/calendarDates';
 import { getServiceSpecialists } from '../../utils/catalog';
 import { triggerHaptic } from '../../utils/haptics';
 import { Section, SectionLabel, showErrorToast } from '../ui';
+import { BookingError } from './BookingError';
 import { BookingFooter } from './BookingFooter';
 import { DayStrip } from './DayStrip';
 import { MonthPickerButton } from './MonthPickerButton';
@@ -65,17 +66,24 @@ export function VisitTimeForm({
   );
   const dateProps = { range, workingWeekdays, value: date, onChange: selectDate };
 
+  function clearSelection(): void {
+    setSelection(null);
+    mutation.reset();
+  }
+
   function selectDate(newDate: string): void {
     onChangeDate(newDate);
-    setSelection(null);
+    clearSelection();
   }
 
   function selectSpecialist(newSpecialistId: string | null): void {
     setSpecialistId(newSpecialistId);
-    setSelection(null);
+    clearSelection();
   }
 
   function selectSlot(slot: Slot): void {
+    // After a timeout that hid a success, the same time can be listed with another specialist.
+    if (slot.startsAt === selection?.startsAt) return;
     triggerHaptic('selection');
     setSelection({ ...slot, idempotencyKey: randomUUID() });
     mutation.reset();
@@ -136,22 +144,21 @@ export function VisitTimeForm({
           onChangeDate={selectDate}
         />
       </ScrollView>
-      <BookingFooter
-        selection={
-          selection && slotSpecialist
-            ? { startsAt: selection.startsAt, specialistName: slotSpecialist.name }
-            : null
-        }
-        price={service.price}
-        customerName={customer.name}
-        hasChat={hasChat}
-        notifyCustomer={notifyCustomer}
-        onChangeNotifyCustomer={setNotifyCustomer}
-        error={mutation.error}
-        confirmLabel={movedVisit ? t('form.confirmMove') : t('form.confirm')}
-        isSaving={mutation.isPending}
-        onConfirm={saveVisit}
-      />
+      {mutation.error && <BookingError error={mutation.error} />}
+      {selection && slotSpecialist && (
+        <BookingFooter
+          startsAt={selection.startsAt}
+          specialistName={slotSpecialist.name}
+          price={service.price}
+          customerName={customer.name}
+          hasChat={hasChat}
+          notifyCustomer={notifyCustomer}
+          onChangeNotifyCustomer={setNotifyCustomer}
+          confirmLabel={movedVisit ? t('form.confirmMove') : t('form.confirm')}
+          isSaving={mutation.isPending}
+          onConfirm={saveVisit}
+        />
+      )}
     </>
   );
 }

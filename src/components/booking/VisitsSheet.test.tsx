@@ -1,14 +1,18 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { fakeServer, renderScreen } from '../../../test';
+import { fakeServer, renderScreen, setOnline } from '../../../test';
 import { createVisit, stubList } from '../../../test/booking';
+import type { RenderedApp } from '../../../test/render';
 import type { Visit } from '../../api/generated';
 import { VisitsSheet } from './VisitsSheet';
 
-async function openVisit(visit: Visit): Promise<void> {
+async function openVisit(visit: Visit): Promise<RenderedApp> {
   stubList('/customers/:id/visits', [visit]);
-  await renderScreen(<VisitsSheet customer={visit.customer} isOpen onClose={jest.fn()} />);
+  const app = await renderScreen(
+    <VisitsSheet customer={visit.customer} isOpen onClose={jest.fn()} />,
+  );
   await userEvent.press(await screen.findByTestId('visit-row'));
+  return app;
 }
 
 it('shows the new status after a visit is marked', async () => {
@@ -42,4 +46,23 @@ it('cannot move a visit whose calendar is disconnected', async () => {
 
   expect(await screen.findByText(/calendar is disconnected/)).toBeOnTheScreen();
   expect(screen.queryByText('Move to another time')).toBeNull();
+});
+
+it('shows that an open visit was cancelled elsewhere', async () => {
+  const { emitServerEvent } = await openVisit(createVisit());
+  await screen.findByText('Move to another time');
+
+  fakeServer.stubResponse('GET /visits/:id', createVisit({ status: 'cancelled' }));
+  emitServerEvent({ type: 'resource.changed', resource: 'visits' });
+
+  expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+});
+
+it('cannot confirm a cancellation while offline', async () => {
+  await openVisit(createVisit());
+  await userEvent.press(await screen.findByText('Cancel visit'));
+
+  setOnline(false);
+
+  await waitFor(() => expect(screen.getByLabelText('Cancel visit')).toBeDisabled());
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,11 +8,9 @@ import { useCustomerVisits } from '../../hooks/booking/useVisits';
 import { useNow } from '../../hooks/useNow';
 import { getFirstName } from '../../utils/getFirstName';
 import { splitVisits } from '../../utils/visitRules';
-import { Button, EmptyState, QueryContent, Section, Sheet, SkeletonList } from '../ui';
-import { VisitDetailsSheet } from './VisitDetailsSheet';
-import { VisitRow } from './VisitRow';
-
-const PAST_VISIT_PAGE_SIZE = 20;
+import { Button, EmptyState, QueryContent, Section, SkeletonList } from '../ui';
+import { VisitList } from './VisitList';
+import { VisitListSheet } from './VisitListSheet';
 
 type CustomerReference = Pick<Visit['customer'], 'id' | 'name'>;
 
@@ -26,14 +24,7 @@ function VisitSection({ label, visits, onSelect }: VisitSectionProps): ReactElem
   if (visits.length === 0) return null;
   return (
     <Section label={label} className="gap-3.5">
-      {visits.map((visit) => (
-        <VisitRow
-          key={visit.id}
-          visit={visit}
-          title={visit.serviceName}
-          onPress={() => onSelect(visit)}
-        />
-      ))}
+      <VisitList visits={visits} getTitle={({ serviceName }) => serviceName} onSelect={onSelect} />
     </Section>
   );
 }
@@ -48,7 +39,6 @@ function CustomerVisits({
   const { t } = useTranslation('booking');
   const now = useNow();
   const query = useCustomerVisits(customer.id);
-  const [pastVisitLimit, setPastVisitLimit] = useState(PAST_VISIT_PAGE_SIZE);
 
   function renderVisits(visits: Visit[]): ReactElement {
     if (visits.length === 0) {
@@ -66,19 +56,7 @@ function CustomerVisits({
     return (
       <View className="gap-5">
         <VisitSection label={t('visits.upcoming')} visits={upcoming} onSelect={onSelect} />
-        <VisitSection
-          label={t('visits.past')}
-          visits={past.slice(0, pastVisitLimit)}
-          onSelect={onSelect}
-        />
-        {past.length > pastVisitLimit && (
-          <Button
-            variant="link"
-            size="small"
-            label={t('visits.showMore')}
-            onPress={() => setPastVisitLimit(pastVisitLimit + PAST_VISIT_PAGE_SIZE)}
-          />
-        )}
+        <VisitSection label={t('visits.past')} visits={past} onSelect={onSelect} />
       </View>
     );
   }
@@ -103,30 +81,20 @@ interface VisitsSheetProps {
 export function VisitsSheet({ customer, isOpen, onClose }: VisitsSheetProps): ReactElement {
   const { t } = useTranslation('booking');
   const navigation = useNavigation();
-  const [selectedVisit, setSelectedVisit] = useState<Visit | null>(null);
 
   function openBooking(): void {
     onClose();
     navigation.navigate('Booking', { customerId: customer.id });
   }
 
-  if (isOpen && selectedVisit)
-    return (
-      <VisitDetailsSheet
-        visit={selectedVisit}
-        onClose={() => setSelectedVisit(null)}
-        onNavigate={onClose}
-      />
-    );
-
   return (
-    <Sheet
+    <VisitListSheet
       isOpen={isOpen}
       onClose={onClose}
       title={t('visits.title', { name: getFirstName(customer.name) })}
       footer={<Button icon="add" label={t('visits.book')} onPress={openBooking} />}
     >
-      <CustomerVisits customer={customer} onSelect={setSelectedVisit} />
-    </Sheet>
+      {(openVisit) => <CustomerVisits customer={customer} onSelect={openVisit} />}
+    </VisitListSheet>
   );
 }

@@ -23,8 +23,9 @@ export function AddButton({
     navigation.navigate('Booking', { date });
   }
 
-  if (provider !== 'built_in_calendar')
+  if (provider !== 'built_in_calendar') {
     return <IconButton icon="add" accessibilityLabel={t('bookVisit')} onPress={openBooking} />;
+  }
 
   const actions: MenuAction[] = [
     { label: t('bookVisit'), icon: 'calendar-outline', onPress: openBooking },
@@ -34,12 +35,13 @@ export function AddButton({
       onPress: () => navigation.navigate('BlockTime', { date }),
     },
   ];
-  if (isOwner)
+  if (isOwner) {
     actions.push({
       label: t('calendarSettings'),
       icon: 'options-outline',
       onPress: () => navigation.navigate('CalendarSetup'),
     });
+  }
   return (
     <IconButton
       icon="add"

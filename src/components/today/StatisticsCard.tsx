@@ -6,7 +6,7 @@ import type { Statistics } from '../../api/generated';
 import { useStatistics } from '../../hooks/today/useStatistics';
 import { useFormatters } from '../../hooks/useFormatters';
 import { updatePreferences, usePreferencesStore } from '../../stores/preferencesStore';
-import { Card, Icon, QueryContent, Skeleton, SkeletonGroup, Text, Touchable } from '../ui';
+import { Button, Card, Icon, Skeleton, SkeletonGroup, Text, Touchable } from '../ui';
 import { StatisticsChart } from './StatisticsChart';
 
 function Metric({ value, label }: { value: string; label: string }): ReactElement {
@@ -74,9 +74,25 @@ function StatisticsContent({
   );
 }
 
+/** A failure takes one line, so that it does not push the day's visits off the screen. */
+function StatisticsBody(): ReactElement {
+  const { t } = useTranslation(['today', 'common']);
+  const { data: statistics, isLoading, refetch } = useStatistics();
+
+  if (statistics) return <StatisticsContent {...statistics} />;
+  if (isLoading) return <StatisticsSkeleton />;
+  return (
+    <View className="flex-row items-center gap-3">
+      <Text variant="secondary" tone="muted" className="flex-1">
+        {t('statistics.loadFailed')}
+      </Text>
+      <Button variant="link" size="small" label={t('common:actions.retry')} onPress={refetch} />
+    </View>
+  );
+}
+
 export function StatisticsCard(): ReactElement {
   const { t } = useTranslation('today');
-  const query = useStatistics();
   const isExpanded = usePreferencesStore((preferences) => preferences.isStatisticsExpanded);
 
   return (
@@ -93,9 +109,7 @@ export function StatisticsCard(): ReactElement {
       </Touchable>
       {isExpanded && (
         <View className="pb-3.5">
-          <QueryContent query={query} isCompact skeleton={<StatisticsSkeleton />}>
-            {(statistics) => <StatisticsContent {...statistics} />}
-          </QueryContent>
+          <StatisticsBody />
         </View>
       )}
     </Card>

@@ -7,9 +7,9 @@ import { useCompleteVisits } from '../../hooks/booking/useVisitMutations';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getFirstName } from '../../utils/getFirstName';
 import { triggerHaptic } from '../../utils/haptics';
-import { VisitDetailsSheet } from '../booking/VisitDetailsSheet';
-import { VisitRow } from '../booking/VisitRow';
-import { Button, Card, Sheet, showErrorToast, showToast, Text } from '../ui';
+import { VisitList } from '../booking/VisitList';
+import { VisitListSheet } from '../booking/VisitListSheet';
+import { Button, Card, Icon, showErrorToast, showToast, Text, Touchable } from '../ui';
 
 /** Ended visits that are neither completed nor no-shows. */
 export function UnmarkedVisitsCard({ visits }: { visits: Visit[] }): ReactElement {
@@ -17,7 +17,6 @@ export function UnmarkedVisitsCard({ visits }: { visits: Visit[] }): ReactElemen
   const isOnline = useIsOnline();
   const mutation = useCompleteVisits();
   const [isReviewing, setIsReviewing] = useState(false);
-  const [selectedVisit, setSelectedVisit] = useState<Visit | null>(null);
   const count = visits.length;
   const title = t('unmarked.title', { count });
 
@@ -41,46 +40,35 @@ export function UnmarkedVisitsCard({ visits }: { visits: Visit[] }): ReactElemen
 
   return (
     <>
-      <Card variant="success" className="gap-2.5">
-        <View>
-          <Text variant="label">{title}</Text>
-          <Text variant="secondary" tone="muted" numberOfLines={2}>
+      <Card variant="success" className="flex-row items-center gap-2 py-0 pr-3">
+        <Touchable onPress={() => setIsReviewing(true)} className="flex-1 py-3">
+          <View className="flex-row items-center gap-0.5">
+            <Text variant="label" className="shrink">
+              {title}
+            </Text>
+            <Icon name="chevron-forward" size={14} tone="muted" />
+          </View>
+          <Text variant="caption" tone="muted" numberOfLines={1}>
             {visits.map(({ customer }) => getFirstName(customer.name)).join(', ')}
           </Text>
-        </View>
-        <View className="flex-row flex-wrap gap-2">
-          <Button variant="inverse" size="small" {...completeButtonProps} />
-          <Button
-            variant="ghost"
-            size="small"
-            label={t('unmarked.review')}
-            onPress={() => setIsReviewing(true)}
-          />
-        </View>
+        </Touchable>
+        <Button variant="inverse" size="small" className="max-w-[50%]" {...completeButtonProps} />
       </Card>
-      <Sheet
-        isOpen={isReviewing && !selectedVisit}
+      <VisitListSheet
+        isOpen={isReviewing}
         onClose={() => setIsReviewing(false)}
         title={title}
         description={t('unmarked.description')}
         footer={<Button {...completeButtonProps} />}
       >
-        {visits.map((visit) => (
-          <VisitRow
-            key={visit.id}
-            visit={visit}
-            title={visit.customer.name}
-            onPress={() => setSelectedVisit(visit)}
+        {(openVisit) => (
+          <VisitList
+            visits={visits}
+            getTitle={({ customer }) => customer.name}
+            onSelect={openVisit}
           />
-        ))}
-      </Sheet>
-      {selectedVisit && (
-        <VisitDetailsSheet
-          visit={selectedVisit}
-          onClose={() => setSelectedVisit(null)}
-          onNavigate={() => setIsReviewing(false)}
-        />
-      )}
+        )}
+      </VisitListSheet>
     </>
   );
 }

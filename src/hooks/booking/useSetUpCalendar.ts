@@ -26,8 +26,9 @@ async function setUpCalendar({ services, specialist }: CalendarSetup): Promise<v
   for (const body of missingServices) {
     serviceIds.push((await createService({ body })).data.id);
   }
-  if (catalog.specialists.length === 0)
+  if (catalog.specialists.length === 0) {
     await createSpecialist({ body: { ...specialist, serviceIds } });
+  }
 }
 
 export function useSetUpCalendar(): UseMutationResult<void, Error, CalendarSetup> {

@@ -30,6 +30,13 @@ export function useVisit(visitId: string): UseQueryResult<Visit> {
   });
 }
 
+/** Returns `listedVisit` until the server has sent its current state, and follows changes after that. */
+export function useLatestVisit(listedVisit: Visit): Visit {
+  const { data, isSuccess, isFetchedAfterMount } = useVisit(listedVisit.id);
+  // A cached response can be older than the list that `listedVisit` comes from.
+  return isSuccess && isFetchedAfterMount ? data : listedVisit;
+}
+
 export function useCustomerVisits(customerId: string): UseQueryResult<Visit[]> {
   return useQuery({
     queryKey: ['visits', 'customer', customerId],

@@ -17,15 +17,26 @@ interface Agenda {
   visitsQuery: UseQueryResult<Visit[]>;
 }
 
-export function useAgenda(date: string): Agenda {
+/** Returns the day of one specialist, or of everyone if `specialistId` is null. */
+export function useAgenda(date: string, specialistId: string | null): Agenda {
   const { timezone } = useCurrentUser().business;
   const visitsQuery = usePeriodVisits(
     toWholeDaysPeriod({ firstDate: date, lastDate: date }, timezone),
   );
   const { data: timeOff = [] } = useTimeOff(date);
-  const visits = visitsQuery.data;
+
+  function matchesSpecialist(entry: AgendaEntry): boolean {
+    // Time off without a specialist applies to everyone.
+    return (
+      specialistId === null || entry.specialistId === null || entry.specialistId === specialistId
+    );
+  }
+
+  const visits = visitsQuery.data?.filter(matchesSpecialist);
   return {
-    entries: visits ? sortByStart<AgendaEntry>([...timeOff, ...visits]) : [],
+    entries: visits
+      ? sortByStart<AgendaEntry>([...timeOff.filter(matchesSpecialist), ...visits])
+      : [],
     visitCount: visits?.filter(({ status }) => status !== 'cancelled').length ?? 0,
     visitsQuery,
   };

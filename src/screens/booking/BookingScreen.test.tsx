@@ -67,6 +67,31 @@ it('repeats the same request after a timeout, so that it cannot book twice', asy
   expect(secondRequest?.body).toEqual(firstRequest?.body);
 });
 
+it('keeps the idempotency key when the chosen time is pressed again', async () => {
+  fakeServer.stubTimeout('POST /visits');
+  await renderWithSelectedSlot();
+  await userEvent.press(screen.getByText('Confirm booking'));
+  await screen.findByText(/taking too long/);
+
+  await userEvent.press(screen.getByTestId('slot'));
+  await userEvent.press(screen.getByText('Confirm booking'));
+
+  await waitFor(() => expect(fakeServer.getRequests('POST /visits')).toHaveLength(2));
+  const [firstRequest, secondRequest] = fakeServer.getRequests('POST /visits');
+  expect(secondRequest?.body).toEqual(firstRequest?.body);
+});
+
+it('explains why a visit of a deleted service cannot be moved', async () => {
+  fakeServer.stubResponse(
+    'GET /visits/visit-1',
+    createVisit({ serviceId: 'deleted', serviceName: 'Perm' }),
+  );
+
+  await renderApp({ path: 'booking?visitId=visit-1' });
+
+  expect(await screen.findByText(/Nobody offers Perm any more/)).toBeOnTheScreen();
+});
+
 it('jumps from a full day to the next free one', async () => {
   const nextAvailableDate = addCalendarDays(new Date().toISOString().slice(0, 10), 3);
   stubSlots([], nextAvailableDate);

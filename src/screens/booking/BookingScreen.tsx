@@ -1,15 +1,15 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BookableCatalog } from '../../components/booking/BookableCatalog';
+import { MoveVisitForm } from '../../components/booking/MoveVisitForm';
 import { NewVisitForm } from '../../components/booking/NewVisitForm';
-import { ServiceCard } from '../../components/booking/ServiceCard';
-import { VisitTimeForm } from '../../components/booking/VisitTimeForm';
 import { CustomerPicker } from '../../components/customers/CustomerPicker';
 import { OfflineBanner, QueryContent, Screen, ScreenHeader } from '../../components/ui';
-import { useBusinessFormatters } from '../../hooks/booking/useBusinessTime';
 import { useVisit } from '../../hooks/booking/useVisits';
 import { useCustomer } from '../../hooks/customers/useCustomer';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import type { RootScreenProps } from '../../navigation/types';
 import { getFirstName } from '../../utils/getFirstName';
 
@@ -18,20 +18,38 @@ interface DateProps {
   onChangeDate: (date: string) => void;
 }
 
-function BookingLayout({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
+interface BookingLayoutProps extends PropsWithChildren {
+  title: string;
+  /** Replaces the close button, and Android's back action, with a step back. */
+  onBack?: () => void;
+}
+
+function BookingLayout({ title, onBack, children }: BookingLayoutProps): ReactElement {
+  const isFocused = useIsFocused();
+  useHardwareBack(() => onBack?.(), isFocused && onBack !== undefined);
   return (
-    <Screen header={<ScreenHeader leading="close" title={title} />}>
+    <Screen
+      header={
+        <ScreenHeader leading={onBack ? 'back' : 'close'} onLeadingPress={onBack} title={title} />
+      }
+    >
       <OfflineBanner />
       {children}
     </Screen>
   );
 }
 
-function NewVisit({ customerId, ...dateProps }: DateProps & { customerId: string }): ReactElement {
+interface NewVisitProps extends DateProps {
+  customerId: string;
+  onBack?: () => void;
+}
+
+function NewVisit({ customerId, onBack, ...dateProps }: NewVisitProps): ReactElement {
   const { t } = useTranslation('booking');
   const query = useCustomer(customerId);
   return (
     <BookingLayout
+      onBack={onBack}
       title={
         query.data ? t('form.title', { name: getFirstName(query.data.name) }) : t('form.newTitle')
       }
@@ -47,32 +65,15 @@ function NewVisit({ customerId, ...dateProps }: DateProps & { customerId: string
   );
 }
 
-function MoveVisit({ visitId, date, onChangeDate }: DateProps & { visitId: string }): ReactElement {
+function MoveVisit({ visitId, ...dateProps }: DateProps & { visitId: string }): ReactElement {
   const { t } = useTranslation('booking');
-  const { formatDateTime, toCalendarDate } = useBusinessFormatters();
   const query = useVisit(visitId);
   return (
     <BookingLayout title={t('form.moveTitle')}>
       <BookableCatalog>
-        {({ specialists }) => (
+        {(catalog) => (
           <QueryContent query={query}>
-            {(visit) => (
-              <VisitTimeForm
-                movedVisit={visit}
-                customer={visit.customer}
-                hasChat={visit.chatId !== null}
-                service={{ id: visit.serviceId, price: visit.price }}
-                serviceCard={
-                  <ServiceCard
-                    name={`${visit.serviceName} · ${getFirstName(visit.customer.name)}`}
-                    details={t('form.currentTime', { time: formatDateTime(visit.startsAt) })}
-                  />
-                }
-                specialists={specialists}
-                date={date ?? toCalendarDate(visit.startsAt)}
-                onChangeDate={onChangeDate}
-              />
-            )}
+            {(visit) => <MoveVisitForm visit={visit} catalog={catalog} {...dateProps} />}
           </QueryContent>
         )}
       </BookableCatalog>
@@ -83,24 +84,27 @@ function MoveVisit({ visitId, date, onChangeDate }: DateProps & { visitId: strin
 export function BookingScreen({ navigation, route }: RootScreenProps<'Booking'>): ReactElement {
   const { t } = useTranslation('booking');
   const { customerId, visitId, date } = route.params ?? {};
+  const [pickedCustomerId, setPickedCustomerId] = useState<string | null>(null);
+  const dateProps: DateProps = {
+    date,
+    onChangeDate: (newDate) => navigation.setParams({ date: newDate }),
+  };
 
-  function selectDate(newDate: string): void {
-    navigation.setParams({ date: newDate });
+  if (visitId !== undefined) return <MoveVisit visitId={visitId} {...dateProps} />;
+  if (customerId !== undefined) return <NewVisit customerId={customerId} {...dateProps} />;
+  if (pickedCustomerId !== null) {
+    return (
+      <NewVisit
+        customerId={pickedCustomerId}
+        onBack={() => setPickedCustomerId(null)}
+        {...dateProps}
+      />
+    );
   }
-
-  if (visitId !== undefined)
-    return <MoveVisit visitId={visitId} date={date} onChangeDate={selectDate} />;
-  if (customerId !== undefined)
-    return <NewVisit customerId={customerId} date={date} onChangeDate={selectDate} />;
   return (
     <BookingLayout title={t('form.chooseCustomer')}>
       <BookableCatalog>
-        {() => (
-          <CustomerPicker
-            allowCreate
-            onSelect={({ id }) => navigation.setParams({ customerId: id })}
-          />
-        )}
+        {() => <CustomerPicker allowCreate onSelect={({ id }) => setPickedCustomerId(id)} />}
       </BookableCatalog>
     </BookingLayout>
   );

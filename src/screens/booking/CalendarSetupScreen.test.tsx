@@ -32,3 +32,16 @@ it('offers no editing of services that Easy!Appointments manages', async () => {
   expect(await screen.findByText('Haircut')).toBeOnTheScreen();
   expect(screen.queryByText('Add a service')).toBeNull();
 });
+
+it('reconnects a disconnected calendar without a second set-up', async () => {
+  stubCalendar({ provider: null, status: 'disconnected' });
+  stubList('/integrations', [{ provider: 'built_in_calendar', status: 'disconnected' }]);
+  fakeServer.stubResponse('POST /integrations');
+  await renderScreen(<CalendarSetupScreen />);
+  const reconnectButton = await screen.findByText('Reconnect');
+  stubCalendar();
+
+  await userEvent.press(reconnectButton);
+
+  expect(await screen.findByText('Add a service')).toBeOnTheScreen();
+});

@@ -2,10 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import type { BookingSettings } from '../../api/generated';
+import type { BookingSettings, Integration } from '../../api/generated';
 import { BookingRulesSection } from '../../components/booking/calendar/BookingRulesSection';
 import { CalendarSetupForm } from '../../components/booking/calendar/CalendarSetupForm';
 import { CatalogSections } from '../../components/booking/calendar/CatalogSections';
+import { ReconnectCalendarState } from '../../components/booking/calendar/ReconnectCalendarState';
 import { TimeOffSection } from '../../components/booking/calendar/TimeOffSection';
 import { Notice, OfflineBanner, QueryContent, Screen, ScreenHeader } from '../../components/ui';
 import {
@@ -13,6 +14,7 @@ import {
   useCatalog,
   useServiceSuggestions,
 } from '../../hooks/booking/useCalendar';
+import { useIntegrations } from '../../hooks/booking/useIntegrations';
 
 function CalendarOverview({ settings }: { settings: BookingSettings }): ReactElement {
   const { t } = useTranslation('booking');
@@ -40,24 +42,32 @@ function CalendarOverview({ settings }: { settings: BookingSettings }): ReactEle
 }
 
 function CalendarContent({ settings }: { settings: BookingSettings }): ReactElement {
+  const integrationsQuery = useIntegrations();
   const suggestionsQuery = useServiceSuggestions();
   // The set-up connects the calendar first, and its form must stay until the last step is saved.
   const [isSetupInProgress, setIsSetupInProgress] = useState(false);
 
-  if (settings.provider !== null && !isSetupInProgress)
-    return <CalendarOverview settings={settings} />;
-  return (
-    <QueryContent query={suggestionsQuery}>
-      {(suggestions) => (
-        <CalendarSetupForm
-          suggestions={suggestions}
-          defaultWorkingHours={settings.defaultWorkingHours}
-          onStart={() => setIsSetupInProgress(true)}
-          onDone={() => setIsSetupInProgress(false)}
-        />
-      )}
-    </QueryContent>
-  );
+  function renderSetup(integrations: Integration[]): ReactElement {
+    const wasConnected = integrations.some(({ provider }) => provider === 'built_in_calendar');
+    if (wasConnected && !isSetupInProgress) return <ReconnectCalendarState />;
+    return (
+      <QueryContent query={suggestionsQuery}>
+        {(suggestions) => (
+          <CalendarSetupForm
+            suggestions={suggestions}
+            defaultWorkingHours={settings.defaultWorkingHours}
+            onStart={() => setIsSetupInProgress(true)}
+            onDone={() => setIsSetupInProgress(false)}
+          />
+        )}
+      </QueryContent>
+    );
+  }
+
+  if (settings.provider === null || isSetupInProgress) {
+    return <QueryContent query={integrationsQuery}>{renderSetup}</QueryContent>;
+  }
+  return <CalendarOverview settings={settings} />;
 }
 
 export function CalendarSetupScreen(): ReactElement {

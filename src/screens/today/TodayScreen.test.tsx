@@ -2,7 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createBusiness, createCurrentUser, fakeServer, renderApp } from '../../../test';
-import { createVisit, stubCalendar, stubList } from '../../../test/booking';
+import { createVisit, NORA, stubCalendar, stubList } from '../../../test/booking';
 
 beforeEach(() => stubCalendar());
 
@@ -43,12 +43,27 @@ it('shows a visit that is booked elsewhere while the screen is open', async () =
   expect(await screen.findByText('Sofia Alvarez')).toBeOnTheScreen();
 });
 
+it("lists only the chosen specialist's visits", async () => {
+  const otherCustomer = { id: 'customer-2', name: 'Mia Weber', phone: null };
+  stubList('/specialists', [NORA, { ...NORA, id: 'ines', name: 'Ines' }]);
+  stubList('/visits', [
+    createVisit(),
+    createVisit({ id: 'visit-2', specialistId: 'ines', customer: otherCustomer }),
+  ]);
+  await renderApp({ path: 'today' });
+
+  await userEvent.press(await screen.findByLabelText('Whose visits?'));
+  await userEvent.press(await screen.findByText('Ines'));
+
+  expect(await screen.findByTestId('agenda-visit')).toHaveTextContent(/Mia Weber/);
+});
+
 it('completes all ended visits in one tap', async () => {
   stubList('/visits/unmarked', [createVisit({ id: 'first' }), createVisit({ id: 'second' })]);
   fakeServer.stubResponse('POST /visits/complete');
   await renderApp({ path: 'today' });
 
-  await userEvent.press(await screen.findByText('Mark all completed'));
+  await userEvent.press(await screen.findByText('Complete all'));
 
   await waitFor(() =>
     expect(fakeServer.getRequests('POST /visits/complete')).toMatchObject([

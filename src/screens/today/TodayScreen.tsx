@@ -25,20 +25,19 @@ import {
   useCurrentDate,
   useDateRange,
 } from '../../hooks/booking/useBusinessTime';
-import { useBookingSettings } from '../../hooks/booking/useCalendar';
+import { useBookingSettings, useCatalog } from '../../hooks/booking/useCalendar';
 import { refreshBookingQueries } from '../../hooks/booking/useIntegrations';
 import { useUnmarkedVisits } from '../../hooks/booking/useVisits';
 import { useAgenda, type AgendaEntry } from '../../hooks/today/useAgenda';
 import { refreshStatistics } from '../../hooks/today/useStatistics';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { TabScreenProps } from '../../navigation/types';
-import { useTheme } from '../../theme';
 import { isDateInRange } from '../../utils/calendarDates';
 
 const PAST_DAY_COUNT = 90;
 
 export function TodayScreen({ navigation, route }: TabScreenProps<'Today'>): ReactElement {
   const { t } = useTranslation('today');
-  const { colors } = useTheme();
   const { formatRelativeDay } = useBusinessFormatters();
   const currentDate = useCurrentDate();
   const range = useDateRange(PAST_DAY_COUNT);
@@ -47,19 +46,18 @@ export function TodayScreen({ navigation, route }: TabScreenProps<'Today'>): Rea
 
   const { data: settings } = useBookingSettings();
   const { data: unmarkedVisits = [] } = useUnmarkedVisits();
-  const { entries, visitCount, visitsQuery } = useAgenda(date);
+  const specialists = useCatalog().data?.specialists ?? [];
+  const [specialistId, setSpecialistId] = useState<string | null>(null);
+  const selectedSpecialist = specialists.find(({ id }) => id === specialistId);
+  const { entries, visitCount, visitsQuery } = useAgenda(date, selectedSpecialist?.id ?? null);
   const [selectedVisit, setSelectedVisit] = useState<Visit | null>(null);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = usePullToRefresh(() =>
+    Promise.all([refreshBookingQueries(), refreshStatistics()]),
+  );
 
   // Without a date parameter the screen follows the current day across midnight.
   function selectDate(newDate: string): void {
     navigation.setParams({ date: newDate === currentDate ? undefined : newDate });
-  }
-
-  async function refreshQueries(): Promise<void> {
-    setIsRefreshing(true);
-    await Promise.all([refreshBookingQueries(), refreshStatistics()]);
-    setIsRefreshing(false);
   }
 
   function renderEntry(entry: AgendaEntry): ReactElement {
@@ -105,15 +103,7 @@ export function TodayScreen({ navigation, route }: TabScreenProps<'Today'>): Rea
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => renderEntry(item)}
         contentContainerClassName="py-2"
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={refreshQueries}
-            tintColor={colors.textMuted}
-            colors={[colors.accentText]}
-            progressBackgroundColor={colors.elevated}
-          />
-        }
+        refreshControl={<RefreshControl {...refreshProps} />}
         ListHeaderComponent={
           <View className="gap-3 px-4">
             <StatisticsCard />
@@ -122,6 +112,9 @@ export function TodayScreen({ navigation, route }: TabScreenProps<'Today'>): Rea
               range={range}
               date={date}
               onChangeDate={selectDate}
+              specialists={specialists}
+              selectedSpecialist={selectedSpecialist}
+              onSelectSpecialist={setSpecialistId}
               visitCount={visitCount}
             />
           </View>

@@ -8,7 +8,7 @@ import type { Period } from '../../../utils/calendarDates';
 import { isVisitActive } from '../../../utils/visitRules';
 import { Notice, QueryContent, Skeleton, SkeletonGroup } from '../../ui';
 import { VisitDetailsSheet } from '../VisitDetailsSheet';
-import { VisitRow } from '../VisitRow';
+import { VisitList } from '../VisitList';
 
 /** The visits that a blocked period would overlap. */
 export function AffectedVisits({
@@ -23,10 +23,11 @@ export function AffectedVisits({
   const [selectedVisit, setSelectedVisit] = useState<Visit | null>(null);
 
   function renderVisits(visits: Visit[]): ReactElement {
-    if (visits.length === 0)
+    if (visits.length === 0) {
       return (
         <Notice variant="success" icon="checkmark-circle-outline" title={t('timeOff.noVisits')} />
       );
+    }
     return (
       <View className="gap-3.5">
         <Notice
@@ -34,14 +35,11 @@ export function AffectedVisits({
           title={t('timeOff.affected', { count: visits.length })}
           message={t('timeOff.affectedMessage')}
         />
-        {visits.map((visit) => (
-          <VisitRow
-            key={visit.id}
-            visit={visit}
-            title={visit.customer.name}
-            onPress={() => setSelectedVisit(visit)}
-          />
-        ))}
+        <VisitList
+          visits={visits}
+          getTitle={({ customer }) => customer.name}
+          onSelect={setSelectedVisit}
+        />
       </View>
     );
   }

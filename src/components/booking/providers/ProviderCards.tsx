@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Integration, IntegrationProvider } from '../../../api/generated';
-import { useConnectIntegration, useIntegrations } from '../../../hooks/booking/useIntegrations';
+import { useIntegrations } from '../../../hooks/booking/useIntegrations';
 import { IntegrationCard } from '../../integrations/IntegrationCard';
-import { QueryContent, showErrorToast, SkeletonList } from '../../ui';
+import { QueryContent, SkeletonList } from '../../ui';
 import { ConnectedProviderCard } from './ConnectedProviderCard';
 import { ProviderTile } from './ProviderTile';
 
@@ -16,40 +16,36 @@ const PROVIDERS_BY_KIND: Record<Integration['kind'], IntegrationProvider[]> = {
 
 interface ProviderCardProps {
   provider: IntegrationProvider;
-  /** The integrations of the provider's kind, of which at most one is connected. */
-  integrations: Integration[];
+  /** The one integration of the provider's kind that is not disconnected. */
+  activeIntegration?: Integration;
 }
 
-function ProviderCard({ provider, integrations }: ProviderCardProps): ReactElement {
+function ProviderCard({ provider, activeIntegration }: ProviderCardProps): ReactElement {
   const { t } = useTranslation('booking');
   const navigation = useNavigation();
-  const mutation = useConnectIntegration();
-  const connected = integrations.find(({ status }) => status !== 'disconnected');
-  const wasConnected = integrations.some((integration) => integration.provider === provider);
 
   function connectProvider(): void {
-    if (provider !== 'built_in_calendar') {
-      navigation.navigate('ConnectIntegration', { provider });
-    } else if (wasConnected) {
-      mutation.mutate({ provider }, { onError: showErrorToast });
-    } else {
-      navigation.navigate('CalendarSetup');
-    }
+    if (provider === 'built_in_calendar') navigation.navigate('CalendarSetup');
+    else navigation.navigate('ConnectIntegration', { provider });
   }
 
-  if (connected?.provider === provider) return <ConnectedProviderCard integration={connected} />;
+  if (activeIntegration?.provider === provider) {
+    return <ConnectedProviderCard integration={activeIntegration} />;
+  }
   return (
     <IntegrationCard
       testID={`provider-card-${provider}`}
       tile={<ProviderTile provider={provider} />}
       title={t(`providers.${provider}.name`)}
       subtitle={
-        connected
-          ? t('integration.otherConnected', { name: t(`providers.${connected.provider}.name`) })
+        activeIntegration
+          ? t('integration.otherConnected', {
+              name: t(`providers.${activeIntegration.provider}.name`),
+            })
           : t(`providers.${provider}.tagline`)
       }
-      status={mutation.isPending ? 'connecting' : 'disconnected'}
-      onConnect={connected ? undefined : connectProvider}
+      status="disconnected"
+      onConnect={activeIntegration ? undefined : connectProvider}
     />
   );
 }
@@ -69,7 +65,9 @@ export function ProviderCards({ kind }: Pick<Integration, 'kind'>): ReactElement
           <ProviderCard
             key={provider}
             provider={provider}
-            integrations={integrations.filter((integration) => integration.kind === kind)}
+            activeIntegration={integrations.find(
+              (integration) => integration.kind === kind && integration.status !== 'disconnected',
+            )}
           />
         ))
       }
