@@ -11,7 +11,9 @@ import {
 
 defineScene('followUps/offline', async ({ page, openApp, t }) => {
   await openApp(await signInAs('owner'), '/follow-ups');
-  await expect(page.getByTestId('rule-reminder')).toBeVisible();
+  await expect(page.getByTestId('rule-reminder')).toContainText(
+    t('followUps:approval.not_submitted.badge'),
+  );
   await captureScreen(page, 'followUps/rules');
 
   await page.getByRole('tab', { name: t('followUps:tabs.activity') }).click();
@@ -46,6 +48,22 @@ defineScene('followUps/editor-delete', async ({ page, openApp, t }) => {
 
   await page.getByRole('button', { name: t('followUps:deletion.label') }).click();
   await expect(page.getByTestId('confirm-dialog')).toBeVisible();
+});
+
+defineScene('followUps/editor-add-language', async ({ page, openApp, t }) => {
+  await openApp(await signInAs('owner'), '/follow-up-editor?trigger=no_reply');
+  await page.getByRole('textbox', { name: t('followUps:editor.hours') }).fill('48');
+  const addButton = page.getByRole('button', { name: t('followUps:editor.addTranslation') });
+  await addButton.scrollIntoViewIfNeeded();
+  await captureScreen(page, 'followUps/editor-unreachable');
+
+  await addButton.click();
+  await expect(page.getByText(t('ui:languages.es'), { exact: true })).toBeInViewport();
+});
+
+defineScene('followUps/editor-deleted', async ({ page, openApp, t }) => {
+  await openApp(await signInAs('owner'), `/follow-up-editor?ruleId=${crypto.randomUUID()}`);
+  await expect(page.getByText(t('followUps:deleted.title'))).toBeVisible();
 });
 
 defineScene('followUps/activity-empty', async ({ page, openApp, t }) => {

@@ -24,6 +24,13 @@ describe('insertVariable', () => {
       end: 9,
       expected: 'On {date}',
     },
+    {
+      position: 'after the placeholder around the caret',
+      template: '{time}',
+      start: 3,
+      end: 3,
+      expected: '{time} {date}',
+    },
   ])('inserts $position', ({ template, start, end, expected }) => {
     expect(insertVariable(template, { start, end }, 'date').template).toBe(expected);
   });

@@ -10,9 +10,11 @@ export interface TemplatePart {
 }
 
 /** Accepts the spellings that the server accepts: `{ Customer }` and `{{customer}}`. */
+const PLACEHOLDER_PATTERN = /(\{+[^{}]*\}+)/g;
+
 export function splitTemplate(template: string): TemplatePart[] {
   return template
-    .split(/(\{+[^{}]*\}+)/)
+    .split(PLACEHOLDER_PATTERN)
     .map((text, index) =>
       index % 2 === 0
         ? { text }
@@ -27,14 +29,25 @@ export function fillTemplate(template: string, values: ReadonlyMap<string, strin
     .join('');
 }
 
+/** Moves an index that lies inside a placeholder to the end of that placeholder. */
+function skipPlaceholder(template: string, index: number): number {
+  for (const match of template.matchAll(PLACEHOLDER_PATTERN)) {
+    const endIndex = match.index + match[0].length;
+    if (match.index < index && index < endIndex) {
+      return endIndex;
+    }
+  }
+  return index;
+}
+
 /** Replaces `selection` with a placeholder, set off by a space from an adjacent word. */
 export function insertVariable(
   template: string,
   selection: TextSelection,
   variableName: string,
 ): { template: string; caretIndex: number } {
-  const textBefore = template.slice(0, selection.start);
-  const textAfter = template.slice(selection.end);
+  const textBefore = template.slice(0, skipPlaceholder(template, selection.start));
+  const textAfter = template.slice(skipPlaceholder(template, selection.end));
   const leadingSpace = /[^\s(]$/.test(textBefore) ? ' ' : '';
   const trailingSpace = /^[^\s.,!?:;)]/.test(textAfter) ? ' ' : '';
   const textUpToCaret = `${textBefore}${leadingSpace}{${variableName}}`;

@@ -10,7 +10,7 @@ import type { RuleContent } from './triggers';
 
 type LimitedChannel = FollowUpOptions['limitedChannels'][number];
 
-const APPROVAL_VARIANTS = {
+export const APPROVAL_VARIANTS = {
   not_submitted: 'accent',
   pending: 'neutral',
   approved: 'success',

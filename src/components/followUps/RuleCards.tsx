@@ -1,17 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { FollowUpRule } from '../../api/generated';
+import type { FollowUpOptions, FollowUpRule } from '../../api/generated';
 import { useCreateRule, useUpdateRule } from '../../hooks/followUps/useFollowUpSetup';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { Card, IconTile, showErrorToast, Switch, Text } from '../ui';
+import { ApprovalBadge } from './ApprovalBadge';
 import { TemplateText } from './TemplateText';
 import { describeTiming, TRIGGER_ICONS, type RuleContent } from './triggers';
 
 interface RuleCardProps {
   content: RuleContent;
+  badge?: ReactNode;
   isEnabled: boolean;
   isSaving: boolean;
   onToggle: (isEnabled: boolean) => void;
@@ -20,6 +22,7 @@ interface RuleCardProps {
 
 function RuleCard({
   content,
+  badge,
   isEnabled,
   isSaving,
   onToggle,
@@ -46,6 +49,7 @@ function RuleCard({
           </View>
         </View>
         <TemplateText template={content.template} variant="secondary" numberOfLines={3} />
+        {badge}
       </Card>
       <View className="absolute right-4 top-3 h-11 justify-center">
         <Switch
@@ -59,13 +63,19 @@ function RuleCard({
   );
 }
 
-export function SavedRuleCard({ rule }: { rule: FollowUpRule }): ReactElement {
+interface SavedRuleCardProps {
+  rule: FollowUpRule;
+  options: FollowUpOptions;
+}
+
+export function SavedRuleCard({ rule, options }: SavedRuleCardProps): ReactElement {
   const navigation = useNavigation();
   const { mutate: updateRule, isPending, variables } = useUpdateRule();
 
   return (
     <RuleCard
       content={rule}
+      badge={<ApprovalBadge rule={rule} options={options} />}
       isEnabled={isPending ? variables.enabled === true : rule.enabled}
       isSaving={isPending}
       onToggle={(enabled) => updateRule({ id: rule.id, enabled }, { onError: showErrorToast })}

@@ -8,6 +8,7 @@ import type {
   FollowUpOptions,
   FollowUpRule,
   FollowUpTrigger,
+  ReplyLanguage,
 } from '../../api/generated';
 import { zFollowUpRule } from '../../api/generated/zod.gen';
 import { useRequestApproval } from '../../hooks/followUps/useApproval';
@@ -28,7 +29,7 @@ import {
 import { ApprovalNotice, WindowNotice } from './ChannelNotices';
 import { DeleteRuleButton } from './DeleteRuleButton';
 import { HoursField } from './HoursField';
-import { TemplateEditor } from './TemplateEditor';
+import { TemplateEditor, type TemplateFieldName } from './TemplateEditor';
 import { Translations } from './Translations';
 import { getPreset, TRIGGERS, type RuleContent } from './triggers';
 
@@ -37,22 +38,22 @@ const ruleContentSchema = zFollowUpRule.omit({ id: true, enabled: true });
 interface RuleFormProps {
   options: FollowUpOptions;
   /** The rule to edit. Without it the form starts from the preset of `initialTrigger`. */
-  rule?: FollowUpRule;
+  initialRule?: FollowUpRule;
   initialTrigger: FollowUpTrigger;
 }
 
-export function RuleForm({ options, rule, initialTrigger }: RuleFormProps): ReactElement {
+export function RuleForm({ options, initialRule, initialTrigger }: RuleFormProps): ReactElement {
   const { t } = useTranslation(['followUps', 'common']);
   const { defaultLanguage } = useCurrentUser().business;
   const { mutateAsync: createRule } = useCreateRule();
   const { mutateAsync: updateRule } = useUpdateRule();
-  const { mutateAsync: requestApproval } = useRequestApproval();
-  const [isNewRule] = useState(rule === undefined);
-  const [savedRule, setSavedRule] = useState(rule);
+  const { mutateAsync: requestApproval, isPending: isRequestingApproval } = useRequestApproval();
+  const isNewRule = initialRule === undefined;
+  const [savedRule, setSavedRule] = useState(initialRule);
 
   const form = useForm<RuleContent>({
     resolver: zodResolver(ruleContentSchema),
-    defaultValues: rule ?? getPreset(options, initialTrigger, defaultLanguage),
+    defaultValues: initialRule ?? getPreset(options, initialTrigger, defaultLanguage),
   });
   const { control } = form;
   const [trigger, hours, template, translations] = useWatch({
@@ -88,15 +89,20 @@ export function RuleForm({ options, rule, initialTrigger }: RuleFormProps): Reac
     showToast(t('approval.requested'));
   });
 
+  /** An unedited preset is replaced by the next trigger's. The owner's own values stay. */
   function changeTrigger(nextTrigger: FollowUpTrigger): void {
-    // An unedited preset is replaced by the next trigger's. The owner's own text stays.
-    if (
-      nextTrigger !== trigger &&
-      template === getPreset(options, trigger, defaultLanguage).template
-    ) {
-      const preset = getPreset(options, nextTrigger, defaultLanguage);
-      form.setValue('template', preset.template);
-      form.setValue('hours', preset.hours);
+    function replacePresetText(name: TemplateFieldName, language: ReplyLanguage): void {
+      if (form.getValues(name) === getPreset(options, trigger, language).template) {
+        form.setValue(name, getPreset(options, nextTrigger, language).template);
+      }
+    }
+
+    replacePresetText('template', defaultLanguage);
+    translations.forEach(({ language }, index) =>
+      replacePresetText(`translations.${index}.template`, language),
+    );
+    if (isNewRule && hours === options.triggers[trigger].presetHours) {
+      form.setValue('hours', options.triggers[nextTrigger].presetHours);
     }
     form.setValue('trigger', nextTrigger, { shouldDirty: true });
     form.clearErrors();
@@ -149,7 +155,7 @@ export function RuleForm({ options, rule, initialTrigger }: RuleFormProps): Reac
         <ApprovalNotice
           channel={templateChannel}
           rule={areTextsSaved ? savedRule : undefined}
-          isRequesting={approvalRequest.isSubmitting}
+          isRequesting={isRequestingApproval}
           onRequest={approvalRequest.submitForm}
         />
       )}

@@ -28,7 +28,7 @@ export function RuleList({ rules, options, quietHours }: FollowUpSetup): ReactEl
         {rules.length > 0 && (
           <View className="gap-3 pt-4">
             {rules.map((rule) => (
-              <SavedRuleCard key={rule.id} rule={rule} />
+              <SavedRuleCard key={rule.id} rule={rule} options={options} />
             ))}
           </View>
         )}

@@ -12,9 +12,11 @@ import { Bubble, Chip, ChipRow, Section } from '../ui';
 import { TemplateField } from './TemplateField';
 import type { RuleContent } from './triggers';
 
+export type TemplateFieldName = 'template' | `translations.${number}.template`;
+
 interface TemplateEditorProps {
   control: Control<RuleContent>;
-  name: 'template' | `translations.${number}.template`;
+  name: TemplateFieldName;
   label: string;
   language: ReplyLanguage;
   variables: FollowUpVariable[];

@@ -35,6 +35,11 @@ export function useApproval(rule: FollowUpRule | undefined): UseQueryResult<Foll
 export function useRequestApproval(): UseMutationResult<FollowUpApproval, Error, FollowUpRule> {
   return useMutation({
     mutationFn: async ({ id }) => (await requestFollowUpApproval({ path: { id } })).data,
-    onSuccess: (approval, rule) => queryClient.setQueryData(getApprovalQueryKey(rule), approval),
+    async onSuccess(approval, rule) {
+      const queryKey = getApprovalQueryKey(rule);
+      // A request that started before the submission would report `not_submitted` after it.
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData(queryKey, approval);
+    },
   });
 }

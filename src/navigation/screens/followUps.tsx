@@ -17,6 +17,7 @@ export const followUpsRoutes: FeatureRoutes = {
       <Stack.Screen
         name="FollowUpEditor"
         component={FollowUpEditorScreen}
+        getId={({ params }) => params?.ruleId}
         options={MODAL_SCREEN_OPTIONS}
       />
     </>

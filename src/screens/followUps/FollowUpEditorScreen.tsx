@@ -1,35 +1,51 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { FollowUpRule } from '../../api/generated';
 import { RuleForm } from '../../components/followUps/RuleForm';
 import { TRIGGERS } from '../../components/followUps/triggers';
-import { QueryContent, Screen, ScreenHeader, SkeletonList } from '../../components/ui';
+import { EmptyState, QueryContent, Screen, ScreenHeader, SkeletonList } from '../../components/ui';
 import { useFollowUpSetup } from '../../hooks/followUps/useFollowUpSetup';
 import type { RootScreenProps } from '../../navigation/types';
 
 export function FollowUpEditorScreen({
-  route: { params },
+  navigation,
+  route: { params = {} },
 }: RootScreenProps<'FollowUpEditor'>): ReactElement {
   const { t } = useTranslation('followUps');
   const setupQuery = useFollowUpSetup();
 
-  if (!setupQuery.data) {
+  // The form stays mounted when its rule is deleted, so that it can close the screen.
+  const [openedRule, setOpenedRule] = useState<FollowUpRule>();
+  const rule = setupQuery.data?.rules.find(({ id }) => id === params.ruleId);
+  if (rule && !openedRule) {
+    setOpenedRule(rule);
+  }
+
+  if (setupQuery.data && (params.ruleId === undefined || openedRule)) {
     return (
-      <Screen header={<ScreenHeader leading="close" title={t('title')} />}>
-        <QueryContent query={setupQuery} skeleton={<SkeletonList variant="card" rowCount={3} />}>
-          {() => null}
-        </QueryContent>
-      </Screen>
+      <RuleForm
+        options={setupQuery.data.options}
+        initialRule={openedRule}
+        // A deep link can carry any text as the trigger.
+        initialTrigger={TRIGGERS.find((trigger) => trigger === params.trigger) ?? 'reminder'}
+      />
     );
   }
 
-  const { rules, options } = setupQuery.data;
   return (
-    <RuleForm
-      options={options}
-      rule={rules.find(({ id }) => id === params?.ruleId)}
-      // A deep link can carry any text as the trigger.
-      initialTrigger={TRIGGERS.find((trigger) => trigger === params?.trigger) ?? 'reminder'}
-    />
+    <Screen header={<ScreenHeader leading="close" title={t('title')} />}>
+      <QueryContent query={setupQuery} skeleton={<SkeletonList variant="card" rowCount={3} />}>
+        {() => (
+          <EmptyState
+            icon="trash"
+            variant="neutral"
+            title={t('deleted.title')}
+            message={t('deleted.message')}
+            action={{ label: t('deleted.action'), onPress: () => navigation.popTo('FollowUps') }}
+          />
+        )}
+      </QueryContent>
+    </Screen>
   );
 }

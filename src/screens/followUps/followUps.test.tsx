@@ -13,15 +13,19 @@ const rule: FollowUpRule = {
 };
 
 const options: FollowUpOptions = {
-  languages: ['en'],
+  languages: ['en', 'de'],
   triggers: {
     no_reply: { variables: ['customer'], presetHours: 4, presetTemplates: { en: 'Still there?' } },
     reminder: {
       variables: ['customer', 'business'],
       presetHours: 24,
-      presetTemplates: { en: 'See you!' },
+      presetTemplates: { en: 'See you!', de: 'Bis bald!' },
     },
-    post_visit: { variables: ['customer'], presetHours: 3, presetTemplates: { en: 'Thank you!' } },
+    post_visit: {
+      variables: ['customer'],
+      presetHours: 3,
+      presetTemplates: { en: 'Thank you!', de: 'Danke!' },
+    },
   },
   limitedChannels: [
     { kind: 'whatsapp', messagingWindowHours: 24, supportsTemplates: true },
@@ -57,6 +61,14 @@ describe('the follow-ups screen', () => {
     setOnline(false);
 
     expect(ruleSwitch).toBeDisabled();
+  });
+
+  it('marks a rule that WhatsApp has not approved', async () => {
+    fakeServer.stubResponse('GET /follow-up-rules/:id/approval', { status: 'not_submitted' });
+
+    await renderApp({ path: 'follow-ups' });
+
+    expect(await screen.findByText('Needs WhatsApp’s approval')).toBeOnTheScreen();
   });
 
   it('explains why a follow-up failed', async () => {
@@ -122,6 +134,34 @@ describe('the rule editor', () => {
     await userEvent.press(screen.getByText('After a visit'));
 
     expect(screen.getByLabelText('Message')).toHaveDisplayValue(rule.template);
+  });
+
+  it('replaces an unedited translation when the trigger changes', async () => {
+    fakeServer.stubResponse('GET /follow-up-rules', {
+      items: [{ ...rule, translations: [{ language: 'de', template: 'Bis bald!' }] }],
+      nextCursor: null,
+    });
+    await renderEditor();
+
+    await userEvent.press(screen.getByText('After a visit'));
+
+    expect(screen.getByLabelText('Message in German')).toHaveDisplayValue('Danke!');
+  });
+
+  it('says that the rule of a link was deleted', async () => {
+    await renderApp({ path: 'follow-up-editor?ruleId=rule-2' });
+
+    expect(await screen.findByText('This follow-up was deleted')).toBeOnTheScreen();
+  });
+
+  it('closes after its rule is deleted', async () => {
+    fakeServer.stubResponse('DELETE /follow-up-rules/:id');
+    await renderEditor();
+
+    await userEvent.press(screen.getByLabelText('Delete follow-up'));
+    await userEvent.press(await screen.findByText('Delete'));
+
+    expect(await screen.findByTestId('tab-Chats')).toBeOnTheScreen();
   });
 
   it('names a channel that the rule can never reach', async () => {
