@@ -21,6 +21,9 @@ export interface TemplateSubject {
   visit: Pick<Visit, 'serviceName' | 'specialistName' | 'startsAt'> | null;
 }
 
+// Fits a greeting in every language. A WhatsApp template parameter cannot be empty.
+const UNKNOWN_NAME_TEXT = '👋';
+
 const PLACEHOLDER_PATTERN = /\{+([^{}]*)\}+/g;
 
 const DATE_FORMATS = {
@@ -69,8 +72,10 @@ function formatInstant(
   return formatter.format(instant);
 }
 
-/** Keeps the whole name if it starts with something else than a word, such as "Dr." or a number. */
-function getFirstName(name: string): string {
+/** Returns the first name, or the whole name if it starts with an abbreviation such as "Dr.". */
+function getGreetingName(name: string): string {
+  // A customer whose name is unknown is stored under a phone number or an id.
+  if (/\d/.test(name)) return UNKNOWN_NAME_TEXT;
   return /^[\p{L}\p{M}'’-]+(?=\s)/u.exec(name)?.[0] ?? name;
 }
 
@@ -79,7 +84,7 @@ export function getVariableValues(
   language: ReplyLanguage,
 ): VariableValues {
   return {
-    customer: getFirstName(customerName),
+    customer: getGreetingName(customerName),
     business: business.name,
     service: visit?.serviceName ?? '',
     specialist: visit?.specialistName ?? '',
