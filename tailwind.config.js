@@ -4,6 +4,7 @@ const palette = require('./src/theme/palette.json');
 const typography = require('./src/theme/typography.json');
 
 const schemeColors = Object.keys(palette.light).map((token) => [token, `var(--${token})`]);
+// A phone uses only the first family. The browser preview needs the second for non-Latin text.
 const fontFamilies = Object.entries(typography.fontFamilies).map(([weight, family]) => [
   weight,
   [family, 'sans-serif'],

@@ -1,4 +1,5 @@
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { applyFieldErrors, getErrorMessage } from '../api/errors';
 
@@ -16,12 +17,18 @@ export function useFormSubmit<Values extends FieldValues, Output>(
 ): FormSubmit {
   const { isSubmitting, errors } = useFormState({ control: form.control });
 
+  function showFormError(message: string): void {
+    form.setError('root', { message });
+    // On a small phone, the message does not fit between the focused field and the keyboard.
+    Keyboard.dismiss();
+    AccessibilityInfo.announceForAccessibility(message);
+  }
+
   async function submitValues(values: Output): Promise<void> {
     try {
       await onSubmit(values);
     } catch (error) {
-      if (!applyFieldErrors(error, form))
-        form.setError('root', { message: getErrorMessage(error) });
+      if (!applyFieldErrors(error, form)) showFormError(getErrorMessage(error));
     }
   }
 

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { vars } from 'nativewind';
+import { colorScheme as nativeColorScheme, vars } from 'nativewind';
 import {
   createContext,
   useContext,
@@ -12,7 +12,7 @@ import { useColorScheme, View } from 'react-native';
 
 import { COLORS_BY_SCHEME, type ColorScheme, type ThemeColors } from './colors';
 
-export type AppearancePreference = 'system' | ColorScheme;
+type AppearancePreference = 'system' | ColorScheme;
 
 export interface Theme {
   colorScheme: ColorScheme;
@@ -52,6 +52,11 @@ interface ThemeProviderProps extends PropsWithChildren {
 export function ThemeProvider({ appearance, children }: ThemeProviderProps): ReactElement {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = THEMES[appearance === 'system' ? systemScheme : appearance];
+
+  // The platform's own parts (share sheet, text menu, scroll bars) follow the preference too.
+  useEffect(() => {
+    nativeColorScheme.set(appearance);
+  }, [appearance]);
 
   useEffect(() => {
     void setBackgroundColorAsync(theme.colors.background);

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 /** A Date, an ISO 8601 instant, or a calendar date (`YYYY-MM-DD`), which no time zone shifts. */
 export type DateInput = Date | string;
 
@@ -46,7 +48,6 @@ export interface DateFormatters {
 }
 
 const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 // Constructing an Intl.DateTimeFormat takes milliseconds on Hermes, too long for each list row.
 const formatCache = new Map<string, Intl.DateTimeFormat>();
@@ -111,6 +112,6 @@ export function createDateFormatters({
         timeZone: 'UTC',
       }),
     getDayOffset: (value, now) =>
-      (Date.parse(toCalendarDate(value)) - Date.parse(toCalendarDate(now))) / MILLISECONDS_PER_DAY,
+      (Date.parse(toCalendarDate(value)) - Date.parse(toCalendarDate(now))) / millisecondsInDay,
   };
 }

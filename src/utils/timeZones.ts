@@ -25,7 +25,8 @@ export function getTimeZoneOptions(selectedTimeZone: string): TimeZoneOption[] {
     description: `${zone.countryName} · ${zone.mainCities.join(', ')}`,
     keywords: [zone.alternativeName, ...zone.group.map(getCityName)].join(' '),
   }));
-  if (!selectedZone)
+  if (!selectedZone) {
     options.push({ value: selectedTimeZone, label: getCityName(selectedTimeZone) });
+  }
   return options.sort((first, second) => (first.label < second.label ? -1 : 1));
 }

@@ -32,14 +32,16 @@ export function ChannelStep({ onBack, onComplete }: ChannelStepProps): ReactElem
       stepNumber={2}
       onBack={selectedKind === null ? onBack : () => setSelectedKind(null)}
       headerAction={
-        <Button
-          variant="link"
-          size="small"
-          label={t('skip')}
-          disabled={updateBusiness.isPending}
-          onPress={completeStep}
-          className="px-2.5"
-        />
+        !hasConnectedChannel && (
+          <Button
+            variant="link"
+            size="small"
+            label={t('skip')}
+            disabled={updateBusiness.isPending}
+            onPress={completeStep}
+            className="px-2.5"
+          />
+        )
       }
     >
       {selectedKind === null ? (

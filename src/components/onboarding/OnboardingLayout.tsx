@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,7 +12,7 @@ const STEP_NUMBERS = [1, 2, 3];
 interface OnboardingLayoutProps extends PropsWithChildren {
   stepNumber: number;
   onBack?: () => void;
-  headerAction?: ReactElement;
+  headerAction?: ReactNode;
 }
 
 export function OnboardingLayout({

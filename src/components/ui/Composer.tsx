@@ -48,6 +48,8 @@ export function Composer({
         <Text
           aria-hidden
           numberOfLines={5}
+          // On Android this is TextInput's default, but not Text's.
+          textBreakStrategy="simple"
           className="py-[11px] opacity-0"
         >{`${value}\u200B`}</Text>
         <BaseTextInput

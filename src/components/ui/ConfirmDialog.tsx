@@ -7,7 +7,7 @@ import {
   type ReactElement,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, ScrollView, View } from 'react-native';
 
 import { ThemeScope } from '../../theme';
 import { Button } from './Button';
@@ -54,6 +54,7 @@ function ConfirmDialog({
         >
           <View
             testID="confirm-dialog"
+            onAccessibilityEscape={() => onResult(false)}
             className="w-full max-w-sm gap-2 rounded-3xl bg-elevated p-6"
           >
             <Text accessibilityRole="header" variant="subheading">
@@ -87,6 +88,8 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactElement {
   const requestConfirmation = useCallback<RequestConfirmation>(
     (options) =>
       new Promise((resolve) => {
+        // The keyboard would cover the dialog's buttons.
+        Keyboard.dismiss();
         setDialogProps({
           ...options,
           onResult: (isConfirmed) => {

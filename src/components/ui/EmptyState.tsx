@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
 
 import { Button, type ButtonProps } from './Button';
 import type { IconName } from './Icon';
@@ -19,6 +19,7 @@ interface EmptyStateProps {
   secondaryAction?: ButtonProps;
   /** A smaller form that does not fill or scroll, for a sheet or one section of a screen. */
   isCompact?: boolean;
+  refreshControl?: ScrollViewProps['refreshControl'];
 }
 
 export function EmptyState({
@@ -30,6 +31,7 @@ export function EmptyState({
   action,
   secondaryAction,
   isCompact = false,
+  refreshControl,
 }: EmptyStateProps): ReactElement {
   const buttonSize = isCompact ? 'small' : 'large';
   const content = (
@@ -68,6 +70,7 @@ export function EmptyState({
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
       contentContainerClassName="grow items-center justify-center gap-6 px-10 py-6"
     >
       {illustration ?? <Illustration icon={icon} variant={variant} />}

@@ -1,5 +1,4 @@
 import { ActionSheetProvider } from '@expo/react-native-action-sheet';
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
@@ -7,6 +6,7 @@ import { Toaster } from 'sonner-native';
 import { FONT_FAMILIES, HEADER_HEIGHT, useTheme } from '../../theme';
 import { ConfirmProvider } from './ConfirmDialog';
 import { Icon } from './Icon';
+import { SheetProvider } from './SheetProvider';
 
 /** Hosts sheets, action menus, dialogs and toasts. A sheet's content sees only the contexts above this. */
 export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
@@ -15,7 +15,7 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
   return (
     <ConfirmProvider>
       <ActionSheetProvider>
-        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+        <SheetProvider>{children}</SheetProvider>
       </ActionSheetProvider>
       <Toaster
         theme={colorScheme}

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, KeyboardAvoidingView, Modal } from 'react-native';
+import { FlatList, Modal } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-import { ThemeScope } from '../../theme';
+import { ThemeScope, useTheme } from '../../theme';
 import { normalizeSearchText } from '../../utils/normalizeSearchText';
 import { EmptyState } from './EmptyState';
 import type { IconName } from './Icon';
@@ -12,7 +13,7 @@ import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 import { SearchField } from './SearchField';
 
-export interface PickerOption<Value extends string = string> {
+interface PickerOption<Value extends string = string> {
   value: Value;
   label: string;
   description?: string;
@@ -46,23 +47,63 @@ function searchOptions<Value extends string>(
   return [...new Set([...leadingMatches, ...matches])];
 }
 
-/** A full-screen searchable list, for one choice among many. */
-export function PickerModal<Value extends string>({
-  isOpen,
+function SearchableOptions<Value extends string>({
   onClose,
-  title,
   options,
   value,
   onChange,
-}: PickerProps<Value>): ReactElement {
+}: Omit<PickerProps<Value>, 'isOpen' | 'title'>): ReactElement {
   const { t } = useTranslation('ui');
   const [searchText, setSearchText] = useState('');
+  return (
+    <>
+      <SearchField
+        value={searchText}
+        onChangeText={setSearchText}
+        placeholder={t('search')}
+        className="mx-4 mb-2"
+      />
+      <FlatList
+        data={searchOptions(options, searchText, value)}
+        keyExtractor={(option) => option.value}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="px-5 pb-10"
+        initialNumToRender={16}
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={
+          <EmptyState
+            isCompact
+            icon="search"
+            variant="neutral"
+            title={t('noResults.title')}
+            message={t('noResults.message')}
+          />
+        }
+        renderItem={({ item: option }) => (
+          <ListRow
+            title={option.label}
+            subtitle={option.description}
+            isSelected={option.value === value}
+            onPress={() => {
+              onClose();
+              onChange(option.value);
+            }}
+          />
+        )}
+      />
+    </>
+  );
+}
 
-  function closePicker(): void {
-    setSearchText('');
-    onClose();
-  }
-
+/** A full-screen searchable list, for one choice among many. */
+export function PickerModal<Value extends string>({
+  isOpen,
+  title,
+  ...listProps
+}: PickerProps<Value>): ReactElement {
+  const { onClose } = listProps;
+  const { colors } = useTheme();
   return (
     <Modal
       visible={isOpen}
@@ -70,48 +111,15 @@ export function PickerModal<Value extends string>({
       navigationBarTranslucent
       animationType="slide"
       aria-label={title}
-      onRequestClose={closePicker}
+      onRequestClose={onClose}
     >
       <ThemeScope>
-        <KeyboardAvoidingView behavior="padding" className="flex-1 bg-background">
-          <Screen
-            header={<ScreenHeader leading="close" title={title} onLeadingPress={closePicker} />}
-          >
-            <SearchField
-              value={searchText}
-              onChangeText={setSearchText}
-              placeholder={t('search')}
-              className="mx-4 mb-2"
-            />
-            <FlatList
-              data={searchOptions(options, searchText, value)}
-              keyExtractor={(option) => option.value}
-              keyboardDismissMode="on-drag"
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName="px-5 pb-10"
-              initialNumToRender={16}
-              ItemSeparatorComponent={Divider}
-              ListEmptyComponent={
-                <EmptyState
-                  isCompact
-                  icon="search"
-                  variant="neutral"
-                  title={t('noResults.title')}
-                  message={t('noResults.message')}
-                />
-              }
-              renderItem={({ item: option }) => (
-                <ListRow
-                  title={option.label}
-                  subtitle={option.description}
-                  isSelected={option.value === value}
-                  onPress={() => {
-                    closePicker();
-                    onChange(option.value);
-                  }}
-                />
-              )}
-            />
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={{ flex: 1, backgroundColor: colors.background }}
+        >
+          <Screen header={<ScreenHeader leading="close" title={title} onLeadingPress={onClose} />}>
+            <SearchableOptions {...listProps} />
           </Screen>
         </KeyboardAvoidingView>
       </ThemeScope>

@@ -3,6 +3,7 @@ import { BackHandler } from 'react-native';
 
 import { renderScreen } from '../../../test';
 import { Sheet } from './Sheet';
+import { Text } from './Text';
 
 it('consumes the hardware back button and asks to be closed', async () => {
   const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
@@ -17,4 +18,17 @@ it('consumes the hardware back button and asks to be closed', async () => {
 
   expect(isConsumed).toBe(true);
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it('hides the screen under it from screen readers', async () => {
+  await renderScreen(
+    <>
+      <Text>Chats</Text>
+      <Sheet isOpen onClose={jest.fn()} title="Options" />
+    </>,
+  );
+
+  await screen.findByText('Options');
+
+  expect(screen.queryByText('Chats')).toBeNull();
 });

@@ -22,6 +22,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '../../theme';
 import { mergeClassNames } from '../../utils/mergeClassNames';
+import { useRegisterOpenSheet } from './SheetProvider';
 import { Text } from './Text';
 
 /** The part of the backdrop that stays visible above the tallest sheet. */
@@ -78,6 +79,7 @@ function OpenSheet({
   const { width, height } = useWindowDimensions();
 
   useHardwareBack(onClose);
+  useRegisterOpenSheet();
 
   // A sheet is drawn above the navigator, so it would cover a screen that a notification opens.
   useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
@@ -114,7 +116,8 @@ function OpenSheet({
     >
       <View
         role="dialog"
-        aria-modal
+        // React Native's View does not map aria-modal to this prop.
+        accessibilityViewIsModal
         aria-label={accessibilityLabel}
         onAccessibilityEscape={onClose}
         className="flex-1"
@@ -151,7 +154,7 @@ function OpenSheet({
   );
 }
 
-export interface SheetProps extends OpenSheetProps {
+interface SheetProps extends OpenSheetProps {
   isOpen: boolean;
 }
 

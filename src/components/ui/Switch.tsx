@@ -14,6 +14,7 @@ interface SwitchProps {
   value: boolean;
   onValueChange: (value: boolean) => void;
   accessibilityLabel: string;
+  accessibilityHint?: string;
   disabled?: boolean;
   testID?: string;
 }
@@ -70,7 +71,7 @@ export function Switch(props: SwitchProps): ReactElement {
   );
 }
 
-type SwitchRowProps = Omit<SwitchProps, 'accessibilityLabel'> &
+type SwitchRowProps = Omit<SwitchProps, 'accessibilityLabel' | 'accessibilityHint'> &
   Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'leading' | 'className'>;
 
 /** A ListRow that toggles when any part of it is pressed. */
@@ -83,7 +84,7 @@ export function SwitchRow({
   ...switchProps
 }: SwitchRowProps): ReactElement {
   return (
-    <SwitchTouchable accessibilityLabel={title} {...switchProps}>
+    <SwitchTouchable accessibilityLabel={title} accessibilityHint={subtitle} {...switchProps}>
       <ListRow
         title={title}
         subtitle={subtitle}

@@ -38,7 +38,7 @@ const TONE_CLASSES: Record<Tone, string> = {
   white: 'text-white',
 };
 
-export type TextVariant = keyof typeof VARIANT_CLASSES;
+type TextVariant = keyof typeof VARIANT_CLASSES;
 
 export interface TextProps extends NativeTextProps {
   /** `inherit` keeps the font and color of the enclosing Text. */

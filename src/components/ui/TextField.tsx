@@ -1,7 +1,7 @@
 import { getStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { MAX_FONT_SCALE, useTheme } from '../../theme';
@@ -24,6 +24,9 @@ export function BaseTextInput({ className, ...inputProps }: BaseTextInputProps):
       keyboardAppearance={colorScheme}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textMuted}
+      // iOS derives the caret from it. Android would draw an opaque highlight in it.
+      selectionColor={Platform.select({ ios: colors.accent })}
+      selectionHandleColor={colors.accent}
       // A line height would shift single-line text off center on iOS.
       className={mergeClassNames('min-w-0 flex-1 font-light text-[16px] text-text', className)}
       {...inputProps}

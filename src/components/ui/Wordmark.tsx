@@ -5,12 +5,19 @@ import { Text } from './Text';
 
 export function Wordmark({ size = 26 }: { size?: number }): ReactElement {
   const dotSize = size * 0.2;
+  const textPadding = size * 0.05;
   return (
     <View accessible role="img" aria-label="Foyer" className="flex-row items-end">
       <Text
         weight="bold"
         allowFontScaling={false}
-        style={{ fontSize: size, lineHeight: size * 1.25, letterSpacing: size * -0.035 }}
+        style={{
+          fontSize: size,
+          lineHeight: size * 1.25,
+          letterSpacing: size * -0.035,
+          // A phone clips text to its box, which the negative spacing ends inside the last letter.
+          paddingRight: textPadding,
+        }}
       >
         foyer
       </Text>
@@ -20,7 +27,7 @@ export function Wordmark({ size = 26 }: { size?: number }): ReactElement {
           width: dotSize,
           height: dotSize,
           marginBottom: size * 0.24,
-          marginLeft: size * -0.04,
+          marginLeft: size * -0.04 - textPadding,
         }}
       />
     </View>
