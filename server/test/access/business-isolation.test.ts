@@ -95,8 +95,9 @@ describe('isolation of businesses', () => {
         const url = path.replace('{id}', () => pathId ?? getForeignId(getPathTableName(path)));
         const response = await owner.api[method](url).query(query).send(body);
         const isEmptyList = isFilter && emptyPageSchema.safeParse(response.body).success;
-        if (response.status !== 404 && !isEmptyList)
+        if (response.status !== 404 && !isEmptyList) {
           mismatches.push(`${operationId}: ${response.status} ${response.text}`);
+        }
       }
     }
 

@@ -17,8 +17,9 @@ export async function createIssueReport(
 ): Promise<{ id: string }> {
   await consumeRateLimit(dependencies, REPORT_LIMIT, userId);
   return dependencies.database.transaction(async (transaction) => {
-    if (values.screenshotFileId)
+    if (values.screenshotFileId) {
       await getBusinessFile(transaction, businessId, values.screenshotFileId);
+    }
     const report = getOnlyRow(
       await transaction
         .insert(issueReports)

@@ -14,12 +14,13 @@ async function loadAttachments(
   { logs, screenshotFileId }: IssueReport,
 ): Promise<MailAttachment[]> {
   const attachments: MailAttachment[] = [];
-  if (logs)
+  if (logs) {
     attachments.push({
       filename: 'app-log.txt',
       contentType: 'text/plain',
       content: Buffer.from(logs),
     });
+  }
   if (screenshotFileId) {
     const file = await openStoredFile(dependencies, screenshotFileId);
     attachments.push({

@@ -36,8 +36,9 @@ export async function resetPassword(
       codeCiphertext: passwordResets.codeCiphertext,
     });
   const typedDigits = code.normalize('NFKC').replace(/\D/g, '');
-  if (!reset || cipher.decrypt(reset.codeCiphertext) !== typedDigits)
+  if (!reset || cipher.decrypt(reset.codeCiphertext) !== typedDigits) {
     throw createInvalidResetCodeError();
+  }
 
   const { userId, businessId } = reset;
   const passwordHash = await hashPassword(password);

@@ -64,8 +64,9 @@ export async function changeMemberRole(
 ): Promise<Member> {
   const updatedMember = await database.transaction(async (transaction) => {
     const member = await getMemberForUpdate(transaction, businessId, userId);
-    if (member.role === 'owner' && role !== 'owner')
+    if (member.role === 'owner' && role !== 'owner') {
       await prepareOwnerRemoval(transaction, businessId, clock.now());
+    }
     await transaction.update(users).set({ role }).where(eq(users.id, userId));
     return { ...member, role };
   });
