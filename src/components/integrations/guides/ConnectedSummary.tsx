@@ -45,7 +45,12 @@ export function ConnectedSummary({
           <Card className="gap-3">
             <View className="flex-row items-center gap-3">
               <ChannelIcon kind={kind} />
-              <Text variant="bodyStrong" selectable className="flex-1">
+              <Text
+                variant="bodyStrong"
+                numberOfLines={1}
+                ellipsizeMode="middle"
+                className="min-w-0 flex-1"
+              >
                 {shareUrl.replace(/^https?:\/\//, '')}
               </Text>
             </View>
