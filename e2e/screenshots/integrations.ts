@@ -92,6 +92,7 @@ defineScene('integrations/telegram-bot-invalid', async ({ page, openApp, t }) =>
     page.waitForResponse((response) => response.status() === 422),
     tokenField.press('Enter'),
   ]);
+  await page.getByRole('alert').scrollIntoViewIfNeeded();
 });
 
 defineScene('integrations/telegram-account-attach', async ({ page, openApp, t }) => {

@@ -8,19 +8,31 @@ import {
   Badge,
   Button,
   Card,
+  Icon,
   IconButton,
   Text,
   useActionMenu,
-  type BadgeVariant,
   type ButtonProps,
   type MenuAction,
 } from '../ui';
 
-const BADGE_VARIANTS = {
-  connecting: 'accent',
-  connected: 'success',
-  error: 'danger',
-} satisfies Record<string, BadgeVariant>;
+function StatusLabel({ status }: { status: ConnectionStatus }): ReactElement | null {
+  const { t } = useTranslation('integrations');
+  if (status === 'disconnected') return null;
+  const label = t(`status.${status}`);
+  if (status !== 'error') {
+    return <Badge label={label} variant={status === 'connected' ? 'success' : 'accent'} />;
+  }
+  // A red badge would have the same fill as its card.
+  return (
+    <View className="flex-row items-center gap-1">
+      <Icon name="alert-circle" size={12} tone="danger" />
+      <Text variant="caption" weight="medium" tone="danger">
+        {label}
+      </Text>
+    </View>
+  );
+}
 
 export interface IntegrationCardProps {
   /** A 40-point IconTile or ChannelIcon. */
@@ -68,15 +80,7 @@ export function IntegrationCard({
               {subtitle}
             </Text>
           </View>
-          {status !== 'disconnected' && (
-            <Badge
-              label={t(`status.${status}`)}
-              variant={BADGE_VARIANTS[status]}
-              icon={status === 'error' ? 'alert-circle' : undefined}
-              // On the red card the badge's fill is invisible, so its padding would look like an indent.
-              className={status === 'error' ? '-mx-2' : undefined}
-            />
-          )}
+          <StatusLabel status={status} />
           {status === 'disconnected' && onConnect && (
             <Button
               variant="secondary"
