@@ -13,8 +13,9 @@ export function createFakePushGateway(): FakePushGateway {
     invalidTokens: new Set(),
     isReachable: true,
     sendMessages(messages) {
-      if (!gateway.isReachable)
+      if (!gateway.isReachable) {
         return Promise.reject(new Error('fake push gateway is unreachable'));
+      }
       const refusedMessages = messages.filter(({ token }) => gateway.invalidTokens.has(token));
       gateway.sentMessages.push(
         ...messages.filter((message) => !refusedMessages.includes(message)),

@@ -31,8 +31,9 @@ function getAuthorColumns(
   author: SeedAuthor,
 ): Pick<Message, 'sender'> & Partial<Pick<Message, 'staffUserId' | 'staffName' | 'purpose'>> {
   if (author === 'customer' || author === 'ai') return { sender: author };
-  if (author === 'handoff_notice' || author === 'follow_up')
+  if (author === 'handoff_notice' || author === 'follow_up') {
     return { sender: 'system', purpose: author };
+  }
   return { sender: 'staff', staffUserId: context[author].id, staffName: context[author].name };
 }
 

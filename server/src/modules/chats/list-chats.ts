@@ -7,8 +7,9 @@ import { foldSearchTerm } from '../customers/search-term.ts';
 import { isOlderThan, selectChatKeys, type Condition } from './chat-keys.ts';
 import { loadChatViews, type ChatViewDependencies } from './chat-view.ts';
 import { formatCursor, type ChatPosition } from './cursor.ts';
+import { loadExcerpts } from './excerpt.ts';
 import type { ChatCounts, ChatListQuery, ChatView } from './schemas.ts';
-import { loadExcerpts, searchChats } from './search-chats.ts';
+import { searchChats } from './search-chats.ts';
 
 /** The app shows a larger count as "99+". */
 const MAX_COUNT = 100;

@@ -37,8 +37,9 @@ export const remindOfHandoffsTask: PeriodicTask = {
           ),
         )
         .returning({ chatId: chats.id, businessId: chats.businessId });
-      for (const chat of waitingChats)
+      for (const chat of waitingChats) {
         await notifyMembers(transaction, { event: 'handoff_reminder', ...chat });
+      }
     });
   },
 };

@@ -87,6 +87,7 @@ export const chatChangesSchema = z
   .meta({ id: 'ChatChanges' });
 
 export type ChatView = z.infer<typeof chatSchema>;
+export type SearchExcerpt = z.infer<typeof searchExcerptSchema>;
 export type ChatListQuery = z.infer<typeof chatListQuerySchema>;
 export type ChatCounts = z.infer<typeof chatCountsSchema>;
 export type ChatChanges = z.infer<typeof chatChangesSchema>;

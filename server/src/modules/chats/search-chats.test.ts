@@ -5,7 +5,7 @@ import { createChat, type TestChat } from '../../../test/chats.ts';
 import { it } from '../../../test/fixtures.ts';
 import { TEST_START_TIME, type TestServer } from '../../../test/test-server.ts';
 import { chats } from '../../db/schema/chats.ts';
-import { SCAN_BATCH_SIZE } from './search-chats.ts';
+import { MAX_SCAN_BATCH_COUNT, SCAN_BATCH_SIZE } from './search-chats.ts';
 
 const OLD_CHAT = { lastMessageAt: subDays(TEST_START_TIME, 400) };
 
@@ -13,9 +13,10 @@ const OLD_CHAT = { lastMessageAt: subDays(TEST_START_TIME, 400) };
 async function fillRecentChats(
   { database }: TestServer,
   { businessId, customerId, channel }: TestChat,
+  batchCount = 1,
 ): Promise<void> {
   await database.insert(chats).values(
-    Array.from({ length: SCAN_BATCH_SIZE }, (_, index) => ({
+    Array.from({ length: SCAN_BATCH_SIZE * batchCount }, (_, index) => ({
       businessId,
       customerId,
       channelId: channel.id,
@@ -48,6 +49,7 @@ describe('chat search', () => {
     '(0151) 2345-0789',
     '0049 151 23',
     '0789',
+    '0151',
     '٠٧٨٩',
     '\u202a+49 151 23450789\u202c',
   ])('finds a phone number typed as %s', async (search, { server, owner, channel }) => {
@@ -115,6 +117,19 @@ describe('chat search', () => {
       chat.id,
       oldChat.id,
     ]);
+  });
+
+  it('finds a two-character word beyond every scan batch', async ({
+    server,
+    owner,
+    channel,
+    chat,
+  }) => {
+    await fillRecentChats(server, chat, MAX_SCAN_BATCH_COUNT);
+    const oldChat = await createChat(server, channel, { chat: OLD_CHAT });
+    await insertCustomerMessage(server, oldChat, '明日の予約をお願いします');
+
+    expect(await listAllIds(owner, '/chats', { search: '予約' })).toEqual([oldChat.id]);
   });
 
   it('finds a two-letter name beyond the recent chats', async ({

@@ -1,8 +1,6 @@
 import {
   and,
-  desc,
   eq,
-  inArray,
   isNotNull,
   isNull,
   notInArray,
@@ -17,16 +15,12 @@ import { messages } from '../../db/schema/messages.ts';
 import { containsText, matchesCustomer } from '../customers/search-term.ts';
 import { isAtLeastAsRecentAs, isOlderThan, selectChatKeys, type Condition } from './chat-keys.ts';
 import type { ChatKey, ChatPosition } from './cursor.ts';
-import { createExcerpt, type Excerpt } from './excerpt.ts';
 
 export const SCAN_BATCH_SIZE = 100;
-const MAX_SCAN_BATCH_COUNT = 10;
+export const MAX_SCAN_BATCH_COUNT = 10;
 
 /** Below this many matches per batch, the index fills a page sooner than further batches. */
 const MIN_BATCH_MATCH_COUNT = 3;
-
-/** pg_trgm can use its index only for a term with three consecutive letters or digits. */
-const TRIGRAM_PATTERN = /[\p{L}\p{N}]{3}/u;
 
 export interface ChatSearch {
   businessId: string;
@@ -41,7 +35,7 @@ export interface ChatSearch {
 interface MatchConditions {
   /** Reads the rows of one chat at a time. Fast if many chats match. */
   byScan: Condition;
-  /** Collects every match from a trigram index. Undefined if no index can serve the term. */
+  /** Collects every match of the business: from a trigram index, if the term has a trigram. */
   byIndex: Condition;
 }
 
@@ -50,7 +44,7 @@ function excludeFromIndex(column: SQLWrapper): SQL {
   return sql`(${column} || '')`;
 }
 
-function isOwnMatchingMessage(term: string): Condition {
+export function isOwnMatchingMessage(term: string): Condition {
   return and(
     eq(messages.chatId, chats.id),
     containsText(excludeFromIndex(messages.searchText), term),
@@ -92,12 +86,10 @@ function createMatchConditions(
     },
     message: {
       byScan: and(isNotNull(ownMessage), isNull(ownCustomer)),
-      byIndex: TRIGRAM_PATTERN.test(term)
-        ? and(
-            sql`${chats.id} = any(array${allMessages})`,
-            notInArray(chats.customerId, allCustomers),
-          )
-        : undefined,
+      byIndex: and(
+        sql`${chats.id} = any(array${allMessages})`,
+        notInArray(chats.customerId, allCustomers),
+      ),
     },
   };
 }
@@ -123,10 +115,9 @@ async function findMatchingChats(
     if (!batchEnd || keys.length === limit) return keys;
 
     unscannedScope = [...scope, isOlderThan(batchEnd)];
-    if (byIndex && keys.length / batchNumber < MIN_BATCH_MATCH_COUNT) break;
+    if (keys.length / batchNumber < MIN_BATCH_MATCH_COUNT) break;
   }
 
-  if (!byIndex) return keys;
   return [
     ...keys,
     ...(await selectChatKeys(database, [...unscannedScope, byIndex], limit - keys.length)),
@@ -151,31 +142,4 @@ export async function searchChats(database: Database, search: ChatSearch): Promi
     cursor?.section === 'message' ? [] : await searchSection('customer', limit);
   if (customerMatches.length === limit) return customerMatches;
   return [...customerMatches, ...(await searchSection('message', limit - customerMatches.length))];
-}
-
-/** Returns, by chat id, the excerpt of each chat's latest message that contains `term`. */
-export async function loadExcerpts(
-  database: Database,
-  chatIds: string[],
-  term: string,
-): Promise<Map<string, Excerpt>> {
-  if (chatIds.length === 0) return new Map();
-  const latestMatch = database
-    .select({ body: messages.body, searchText: messages.searchText })
-    .from(messages)
-    .where(isOwnMatchingMessage(term))
-    .orderBy(desc(messages.sequence))
-    .limit(1)
-    .as('latest_match');
-  const rows = await database
-    .select({ chatId: chats.id, body: latestMatch.body, searchText: latestMatch.searchText })
-    .from(chats)
-    .crossJoinLateral(latestMatch)
-    .where(inArray(chats.id, chatIds));
-  return new Map(
-    rows.map(({ chatId, body, searchText }) => [
-      chatId,
-      createExcerpt(body, searchText ?? '', term),
-    ]),
-  );
 }

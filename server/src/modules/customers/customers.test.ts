@@ -27,6 +27,23 @@ describe('GET /customers', () => {
 
     expect(await listAllIds(staff, '/customers', { search: 'emi' })).toEqual([expectedId]);
   });
+
+  it('omits a person whose only chat is hidden', async ({ server, staff, channel, chat }) => {
+    await createChat(server, channel, { chat: { isHidden: true } });
+
+    expect(await listAllIds(staff, '/customers')).toEqual([chat.customerId]);
+  });
+
+  it('lists a customer with a hidden and a visible chat', async ({
+    server,
+    staff,
+    channel,
+    chat,
+  }) => {
+    await createChat(server, channel, { chat: { isHidden: true, customerId: chat.customerId } });
+
+    expect(await listAllIds(staff, '/customers')).toContain(chat.customerId);
+  });
 });
 
 describe('POST /customers', () => {

@@ -23,8 +23,9 @@ export async function announceCustomer(
 ): Promise<CustomerView> {
   const customer = await getCustomerView(dependencies, businessId, customerId);
   dependencies.events.publish({ type: 'resource.changed', businessId, resource: 'customers' });
-  for (const { id } of customer.chats)
+  for (const { id } of customer.chats) {
     dependencies.events.publish({ type: 'chat.updated', businessId, id });
+  }
   return customer;
 }
 
@@ -105,18 +106,20 @@ export async function updateCustomer(
         isPhoneVerified: customer.isPhoneVerified && phone === customer.phone,
       })
       .where(eq(customers.id, customerId));
-    if (areFollowUpsEnabled !== undefined)
+    if (areFollowUpsEnabled !== undefined) {
       await setFollowUpsEnabled(transaction, {
         customerId,
         isEnabled: areFollowUpsEnabled,
         now: clock.now(),
       });
+    }
     if (hasContactChange) await enqueueCrmSync(transaction, { businessId, customerId });
   });
 
   // A visit shows its customer's name and phone, and whether its reminder will be sent.
-  if (hasContactChange || areFollowUpsEnabled !== undefined)
+  if (hasContactChange || areFollowUpsEnabled !== undefined) {
     events.publish({ type: 'resource.changed', businessId, resource: 'visits' });
+  }
   return announceCustomer(dependencies, businessId, customerId);
 }
 
@@ -132,8 +135,9 @@ export async function linkCustomer(
 
   await database.transaction(async (transaction) => {
     // A fixed lock order keeps two links in opposite directions from deadlocking.
-    for (const customerId of [sourceId, targetId].sort())
+    for (const customerId of [sourceId, targetId].sort()) {
       await lockCustomer(transaction, businessId, customerId);
+    }
     await mergeCustomers(transaction, { targetId, sourceId, now: clock.now() });
   });
 

@@ -6,8 +6,27 @@ import { customers } from '../../db/schema/customers.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { defineJob } from '../../jobs/job.ts';
 import { findActiveChannel, type ActiveChannel } from '../channels/connections.ts';
+import { enqueueCrmSync } from '../crm/enqueue-crm-sync.ts';
 import { storeFile } from '../files/store-file.ts';
 import { announceCustomer } from './customers.ts';
+
+/** A customer whose first message carried no name is named by her platform id. */
+async function replacePlaceholderName(
+  dependencies: Dependencies,
+  { businessId, customerId, externalChatId }: Chat,
+  name: string,
+): Promise<void> {
+  const isRenamed = await dependencies.database.transaction(async (transaction) => {
+    const { rowCount } = await transaction
+      .update(customers)
+      .set({ name })
+      .where(and(eq(customers.id, customerId), eq(customers.name, externalChatId)));
+    if (rowCount === 0) return false;
+    await enqueueCrmSync(transaction, { businessId, customerId });
+    return true;
+  });
+  if (isRenamed) await announceCustomer(dependencies, businessId, customerId);
+}
 
 async function copyProfile(
   dependencies: Dependencies,
@@ -18,18 +37,12 @@ async function copyProfile(
   const { businessId, customerId, externalChatId } = chat;
   const { name, handle, photo } = await adapter.fetchProfile(connection, externalChatId);
 
-  if (handle && handle !== chat.handle)
+  if (handle && handle !== chat.handle) {
     await database.update(chats).set({ handle }).where(eq(chats.id, chat.id));
+  }
 
   const displayName = name ?? handle;
-  if (displayName) {
-    // A customer whose first message carried no name is named by her platform id until now.
-    const { rowCount } = await database
-      .update(customers)
-      .set({ name: displayName })
-      .where(and(eq(customers.id, customerId), eq(customers.name, externalChatId)));
-    if (rowCount) await announceCustomer(dependencies, businessId, customerId);
-  }
+  if (displayName) await replacePlaceholderName(dependencies, chat, displayName);
 
   if (photo) {
     const { stream } = await adapter.downloadMedia(connection, photo);

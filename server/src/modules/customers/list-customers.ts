@@ -1,5 +1,6 @@
-import { and, asc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, asc, eq, exists, not, notInArray, or, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
+import { chats } from '../../db/schema/chats.ts';
 import { customers } from '../../db/schema/customers.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Page } from '../../http/schemas.ts';
@@ -15,6 +16,19 @@ function isSortedAfter(database: Database, businessId: string, customerId: strin
   return sql`(${customers.searchText}, ${customers.id}) > ${sortKey}`;
 }
 
+/** False for a person who has chats, all of them marked "Not a customer". */
+function isVisibleCustomer(database: Database, businessId: string): SQL | undefined {
+  const hiddenChats = database
+    .select({ customerId: chats.customerId })
+    .from(chats)
+    .where(and(eq(chats.businessId, businessId), eq(chats.isHidden, true)));
+  const ownVisibleChats = database
+    .select({ id: chats.id })
+    .from(chats)
+    .where(and(eq(chats.customerId, customers.id), not(chats.isHidden)));
+  return or(notInArray(customers.id, hiddenChats), exists(ownVisibleChats));
+}
+
 /** Lists customers by name. The cursor is the id of the previous page's last customer. */
 export async function listCustomers(
   { database, clock }: Pick<Dependencies, 'database' | 'clock'>,
@@ -28,6 +42,7 @@ export async function listCustomers(
     .where(
       and(
         eq(customers.businessId, businessId),
+        isVisibleCustomer(database, businessId),
         term ? matchesCustomer(customers.searchText, term) : undefined,
         cursor ? isSortedAfter(database, businessId, cursor) : undefined,
       ),

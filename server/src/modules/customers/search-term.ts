@@ -1,4 +1,4 @@
-import { and, like, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, like, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { parseDigits } from 'libphonenumber-js';
 import type { Database } from '../../db/database.ts';
 import { getOnlyRow } from '../../db/queries.ts';
@@ -27,16 +27,20 @@ export function containsText(column: SQLWrapper, text: string): SQL {
   return like(sql`${column}`, `%${text.replaceAll(/[\\%_]/g, '\\$&')}%`);
 }
 
-/** Returns the digits of a phone-like term, less the dialling prefix that E.164 omits. */
-function extractPhoneDigits(term: string): string {
-  const digits = PHONE_TERM_PATTERN.test(term) ? parseDigits(term) : '';
-  if (digits.length <= MAX_LOCAL_PART_LENGTH) return digits;
-  return digits.replace(/^00?/, '').slice(-MAX_NATIONAL_NUMBER_LENGTH);
+function containsPhoneDigits(searchText: SQLWrapper, digits: string): SQL | undefined {
+  // E.164 omits the dialling prefix: 0 or 00 in most countries, 8 in some.
+  const significantDigits = digits.replace(/^00?(?=\d)/, '').slice(-MAX_NATIONAL_NUMBER_LENGTH);
+  const containsNumber = containsText(searchText, significantDigits);
+  if (digits.length > MAX_LOCAL_PART_LENGTH) return containsNumber;
+
+  // The 0 of a short term is either part of the number or a prefix in place of the country code.
+  const followsCountryCode = sql`${searchText} ~ ${`\\n\\d{1,3}${significantDigits}`}`;
+  return and(containsNumber, or(containsText(searchText, digits), followsCountryCode));
 }
 
 /** True where a customer's `searchText` has the phone number in `term`, or all of its words. */
 export function matchesCustomer(searchText: SQLWrapper, term: string): SQL | undefined {
-  const phoneDigits = extractPhoneDigits(term);
-  const parts = phoneDigits ? [phoneDigits] : term.split(' ');
-  return and(...parts.map((part) => containsText(searchText, part)));
+  const digits = PHONE_TERM_PATTERN.test(term) ? parseDigits(term) : '';
+  if (digits) return containsPhoneDigits(searchText, digits);
+  return and(...term.split(' ').map((word) => containsText(searchText, word)));
 }

@@ -41,6 +41,7 @@ export async function deleteInvalidTokens(
   const invalidTokens = failures
     .filter((failure) => failure.isTokenInvalid)
     .map((failure) => failure.token);
-  if (invalidTokens.length > 0)
+  if (invalidTokens.length > 0) {
     await database.delete(deviceTokens).where(inArray(deviceTokens.token, invalidTokens));
+  }
 }

@@ -27,8 +27,9 @@ export const sendNotificationJob = defineJob({
       .map((failure) => failure.reason);
     if (reasons.length === 0) return;
     // A retry goes to every recipient, so it is made only if nobody was reached.
-    if (failures.length === recipients.length)
+    if (failures.length === recipients.length) {
       throw new Error(`all ${recipients.length} pushes failed: ${reasons.join(', ')}`);
+    }
     logger.warn({ event: notification.event, reasons }, 'some pushes failed');
   },
 });
