@@ -1,5 +1,7 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
+import { writeAppLog } from '../utils/appLog';
 import {
   pushTargetSchema,
   type PushPermission,
@@ -12,11 +14,13 @@ import {
 const ANDROID_CHANNEL_ID = 'default';
 
 function toPermission({
+  status,
   granted,
   canAskAgain,
 }: Notifications.NotificationPermissionsStatus): PushPermission {
-  if (granted) return 'granted';
-  return canAskAgain ? 'requestable' : 'denied';
+  if (status === Notifications.PermissionStatus.GRANTED) return 'granted';
+  // On Android, `granted` is the runtime permission only. Notifications can be off despite it.
+  return canAskAgain && !granted ? 'requestable' : 'denied';
 }
 
 function toPushToken({ type, data }: Notifications.DevicePushToken): PushToken {
@@ -27,12 +31,35 @@ function parseTarget({ request }: Notifications.Notification): PushTarget | unde
   return pushTargetSchema.safeParse(request.content.data).data;
 }
 
-/** Android 13 shows its permission prompt only once a channel exists. iOS ignores the call. */
+/** Android 13 shows its permission prompt only once a channel exists. */
 async function createAndroidChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
     name: 'Foyer',
     importance: Notifications.AndroidImportance.HIGH,
   });
+}
+
+/**
+ * Android pushes are FCM data messages. In the foreground, expo-notifications neither shows one nor
+ * passes it to the notification handler. It does both for this local copy.
+ */
+function presentAndroidPush({ request }: Notifications.Notification): void {
+  const {
+    identifier,
+    trigger,
+    content: { title, body, data },
+  } = request;
+  const isPush = trigger !== null && 'type' in trigger && trigger.type === 'push';
+  if (Platform.OS !== 'android' || !isPush) return;
+
+  Notifications.scheduleNotificationAsync({
+    identifier,
+    content: { title, body, data },
+    trigger: { channelId: ANDROID_CHANNEL_ID },
+  }).catch((error: unknown) =>
+    writeAppLog('warn', `Presenting notification ${identifier} failed: ${String(error)}`),
+  );
 }
 
 export function createExpoPushService(): PushService {
@@ -88,7 +115,11 @@ export function createExpoPushService(): PushService {
           });
         },
       });
-      return () => Notifications.setNotificationHandler(null);
+      const subscription = Notifications.addNotificationReceivedListener(presentAndroidPush);
+      return () => {
+        subscription.remove();
+        Notifications.setNotificationHandler(null);
+      };
     },
 
     async dismissChatNotifications(chatId) {

@@ -81,3 +81,11 @@ it('suppresses only the notifications of the open chat', async () => {
   expect(push.emitNotification({ screen: 'chat', chatId: CHAT_ID })).toBe(false);
   expect(push.emitNotification({ screen: 'chat', chatId: 'another-chat' })).toBe(true);
 });
+
+it('dismisses the notifications of an opened chat that has no unread message', async () => {
+  const push = createFakePushService();
+
+  await renderThread({ services: { push } });
+
+  await waitFor(() => expect(push.dismissedChatIds).toEqual([CHAT_ID]));
+});

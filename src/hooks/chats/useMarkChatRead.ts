@@ -5,10 +5,11 @@ import { useEffect } from 'react';
 import { chatQueryKeys } from '../../api/chatCache';
 import { markChatRead, type Chat } from '../../api/generated';
 import { useServices } from '../../services/services';
+import { writeAppLog } from '../../utils/appLog';
 import { useIsInForeground } from '../useIsInForeground';
 import { useIsOnline } from '../useIsOnline';
 
-/** Marks the chat read while its screen is visible. The resulting event updates the cache. */
+/** Marks the chat read and dismisses its notifications while its screen is visible. */
 export function useMarkChatRead(chat: Chat | undefined): void {
   const { push } = useServices();
   const queryClient = useQueryClient();
@@ -16,8 +17,7 @@ export function useMarkChatRead(chat: Chat | undefined): void {
   const isInForeground = useIsInForeground();
   const isOnline = useIsOnline();
   const { mutate: markRead } = useMutation({
-    mutationFn: (chatId: string) =>
-      Promise.all([markChatRead({ path: { id: chatId } }), push.dismissChatNotifications(chatId)]),
+    mutationFn: (chatId: string) => markChatRead({ path: { id: chatId } }),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: chatQueryKeys.counts }),
     retry: 2,
   });
@@ -27,4 +27,14 @@ export function useMarkChatRead(chat: Chat | undefined): void {
   useEffect(() => {
     if (chatId && unreadCount > 0 && isFocused && isInForeground && isOnline) markRead(chatId);
   }, [chatId, unreadCount, lastMessageAt, isFocused, isInForeground, isOnline, markRead]);
+
+  // A chat that a colleague has read can still have notifications on this phone.
+  useEffect(() => {
+    if (!chatId || !isFocused || !isInForeground) return;
+    push
+      .dismissChatNotifications(chatId)
+      .catch((error: unknown) =>
+        writeAppLog('warn', `Dismissing notifications of chat ${chatId} failed: ${String(error)}`),
+      );
+  }, [chatId, isFocused, isInForeground, push]);
 }

@@ -24,8 +24,9 @@ export function usePushNavigation(): void {
   });
 
   const openTarget = useEffectEvent((target: PushTarget): void => {
-    if (target.screen === 'chat' && !isOpenChat(target))
+    if (target.screen === 'chat' && !isOpenChat(target)) {
       navigation.push('ChatThread', { chatId: target.chatId });
+    }
     if (target.screen === 'integrations' && isOwner) navigation.navigate('Integrations');
     if (target.screen === 'settings') navigation.navigate('Settings');
   });
