@@ -1,11 +1,10 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useRef, useState, type ReactElement } from 'react';
-import { RefreshControl } from 'react-native';
+import { useCallback, useRef, type ReactElement } from 'react';
+import type { RefreshControlProps } from 'react-native';
 
 import type { Chat } from '../../api/generated';
 import type { ChatListState } from '../../hooks/chats/useChatList';
-import { useTheme } from '../../theme';
 import { Spinner } from '../ui';
 import { ChatRow } from './ChatRow';
 
@@ -16,10 +15,13 @@ function getChatKey({ id }: Chat): string {
   return id;
 }
 
-export function ChatList({ list }: { list: ChatListState }): ReactElement {
+interface ChatListProps {
+  list: ChatListState;
+  refreshControl: ReactElement<RefreshControlProps>;
+}
+
+export function ChatList({ list, refreshControl }: ChatListProps): ReactElement {
   const navigation = useNavigation();
-  const { colors } = useTheme();
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const listRef = useRef<FlashListRef<Chat>>(null);
   useScrollToTop(listRef);
 
@@ -31,13 +33,6 @@ export function ChatList({ list }: { list: ChatListState }): ReactElement {
     ({ item }) => <ChatRow chat={item} onPress={openChat} />,
     [openChat],
   );
-
-  async function refreshList(): Promise<void> {
-    setIsRefreshing(true);
-    list.trimPages();
-    await list.refetch();
-    setIsRefreshing(false);
-  }
 
   return (
     <FlashList
@@ -52,15 +47,7 @@ export function ChatList({ list }: { list: ChatListState }): ReactElement {
       onStartReached={list.trimPages}
       onEndReached={list.loadMore}
       onEndReachedThreshold={1}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={() => void refreshList()}
-          tintColor={colors.textMuted}
-          colors={[colors.accentText]}
-          progressBackgroundColor={colors.elevated}
-        />
-      }
+      refreshControl={refreshControl}
       ListFooterComponent={list.isLoadingMore ? <Spinner className="py-4" /> : null}
     />
   );

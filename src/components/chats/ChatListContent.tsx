@@ -1,11 +1,13 @@
 import { hashKey } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RefreshControl } from 'react-native';
 
 import type { ChatFilters } from '../../api/chatCache';
 import { getErrorMessage } from '../../api/errors';
 import { hasActiveFilter, type ChatListState } from '../../hooks/chats/useChatList';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { Banner, EmptyState, ErrorState, SkeletonList } from '../ui';
 import { ChatList } from './ChatList';
 import { NoChatsState } from './NoChatsState';
@@ -24,6 +26,8 @@ export function ChatListContent({
 }: ChatListContentProps): ReactElement {
   const { t } = useTranslation(['chats', 'common']);
   const isOnline = useIsOnline();
+  const refreshProps = usePullToRefresh(list.refetch);
+  const refreshControl = <RefreshControl {...refreshProps} />;
 
   if (list.chats.length > 0) {
     return (
@@ -38,13 +42,13 @@ export function ChatListContent({
           />
         )}
         {/* The key returns the list to its top when the filters change. */}
-        <ChatList key={hashKey([filters])} list={list} />
+        <ChatList key={hashKey([filters])} list={list} refreshControl={refreshControl} />
       </>
     );
   }
   if (list.error) return <ErrorState error={list.error} onRetry={list.refetch} />;
   if (list.isLoading) return <SkeletonList variant="row" rowCount={8} className="pt-1" />;
-  if (!hasActiveFilter(filters)) return <NoChatsState />;
+  if (!hasActiveFilter(filters)) return <NoChatsState refreshControl={refreshControl} />;
 
   return (
     <EmptyState
@@ -54,6 +58,7 @@ export function ChatListContent({
       message={
         filters.search ? t('noResults.search', { search: filters.search }) : t('noResults.filters')
       }
+      refreshControl={refreshControl}
       secondaryAction={{ label: t('noResults.showAll'), onPress: onClearFilters }}
     />
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Share } from 'react-native';
+import { Share, type RefreshControlProps } from 'react-native';
 
 import type { Channel } from '../../api/generated';
 import { useChannels } from '../../hooks/integrations/useChannels';
@@ -15,8 +15,12 @@ import {
   type ButtonProps,
 } from '../ui';
 
+interface NoChatsStateProps {
+  refreshControl: ReactElement<RefreshControlProps>;
+}
+
 /** What a business without any chat should do next. */
-export function NoChatsState(): ReactElement {
+export function NoChatsState({ refreshControl }: NoChatsStateProps): ReactElement {
   const { t } = useTranslation('chats');
   const navigation = useNavigation();
   const isOwner = useIsOwner();
@@ -52,6 +56,7 @@ export function NoChatsState(): ReactElement {
         <EmptyState
           illustration={<ChannelsIllustration />}
           title={t('empty.title')}
+          refreshControl={refreshControl}
           secondaryAction={{
             label: t('empty.tryAssistant'),
             onPress: () =>

@@ -63,8 +63,9 @@ export function CustomerPicker({
     if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
   }
 
-  if (isCreating)
+  if (isCreating) {
     return <NewCustomerForm search={search} onCreated={onSelect} onCancel={cancelCreation} />;
+  }
 
   return (
     <View testID="customer-picker" className="flex-1">

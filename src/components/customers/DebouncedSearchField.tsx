@@ -3,7 +3,7 @@ import { useDebouncedCallback } from 'use-debounce';
 
 import { SearchField } from '../ui';
 
-export const SEARCH_DEBOUNCE_MS = 250;
+const SEARCH_DEBOUNCE_MS = 250;
 const MAX_SEARCH_LENGTH = 100;
 
 interface DebouncedSearchFieldProps {

@@ -8,10 +8,9 @@ import { zNewCustomer } from '../../api/generated/zod.gen';
 import { useCreateCustomer } from '../../hooks/customers/useCustomerMutations';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { isPhoneSearch } from '../../utils/isPhoneSearch';
 import { Button, FormBody, FormError, SectionLabel } from '../ui';
 import { ContactFields } from './ContactFields';
-
-const PHONE_PATTERN = /^[\d\s+().-]+$/;
 
 interface NewCustomerFormProps {
   /** What was searched for. It fills the name, or the phone if it is a number. */
@@ -29,7 +28,7 @@ export function NewCustomerForm({
   const createCustomer = useCreateCustomer();
   const form = useForm({
     resolver: zodResolver(zNewCustomer),
-    defaultValues: PHONE_PATTERN.test(search)
+    defaultValues: isPhoneSearch(search)
       ? { name: '', phone: search }
       : { name: search, phone: '' },
   });

@@ -41,8 +41,9 @@ function HideChatRow({
       confirmLabel: t('hide.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed)
+    if (isConfirmed) {
       updateChat.mutate({ isHidden: true }, { onSuccess: returnToChats, onError: showErrorToast });
+    }
   }
 
   return (

@@ -9,6 +9,7 @@ import {
   type ChatFilters,
 } from '../../api/chatCache';
 import { listChats, type Chat } from '../../api/generated';
+import { isPhoneSearch } from '../../utils/isPhoneSearch';
 import { normalizeSearchText } from '../../utils/normalizeSearchText';
 
 const RETAINED_PAGE_COUNT = 3;
@@ -24,6 +25,7 @@ export interface ChatListState {
   loadMore: () => void;
   /** Releases the pages far below the top of the list. */
   trimPages: () => void;
+  /** Fetches the first pages and the counts again. */
   refetch: () => Promise<unknown>;
 }
 
@@ -31,10 +33,16 @@ export function hasActiveFilter(filters: ChatFilters): boolean {
   return Object.values(filters).some(Boolean);
 }
 
-function containsText({ customer, lastMessage }: Chat, search: string): boolean {
-  return normalizeSearchText([customer.name, customer.phone, lastMessage?.body].join(' ')).includes(
-    normalizeSearchText(search),
-  );
+/** The server's search rules, applied to the fields that a cached row has. */
+function matchesSearch({ customer, lastMessage }: Chat, search: string): boolean {
+  const term = normalizeSearchText(search);
+  if (normalizeSearchText(lastMessage?.body ?? '').includes(term)) return true;
+  if (isPhoneSearch(term)) {
+    const significantDigits = term.replace(/\D/g, '').replace(/^00?/, '');
+    return customer.phone?.includes(significantDigits) ?? false;
+  }
+  const name = normalizeSearchText(customer.name);
+  return term.split(/\s+/).every((word) => name.includes(word));
 }
 
 export function useChatList(filters: ChatFilters): ChatListState {
@@ -56,9 +64,13 @@ export function useChatList(filters: ChatFilters): ChatListState {
     if (data) return flattenChatPages(data);
     // Without a response, the filters apply to the chats that are already on the phone.
     return flattenChatPages(queryClient.getQueryData(chatQueryKeys.list({}))).filter(
-      (chat) => matchesFilters(chat, filters) && containsText(chat, filters.search ?? ''),
+      (chat) => matchesFilters(chat, filters) && matchesSearch(chat, filters.search ?? ''),
     );
   }, [data, filters, queryClient]);
+
+  function trimPages(): void {
+    trimChatList(filters, RETAINED_PAGE_COUNT);
+  }
 
   return {
     chats,
@@ -68,7 +80,13 @@ export function useChatList(filters: ChatFilters): ChatListState {
     loadMore() {
       if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
     },
-    trimPages: () => trimChatList(filters, RETAINED_PAGE_COUNT),
-    refetch: query.refetch,
+    trimPages,
+    refetch() {
+      trimPages();
+      return Promise.all([
+        query.refetch(),
+        queryClient.invalidateQueries({ queryKey: chatQueryKeys.counts }),
+      ]);
+    },
   };
 }

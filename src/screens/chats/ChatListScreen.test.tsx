@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { createCurrentUser, fakeServer, renderScreen, setOnline } from '../../../test';
 import { createChat, createChatWithNewMessage } from '../../../test/chats';
@@ -109,6 +110,65 @@ it('searches the cached chats while offline', async () => {
 
   await waitFor(() => expect(screen.queryByText('Customer 0')).not.toBeOnTheScreen());
   expect(await screen.findByText('Customer 1')).toBeOnTheScreen();
+});
+
+it.each(['(0151) 2345-07', 'weber  JORG'])(
+  'finds a cached chat by "%s" while offline',
+  async (search) => {
+    const customer = { ...createChat(1).customer, name: 'Jörg Weber', phone: '+4915123450789' };
+    await renderChats([createChat(0), createChat(1, { customer })]);
+    setOnline(false);
+
+    typeSearch(search);
+
+    await waitFor(() => expect(screen.queryByText('Customer 0')).not.toBeOnTheScreen());
+    expect(await screen.findByText('Jörg Weber')).toBeOnTheScreen();
+  },
+);
+
+describe('pull to refresh', () => {
+  function pullToRefresh(): void {
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  }
+
+  it('shows the current chats', async () => {
+    await renderChats([createChat(0)]);
+    stubChats([createChat(0), createChat(1)]);
+
+    pullToRefresh();
+
+    expect(await screen.findByText('Customer 1')).toBeOnTheScreen();
+  });
+
+  it('works on an empty list', async () => {
+    stubChats([]);
+    await renderScreen(<ChatListScreen />);
+    await screen.findByText('No chats yet');
+    stubChats([createChat(0)]);
+
+    pullToRefresh();
+
+    expect(await screen.findByText('Customer 0')).toBeOnTheScreen();
+  });
+
+  it('updates the count of waiting chats', async () => {
+    await renderChats([createChat(0)]);
+    fakeServer.stubResponse('GET /chat-counts', { needsHuman: 7, unread: 0, hidden: 0 });
+
+    pullToRefresh();
+
+    expect(await screen.findByText('7')).toBeOnTheScreen();
+  });
+
+  it('keeps the chats under a warning if it fails', async () => {
+    await renderChats([createChat(0)]);
+    fakeServer.stubTimeout('GET /chats');
+
+    pullToRefresh();
+
+    expect(await screen.findByText('This list may be out of date')).toBeOnTheScreen();
+    expect(screen.getByText('Customer 0')).toBeOnTheScreen();
+  });
 });
 
 it('loads the list on Retry after a timeout', async () => {

@@ -41,8 +41,9 @@ export function LinkCustomerScreen({
       message: t('link.confirmMessage', names),
       confirmLabel: t('link.confirm'),
     });
-    if (isConfirmed)
+    if (isConfirmed) {
       linkCustomer.mutate(target.id, { onSuccess: showMergedProfile, onError: showErrorToast });
+    }
   }
 
   return (
