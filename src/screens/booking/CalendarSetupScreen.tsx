@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -8,7 +9,14 @@ import { CalendarSetupForm } from '../../components/booking/calendar/CalendarSet
 import { CatalogSections } from '../../components/booking/calendar/CatalogSections';
 import { ReconnectCalendarState } from '../../components/booking/calendar/ReconnectCalendarState';
 import { TimeOffSection } from '../../components/booking/calendar/TimeOffSection';
-import { Notice, OfflineBanner, QueryContent, Screen, ScreenHeader } from '../../components/ui';
+import {
+  Button,
+  Notice,
+  OfflineBanner,
+  QueryContent,
+  Screen,
+  ScreenHeader,
+} from '../../components/ui';
 import {
   useBookingSettings,
   useCatalog,
@@ -42,32 +50,45 @@ function CalendarOverview({ settings }: { settings: BookingSettings }): ReactEle
 }
 
 function CalendarContent({ settings }: { settings: BookingSettings }): ReactElement {
+  const { t } = useTranslation('common');
+  const navigation = useNavigation();
   const integrationsQuery = useIntegrations();
   const suggestionsQuery = useServiceSuggestions();
   // The set-up connects the calendar first, and its form must stay until the last step is saved.
-  const [isSetupInProgress, setIsSetupInProgress] = useState(false);
+  const [setupStatus, setSetupStatus] = useState<'idle' | 'started' | 'completed'>('idle');
 
   function renderSetup(integrations: Integration[]): ReactElement {
     const wasConnected = integrations.some(({ provider }) => provider === 'built_in_calendar');
-    if (wasConnected && !isSetupInProgress) return <ReconnectCalendarState />;
+    if (wasConnected && setupStatus === 'idle') return <ReconnectCalendarState />;
     return (
       <QueryContent query={suggestionsQuery}>
         {(suggestions) => (
           <CalendarSetupForm
             suggestions={suggestions}
             defaultWorkingHours={settings.defaultWorkingHours}
-            onStart={() => setIsSetupInProgress(true)}
-            onDone={() => setIsSetupInProgress(false)}
+            onStart={() => setSetupStatus('started')}
+            onDone={() => setSetupStatus('completed')}
           />
         )}
       </QueryContent>
     );
   }
 
-  if (settings.provider === null || isSetupInProgress) {
+  if (settings.provider === null || setupStatus === 'started') {
     return <QueryContent query={integrationsQuery}>{renderSetup}</QueryContent>;
   }
-  return <CalendarOverview settings={settings} />;
+  return (
+    <>
+      <CalendarOverview settings={settings} />
+      {setupStatus === 'completed' && (
+        <Button
+          label={t('actions.done')}
+          onPress={() => navigation.goBack()}
+          className="mx-4 my-3"
+        />
+      )}
+    </>
+  );
 }
 
 export function CalendarSetupScreen(): ReactElement {
