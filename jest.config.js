@@ -17,7 +17,7 @@ function createProject(platform) {
     roots: ['<rootDir>/src', '<rootDir>/test'],
     setupFiles: [
       // The automatic cleanup yields to the event loop before it unmounts, so the timers of
-      // navigators and lists update state outside act(). resetAppState.ts unmounts synchronously.
+      // navigators and lists update state outside act(). resetAppState.ts unmounts at once.
       '@testing-library/react-native/dont-cleanup-after-each',
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/test/mockNativeModules.ts',

@@ -1,3 +1,10 @@
+import { Platform } from 'react-native';
+import { version } from 'react-native/package.json';
+
+// The preset reports version 1000.0.0, for which React Navigation uses a deprecated API.
+const [major = 0, minor = 0, patch = 0] = version.split('.').map(Number);
+Platform.constants.reactNativeVersion = { major, minor, patch };
+
 jest.mock('react-native-worklets', () =>
   jest.requireActual<object>('react-native-worklets/src/mock'),
 );

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, notifyManager, onlineManager } from '@tanstack/react-query';
-import { act, cleanup, configure } from '@testing-library/react-native';
+import { act, cleanupAsync, configure } from '@testing-library/react-native';
 
 import { httpClient, setServerUrl } from '../src/api/client';
 import { queryClient } from '../src/api/queryClient';
@@ -9,6 +9,9 @@ import { usePreferencesStore } from '../src/stores/preferencesStore';
 import { endSession } from '../src/stores/sessionStore';
 import { clearAppLog } from '../src/utils/appLog';
 import { fakeServer, handleRequest, TEST_SERVER_URL } from './fakeServer';
+
+/** React's global flag. The testing library clears it while it waits. */
+declare const IS_REACT_ACT_ENVIRONMENT: boolean;
 
 configure({ asyncUtilTimeout: 15_000 });
 
@@ -21,11 +24,12 @@ queryClient.setDefaultOptions({
   mutations: { ...queryClient.getDefaultOptions().mutations, gcTime: Infinity },
 });
 
-// TanStack Query notifies components from a timer, which is outside any act() of a test.
-notifyManager.setNotifyFunction((notify) => act(notify));
+// TanStack Query notifies components from a timer, which fires during waitFor() or an async act().
+// In the second case another act() would end the open scope early, and later updates would warn.
+notifyManager.setNotifyFunction((notify) => (IS_REACT_ACT_ENVIRONMENT ? notify() : act(notify)));
 
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   jest.useRealTimers();
   endSession();
   usePreferencesStore.setState(usePreferencesStore.getInitialState());
