@@ -49,6 +49,16 @@ describe('the session', () => {
     expect(queryClient.getQueryData(CURRENT_USER_QUERY_KEY)).toBeUndefined();
   });
 
+  it('is revoked after Sign out on the error screen', async () => {
+    await renderApp({ isSignedIn: false });
+    fakeServer.stubTimeout('GET /me');
+    act(() => startSession(TEST_SESSION_TOKEN));
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+
+    await waitFor(() => expect(fakeServer.getRequests('POST /auth/signout')).toHaveLength(1));
+  });
+
   it('opens after Retry when loading the current user timed out', async () => {
     await renderApp({ isSignedIn: false });
     fakeServer.stubTimeout('GET /me');

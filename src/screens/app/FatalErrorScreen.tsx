@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../../api/errors';
 import { EmptyState, Screen } from '../../components/ui';
+import { useServices } from '../../services/services';
 import { endSession, useSessionStore } from '../../stores/sessionStore';
 
 interface FatalErrorScreenProps {
@@ -13,7 +14,15 @@ interface FatalErrorScreenProps {
 /** Replaces the whole app after a render error, or when the current user cannot be loaded. */
 export function FatalErrorScreen({ error, onRetry }: FatalErrorScreenProps): ReactElement {
   const { t } = useTranslation();
-  const hasSession = useSessionStore((session) => session.token !== null);
+  const { crashReporter, signedOutTokenStorage } = useServices();
+  const token = useSessionStore((session) => session.token);
+
+  async function signOut(sessionToken: string): Promise<void> {
+    await signedOutTokenStorage
+      .writeToken(sessionToken)
+      .catch((storageError: unknown) => crashReporter.reportError(storageError));
+    endSession();
+  }
 
   return (
     <Screen testID="fatal-error-screen">
@@ -23,7 +32,7 @@ export function FatalErrorScreen({ error, onRetry }: FatalErrorScreenProps): Rea
         message={getErrorMessage(error)}
         action={{ label: t('actions.retry'), onPress: onRetry }}
         secondaryAction={
-          hasSession ? { label: t('fatalError.signOut'), onPress: endSession } : undefined
+          token ? { label: t('fatalError.signOut'), onPress: () => signOut(token) } : undefined
         }
       />
     </Screen>
