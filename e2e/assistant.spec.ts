@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { createFaq } from '../src/api/generated';
 import { createAccount, expect, test } from './support';
 
-async function askInTest(page: Page, question: string): Promise<void> {
+async function sendTestQuestion(page: Page, question: string): Promise<void> {
   await page.getByRole('tab', { name: 'Test' }).click();
   await page.getByPlaceholder('Write as a customer').fill(question);
   await page.getByRole('button', { name: 'Send' }).click();
@@ -17,7 +17,7 @@ test('Acceptance check 12: FAQs shape answers in Test', async ({ page, openApp }
   await page.getByRole('textbox', { name: 'Question' }).fill('What are your opening hours?');
   await page.getByRole('textbox', { name: 'Answer' }).fill('Our opening hours are 9 to 6.');
   await page.getByRole('button', { name: 'Save' }).click();
-  await askInTest(page, 'What hours are you open?');
+  await sendTestQuestion(page, 'What hours are you open?');
 
   await expect(page.getByTestId('sandbox-reply')).toContainText('9 to 6');
 });
@@ -38,13 +38,13 @@ test('an owner corrects an answer from the label under it', async ({ page, openA
     body: { question: 'Where can I park?', answer: 'On the street.' },
   });
   await openApp(account, '/assistant');
-  await askInTest(page, 'Is there parking?');
+  await sendTestQuestion(page, 'Is there parking?');
 
   await page.getByRole('button', { name: 'used 1 FAQ' }).click();
   await page.getByRole('button', { name: 'Where can I park?' }).click();
   await page.getByRole('textbox', { name: 'Answer' }).fill('Behind the building.');
   await page.getByRole('button', { name: 'Save' }).click();
-  await askInTest(page, 'Is there parking?');
+  await sendTestQuestion(page, 'Is there parking?');
 
   await expect(page.getByTestId('sandbox-reply')).toHaveText([
     'On the street.',
@@ -68,7 +68,7 @@ test('a new handoff word hands over in Test', async ({ page, openApp }) => {
   await page.getByRole('button', { name: 'Handoff words' }).click();
   await page.getByRole('textbox', { name: 'Word or phrase' }).fill('allergy');
   await page.getByRole('button', { name: 'Save' }).click();
-  await askInTest(page, 'I have an ALLERGY.');
+  await sendTestQuestion(page, 'I have an ALLERGY.');
 
   await expect(page.getByText('Your team would take over here')).toBeInViewport();
 });

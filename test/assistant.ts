@@ -32,6 +32,13 @@ export const FAQS: Faq[] = [
 export function stubAssistantRoutes(): void {
   fakeServer.stubResponse('GET /assistant', ASSISTANT_CONFIG);
   fakeServer.stubResponse('PATCH /assistant', ASSISTANT_CONFIG);
+  fakeServer.stubResponse('GET /assistant/checklist', {
+    hasBusinessFacts: true,
+    hasFaqs: true,
+    isTested: true,
+    hasCalendar: false,
+    hasReminder: false,
+  });
   fakeServer.stubResponse('GET /faqs', { items: FAQS, nextCursor: null });
   fakeServer.stubResponse('GET /faq-suggestions', { items: [], nextCursor: null });
 }

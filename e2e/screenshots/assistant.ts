@@ -18,6 +18,11 @@ test('assistant behaviour', async ({ page, openApp, t }) => {
   await expect(page.getByText(t('assistant:status.on'))).toBeVisible();
   await captureScreen(page, 'assistant/behaviour');
 
+  await setOffline(page, true);
+  await expect(page.getByText(t('assistant:offline'))).toBeVisible();
+  await captureScreen(page, 'assistant/behaviour-offline');
+  await setOffline(page, false);
+
   await page.getByRole('button', { name: t('assistant:instructions.title') }).click();
   await expect(page.getByText(t('assistant:instructions.label'))).toBeVisible();
   await captureScreen(page, 'assistant/instructions');
@@ -47,6 +52,9 @@ test('assistant setup', async ({ page, openApp, t }) => {
   ).toBeVisible();
   await expect(page.getByText(t('assistant:saved'))).toBeHidden();
   await captureScreen(page, 'assistant/checklist');
+
+  await page.getByText(t('assistant:keywords.title')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'assistant/behaviour-no-calendar');
 
   await page.getByRole('button', { name: t('assistant:checklist.steps.hasFaqs') }).click();
   await expect(page.getByText(t('assistant:faqs.starters'))).toBeVisible();
@@ -109,6 +117,12 @@ test('assistant Test', async ({ page, openApp, t }) => {
   await page.getByRole('button', { name: t('common:actions.retry') }).click();
   await expect(page.getByText(t('assistant:test.writing'))).toBeInViewport();
   await captureScreen(page, 'assistant/test-writing');
+});
+
+defineScene('assistant/behaviour-error', async ({ page, openApp, t }) => {
+  await failRequests(page, '/assistant');
+  await openApp(await signInAs('owner'), '/assistant');
+  await expect(page.getByRole('button', { name: t('common:actions.retry') })).toBeVisible();
 });
 
 defineScene('assistant/faqs-loading', async ({ page, openApp, t }) => {

@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import type { AssistantConfig, UpdateAssistantConfigRequest } from '../../api/generated';
-import { useUpdateAssistantConfig } from '../../hooks/assistant/useAssistantConfig';
+import {
+  useOptimisticConfig,
+  useUpdateAssistantConfig,
+} from '../../hooks/assistant/useAssistantConfig';
+import { useSetupChecklist } from '../../hooks/assistant/useSetupChecklist';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { TonePicker } from '../onboarding/TonePicker';
@@ -25,13 +29,12 @@ export function BehaviourSettings({
   const navigation = useNavigation();
   const { business } = useCurrentUser();
   const isOnline = useIsOnline();
+  const config = useOptimisticConfig(savedConfig);
+  const { data: checklist } = useSetupChecklist();
   const updateConfig = useUpdateAssistantConfig();
   const [isLanguagesSheetOpen, setIsLanguagesSheetOpen] = useState(false);
 
-  // A change shows at once, and reverts if its request fails.
-  const config = updateConfig.isPending
-    ? { ...savedConfig, ...updateConfig.variables }
-    : savedConfig;
+  const needsCalendar = config.mayBook && checklist?.hasCalendar === false;
 
   function saveChanges(changes: UpdateAssistantConfigRequest): void {
     updateConfig.mutateAsync(changes).catch(showErrorToast);
@@ -39,8 +42,9 @@ export function BehaviourSettings({
 
   return (
     <ScrollView contentContainerClassName="gap-6 px-4 pb-8 pt-4">
-      {!config.isChecklistHidden && (
+      {checklist && !config.isChecklistHidden && (
         <SetupChecklistCard
+          checklist={checklist}
           onOpenTab={onOpenTab}
           onHide={() => saveChanges({ isChecklistHidden: true })}
         />
@@ -87,6 +91,15 @@ export function BehaviourSettings({
             disabled={!isOnline}
             onValueChange={(mayBook) => saveChanges({ mayBook })}
           />
+          {needsCalendar && (
+            <ListRow
+              icon="alert-circle-outline"
+              title={t('behaviour.noCalendar')}
+              subtitle={t('behaviour.noCalendarHint')}
+              hasChevron
+              onPress={() => navigation.navigate('Integrations')}
+            />
+          )}
           <ListRow
             icon="language-outline"
             title={t('languages.title')}

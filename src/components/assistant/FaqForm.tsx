@@ -61,7 +61,12 @@ export function FaqForm({ faqId, suggestionId, initialContent }: FaqFormProps): 
   const { t } = useTranslation('assistant');
   const isOnline = useIsOnline();
   const saveFaq = useSaveFaq();
-  const form = useForm({ resolver: zodResolver(zFaqContent), defaultValues: initialContent });
+  const form = useForm({
+    resolver: zodResolver(zFaqContent),
+    // The editor can open on a cached FAQ. A newer one replaces the fields that are unedited.
+    values: initialContent,
+    resetOptions: { keepDirtyValues: true, keepDirty: true },
+  });
   const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
   const formSubmit = useFormSubmit(form, async (content) => {
     await saveFaq.mutateAsync({ faqId, suggestionId, content });

@@ -1,13 +1,17 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { getErrorMessage } from '../../api/errors';
+import { zSandboxRequest } from '../../api/generated/zod.gen';
 import type { Sandbox } from '../../hooks/assistant/useSandbox';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { Bubble, Composer, Notice, Spinner, Text } from '../ui';
 import { SandboxExchangeView } from './SandboxExchangeView';
 import { SandboxIntro } from './SandboxIntro';
+
+const MAX_QUESTION_LENGTH =
+  zSandboxRequest.shape.messages.element.shape.body.maxLength ?? undefined;
 
 interface PendingExchangeProps {
   question: string;
@@ -56,6 +60,7 @@ function SandboxConversation({
     <ScrollView
       ref={scrollViewRef}
       onLayout={scrollToEnd}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow justify-end gap-3 px-4 py-3"
     >
@@ -87,11 +92,12 @@ function SandboxConversation({
 export function SandboxChat({ sandbox }: { sandbox: Sandbox }): ReactElement {
   const { t } = useTranslation('assistant');
   const isOnline = useIsOnline();
-  const [text, setText] = useState('');
+  const { inputText, setInputText } = sandbox;
+  const question = inputText.trim();
 
   function sendText(): void {
-    sandbox.sendQuestion(text.trim());
-    setText('');
+    sandbox.sendQuestion(question);
+    setInputText('');
   }
 
   return (
@@ -102,10 +108,11 @@ export function SandboxChat({ sandbox }: { sandbox: Sandbox }): ReactElement {
         <SandboxIntro onSelectQuestion={sandbox.sendQuestion} />
       )}
       <Composer
-        value={text}
-        onChangeText={setText}
+        value={inputText}
+        onChangeText={setInputText}
+        maxLength={MAX_QUESTION_LENGTH}
         placeholder={t('test.placeholder')}
-        canSend={isOnline && !sandbox.isReplying && text.trim() !== ''}
+        canSend={isOnline && !sandbox.isReplying && question !== ''}
         onSend={sendText}
         className="mx-4 mb-3 mt-1"
       />

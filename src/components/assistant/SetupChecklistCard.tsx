@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { SetupChecklist } from '../../api/generated';
-import { useSetupChecklist } from '../../hooks/assistant/useSetupChecklist';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { mergeClassNames } from '../../utils/mergeClassNames';
 import { Card, Icon, IconButton, Text, Touchable } from '../ui';
@@ -52,20 +51,20 @@ function SetupStepRow({ step, isComplete, onPress }: SetupStepRowProps): ReactEl
 }
 
 interface SetupChecklistCardProps {
+  checklist: SetupChecklist;
   onOpenTab: (tab: 'faqs' | 'test') => void;
   onHide: () => void;
 }
 
 /** Renders nothing once every step is complete. */
 export function SetupChecklistCard({
+  checklist,
   onOpenTab,
   onHide,
 }: SetupChecklistCardProps): ReactElement | null {
   const { t } = useTranslation('assistant');
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const { data: checklist } = useSetupChecklist();
-  if (!checklist) return null;
 
   const completedCount = SETUP_STEPS.filter((step) => checklist[step]).length;
   if (completedCount === SETUP_STEPS.length) return null;
@@ -74,7 +73,7 @@ export function SetupChecklistCard({
     hasBusinessFacts: () => navigation.navigate('BusinessFacts'),
     hasFaqs: () => onOpenTab('faqs'),
     isTested: () => onOpenTab('test'),
-    hasCalendar: () => navigation.navigate('Integrations'),
+    hasCalendar: () => navigation.navigate('CalendarSetup'),
     hasReminder: () => navigation.navigate('FollowUps'),
   };
 

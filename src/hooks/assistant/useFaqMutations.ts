@@ -22,8 +22,9 @@ interface SaveFaqVariables extends FaqTarget {
 
 function saveFaq({ faqId, suggestionId, content }: SaveFaqVariables): Promise<unknown> {
   if (faqId !== undefined) return updateFaq({ path: { id: faqId }, body: content });
-  if (suggestionId !== undefined)
+  if (suggestionId !== undefined) {
     return approveFaqSuggestion({ path: { id: suggestionId }, body: content });
+  }
   return createFaq({ body: content });
 }
 

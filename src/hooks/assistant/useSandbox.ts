@@ -14,9 +14,11 @@ export interface Sandbox {
   exchanges: SandboxExchange[];
   /** The question that is awaiting its reply, or whose request failed. */
   pendingQuestion: string | undefined;
+  inputText: string;
   hasStarted: boolean;
   isReplying: boolean;
   error: Error | null;
+  setInputText: (text: string) => void;
   sendQuestion: (question: string) => void;
   resetConversation: () => void;
 }
@@ -36,6 +38,7 @@ function buildRequest(exchanges: SandboxExchange[], question: string): SandboxRe
 /** Holds the Test conversation, of which the server stores nothing. */
 export function useSandbox(): Sandbox {
   const [exchanges, setExchanges] = useState<SandboxExchange[]>([]);
+  const [inputText, setInputText] = useState('');
   const mutation = useMutation({
     mutationFn: async (question: string) =>
       (await createSandboxReply({ body: buildRequest(exchanges, question) })).data,
@@ -55,9 +58,11 @@ export function useSandbox(): Sandbox {
   return {
     exchanges,
     pendingQuestion: mutation.isSuccess ? undefined : mutation.variables,
+    inputText,
     hasStarted: !mutation.isIdle,
     isReplying: mutation.isPending,
     error: mutation.error,
+    setInputText,
     sendQuestion,
     resetConversation,
   };

@@ -36,7 +36,8 @@ function InstructionsForm({
   const updateConfig = useUpdateAssistantConfig();
   const form = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { greeting, instructions },
+    values: { greeting, instructions },
+    resetOptions: { keepDirtyValues: true, keepDirty: true },
   });
   const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
   const formSubmit = useFormSubmit(form, async (values) => {

@@ -25,7 +25,7 @@ function SavedFaq({ faqId }: { faqId: string }): ReactElement {
   // The FAQ stays in state once found, so that its deletion does not replace the closing editor.
   const [faq, setFaq] = useState<Faq>();
   const listedFaq = faqsQuery.data?.find(({ id }) => id === faqId);
-  if (listedFaq && !faq) setFaq(listedFaq);
+  if (listedFaq && listedFaq !== faq) setFaq(listedFaq);
 
   const header = <ScreenHeader leading="close" title={t('faqEditor.viewTitle')} />;
   if (!faq) {

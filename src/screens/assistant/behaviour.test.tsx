@@ -33,6 +33,12 @@ it('returns a switch to its saved value when saving fails', async () => {
   );
 });
 
+it('says that booking needs a calendar', async () => {
+  await renderApp({ path: 'assistant' });
+
+  expect(await screen.findByText('No calendar yet')).toBeOnTheScreen();
+});
+
 it('is read-only offline', async () => {
   await renderApp({ path: 'assistant' });
   await screen.findByText('Formal');

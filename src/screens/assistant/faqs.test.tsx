@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createCurrentUser, fakeServer, renderApp } from '../../../test';
-import { stubAssistantRoutes } from '../../../test/assistant';
+import { FAQS, stubAssistantRoutes } from '../../../test/assistant';
 
 const FAQS_PATH = 'assistant?tab=faqs';
 
@@ -61,6 +61,20 @@ it('keeps the typed answer and shows the reason when saving is refused', async (
 
   expect(await screen.findByText('Your FAQs are full.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Answer')).toHaveDisplayValue('On the street.');
+});
+
+it('updates only the unedited fields when the open FAQ changes on the server', async () => {
+  const { emitServerEvent } = await renderApp({ path: 'faq-editor?faqId=faq-1' });
+  await userEvent.paste(await screen.findByLabelText('Question'), 'Is there parking?');
+
+  fakeServer.stubResponse('GET /faqs', {
+    items: FAQS.map((faq) => ({ ...faq, answer: 'In the garage.' })),
+    nextCursor: null,
+  });
+  emitServerEvent({ type: 'resource.changed', resource: 'faqs' });
+
+  expect(await screen.findByDisplayValue('In the garage.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Question')).toHaveDisplayValue('Is there parking?');
 });
 
 it('deletes an FAQ after a confirmation', async () => {

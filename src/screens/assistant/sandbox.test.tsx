@@ -68,6 +68,15 @@ it('keeps the conversation while another tab is open', async () => {
   expect(await screen.findByText(REPLY.text)).toBeOnTheScreen();
 });
 
+it('keeps an unsent question while another tab is open', async () => {
+  await userEvent.paste(await screen.findByPlaceholderText('Write as a customer'), 'Hola');
+
+  await userEvent.press(screen.getByRole('tab', { name: 'FAQs' }));
+  await userEvent.press(screen.getByRole('tab', { name: 'Test' }));
+
+  expect(screen.getByPlaceholderText('Write as a customer')).toHaveDisplayValue('Hola');
+});
+
 it('clears the conversation on Start over', async () => {
   await sendQuestion('Hola');
   await screen.findByText(REPLY.text);
