@@ -516,7 +516,7 @@ CREATE INDEX "chats_channel_index" ON "chats" USING btree ("channel_id","last_me
 CREATE INDEX "chats_profile_pending_index" ON "chats" USING btree ("created_at") WHERE "chats"."is_profile_pending";--> statement-breakpoint
 CREATE INDEX "chats_customer_index" ON "chats" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "chats_reply_deadline_index" ON "chats" USING btree ("reply_deadline") WHERE "chats"."reply_deadline" is not null;--> statement-breakpoint
-CREATE INDEX "chats_paused_index" ON "chats" USING btree ("business_id","ai_paused_until") WHERE "chats"."ai_paused_until" is not null;--> statement-breakpoint
+CREATE INDEX "chats_paused_index" ON "chats" USING btree ("business_id","last_message_at","id","ai_paused_until") WHERE "chats"."ai_paused_until" is not null;--> statement-breakpoint
 CREATE INDEX "chats_hidden_index" ON "chats" USING btree ("business_id","last_message_at","id") WHERE "chats"."is_hidden";--> statement-breakpoint
 CREATE INDEX "chats_unread_index" ON "chats" USING btree ("business_id","last_message_at","id") WHERE "chats"."unread_count" > 0;--> statement-breakpoint
 CREATE INDEX "chats_needs_human_index" ON "chats" USING btree ("business_id","last_message_at","id") WHERE "chats"."needs_human";--> statement-breakpoint
