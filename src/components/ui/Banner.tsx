@@ -28,6 +28,7 @@ export function Banner({
   testID,
 }: BannerProps): ReactElement {
   const { tone } = TINTS[variant];
+  const isNeutral = variant === 'neutral';
   return (
     <View
       aria-live="polite"
@@ -40,16 +41,20 @@ export function Banner({
     >
       {icon && <Icon name={icon} size={20} tone={tone} />}
       <View className="flex-1 gap-0.5">
-        <Text variant="label" tone={tone}>
+        <Text variant="label" tone={isNeutral ? 'default' : tone}>
           {title}
         </Text>
-        {message !== undefined && <Text variant="caption">{message}</Text>}
+        {message !== undefined && (
+          <Text variant="caption" tone={isNeutral ? 'muted' : 'default'}>
+            {message}
+          </Text>
+        )}
       </View>
       {action && (
         <Button
           variant="link"
           size="small"
-          tone={variant === 'neutral' ? 'accent' : tone}
+          tone={isNeutral ? 'accent' : tone}
           className="max-w-[32%]"
           {...action}
         />

@@ -5,8 +5,8 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { mergeClassNames } from '../../utils/mergeClassNames';
 import { Screen, useScreenBottomOffset, type ScreenProps } from './Screen';
 
-/** Space kept under the caret, so that the field's error message stays visible. */
-const CARET_MARGIN = 56;
+/** Space kept under the caret, so that three lines of the field's error message stay visible. */
+const CARET_MARGIN = 72;
 
 interface FormBodyProps extends PropsWithChildren {
   /** Stays at the bottom of the screen, and above the keyboard while that is open. */
