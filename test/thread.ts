@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ActionSheetIOS, Platform } from 'react-native';
 
 import type { Chat, Message, MessagePage } from '../src/api/generated';
@@ -155,7 +155,12 @@ const showActionSheetOnIos = jest.fn<
 /** The menu is a native sheet on iOS, and a view of the app on Android. */
 export async function selectMenuOption(label: string): Promise<void> {
   if (Platform.OS === 'android') {
-    fireEvent.press(await screen.findByText(label));
+    const option = await screen.findByText(label);
+    // The menu ignores presses until its opening animation ends.
+    await waitFor(() => {
+      fireEvent.press(option);
+      expect(option).not.toBeOnTheScreen();
+    });
     return;
   }
   const [sheet, selectIndex] = showActionSheetOnIos.mock.lastCall ?? [];

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { listMessages } from '../../src/api/generated';
 import {
   captureScreen,
   defineScene,
@@ -145,6 +146,21 @@ defineScene('thread/error', async ({ page, openApp, t }) => {
   await failRequests(page, '/chats/:id/messages');
   await openSeededChat(openApp, 'Sofia Alvarez');
   await expect(page.getByRole('button', { name: t('common:actions.retry') })).toBeVisible();
+});
+
+defineScene('thread/download-errors', async ({ page, openApp, t }) => {
+  const { account, chat } = await createAccountWithChat();
+  const { data } = await listMessages({ client: account.client, path: { id: chat.id } });
+  const message = { ...data.items.at(-1), body: '' };
+  const items = [
+    { ...message, id: 'failed', kind: 'voice', mediaStatus: 'failed' },
+    { ...message, id: 'refused', kind: 'document', mediaStatus: 'refused' },
+  ];
+  await page.route(matchServerPath('/chats/:id/messages'), (route) =>
+    route.fulfill({ json: { ...data, items } }),
+  );
+  await openApp(account, `/chats/${chat.id}`);
+  await expect(page.getByRole('button', { name: t('thread:media.retry') })).toBeVisible();
 });
 
 defineScene('thread/empty', async ({ page, openApp, t }) => {

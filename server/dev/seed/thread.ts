@@ -48,7 +48,6 @@ async function createMessageContents({
   return [
     { ...fromCustomer, kind: 'location', body: 'Alder Street car park' },
     { ...fromCustomer, kind: 'video' },
-    { ...fromCustomer, kind: 'document', mediaStatus: 'refused' },
     { ...fromStaff, status: 'deleted' },
     {
       ...fromStaff,

@@ -24,14 +24,10 @@ export function MessageBubble({
   accessory,
   children,
 }: MessageBubbleProps): ReactElement {
+  const isIncoming = sender === 'customer';
   return (
-    <View
-      className={mergeClassNames(
-        'items-center justify-end',
-        sender === 'customer' ? 'flex-row-reverse' : 'flex-row',
-      )}
-    >
-      {accessory}
+    <View className={mergeClassNames('flex-row items-center', !isIncoming && 'justify-end')}>
+      {!isIncoming && accessory}
       <Bubble
         sender={sender}
         hasTail={hasTail}
@@ -44,6 +40,7 @@ export function MessageBubble({
       >
         <View style={hasImage && { width: THUMBNAIL_WIDTH }}>{children}</View>
       </Bubble>
+      {isIncoming && accessory}
     </View>
   );
 }

@@ -9,16 +9,23 @@ import { mergeClassNames } from '../../utils/mergeClassNames';
 import { CustomerAvatar } from '../customers/CustomerAvatar';
 import { Icon, IconButton, Text, Touchable } from '../ui';
 
-/** On a narrower window the name needs the avatar's space. */
-const MIN_WIDTH_WITH_AVATAR = 360;
+/** On a narrower window the name needs the space of the avatar and of the AI toggle's icon. */
+const MIN_REGULAR_WIDTH = 360;
 
 const AI_STATUS_STYLES = {
   on: { icon: 'sparkles', tone: 'accent', className: 'bg-accentSurface' },
   paused: { icon: 'pause', tone: 'muted', className: 'bg-surface' },
+  waiting: { icon: 'hand-left', tone: 'muted', className: 'bg-surface' },
   off: { icon: 'power', tone: 'muted', className: 'bg-surface' },
 } as const;
 
-function AiToggle({ status, onPress }: { status: AiStatus; onPress: () => void }): ReactElement {
+interface AiToggleProps {
+  status: AiStatus;
+  hasIcon: boolean;
+  onPress: () => void;
+}
+
+function AiToggle({ status, hasIcon, onPress }: AiToggleProps): ReactElement {
   const { t } = useTranslation('thread');
   const { icon, tone, className } = AI_STATUS_STYLES[status];
   return (
@@ -29,7 +36,7 @@ function AiToggle({ status, onPress }: { status: AiStatus; onPress: () => void }
           className,
         )}
       >
-        <Icon name={icon} size={14} tone={tone} />
+        {hasIcon && <Icon name={icon} size={14} tone={tone} />}
         <Text variant="label" tone={tone} maxFontSizeMultiplier={1.2}>
           {t(`header.ai.${status}`)}
         </Text>
@@ -53,7 +60,7 @@ export function ThreadHeader({
 }: ThreadHeaderProps): ReactElement {
   const { t } = useTranslation(['thread', 'ui', 'integrations']);
   const navigation = useNavigation();
-  const { width } = useWindowDimensions();
+  const isRegularWidth = useWindowDimensions().width >= MIN_REGULAR_WIDTH;
   const channelName = t(`integrations:kinds.${channel.kind}.platform`);
   const subtitle =
     customer.visitCount === 0
@@ -72,7 +79,7 @@ export function ThreadHeader({
         onPress={() => navigation.navigate('CustomerProfile', { customerId: customer.id, chatId })}
         className="min-h-11 flex-1 flex-row items-center gap-2.5 pr-2"
       >
-        {width >= MIN_WIDTH_WITH_AVATAR && <CustomerAvatar customer={customer} size={38} />}
+        {isRegularWidth && <CustomerAvatar customer={customer} size={38} />}
         <View className="flex-1">
           <View className="flex-row items-center gap-0.5">
             <Text weight="semibold" numberOfLines={1} className="shrink">
@@ -85,7 +92,7 @@ export function ThreadHeader({
           </Text>
         </View>
       </Touchable>
-      <AiToggle status={aiStatus} onPress={onAiPress} />
+      <AiToggle status={aiStatus} hasIcon={isRegularWidth} onPress={onAiPress} />
       <IconButton
         icon="calendar-outline"
         accessibilityLabel={t('header.visits')}

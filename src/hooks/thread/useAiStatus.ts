@@ -3,12 +3,13 @@ import { isAiPaused } from '../../utils/chatPause';
 import { useAssistantConfig } from '../assistant/useAssistantConfig';
 import { useNow } from '../useNow';
 
-/** `off` applies to the whole business, and `paused` to one chat. */
-export type AiStatus = 'on' | 'paused' | 'off';
+/** `off` applies to the whole business, `paused` to one chat, and `waiting` to a handoff. */
+export type AiStatus = 'on' | 'paused' | 'waiting' | 'off';
 
 export function useAiStatus(chat: Chat): AiStatus {
   const { data: config } = useAssistantConfig();
   const now = useNow();
   if (isAiPaused(chat, now)) return 'paused';
-  return config?.isEnabled === false ? 'off' : 'on';
+  if (config?.isEnabled === false) return 'off';
+  return chat.needsHuman ? 'waiting' : 'on';
 }

@@ -160,6 +160,12 @@ describe('AI controls', () => {
     );
   });
 
+  it('shows the AI as waiting during a handoff', async () => {
+    await renderThread({ chat: { needsHuman: true } });
+
+    expect(screen.getByRole('button', { name: 'AI waiting' })).toBeOnTheScreen();
+  });
+
   it('removes the reason for a handoff when the chat is handed back', async () => {
     fakeServer.stubResponse('PATCH /chats/:id', THREAD_CHAT);
     await renderThread({ chat: { needsHuman: true, handoffReason: 'uncertain' } });

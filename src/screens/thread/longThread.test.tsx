@@ -2,16 +2,23 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, screen, waitFor } from '@testing-library/react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
 
+import { fakeServer, setOnline } from '../../../test';
 import {
   CHAT_ID,
   createMessage,
+  pressButton,
   renderThread,
   stubMessageList,
   THREAD_CHAT,
   typeMessage,
 } from '../../../test/thread';
 import { queryClient } from '../../api/queryClient';
-import { getThreadQueryKey, upsertCachedMessage, type ThreadData } from '../../api/threadCache';
+import {
+  dropDistantPages,
+  getThreadQueryKey,
+  upsertCachedMessage,
+  type ThreadData,
+} from '../../api/threadCache';
 import * as messageListModule from '../../components/thread/MessageList';
 import * as messageContentModule from '../../components/thread/MessageContent';
 import {
@@ -24,6 +31,12 @@ const MESSAGE_COUNT = 10_000;
 const MESSAGES = Array.from({ length: MESSAGE_COUNT }, (_, index) =>
   createMessage(index + 1, { sender: index % 2 === 0 ? 'customer' : 'ai' }),
 );
+
+function receiveMessages(messageCount: number): void {
+  for (let index = 1; index <= messageCount; index++) {
+    upsertCachedMessage(createMessage(MESSAGE_COUNT + index));
+  }
+}
 
 describe('the screen of a thread with 10,000 messages', () => {
   it('renders only the row of an incoming message', async () => {
@@ -52,6 +65,23 @@ describe('the screen of a thread with 10,000 messages', () => {
     typeMessage('See you soon');
 
     expect(renderList).not.toHaveBeenCalled();
+  });
+
+  it('returns from far back to show a message that is sent offline', async () => {
+    await renderThread({ messages: MESSAGES });
+    act(() => {
+      receiveMessages(500);
+      dropDistantPages(CHAT_ID, 'older');
+    });
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    fakeServer.stubTimeout('GET /chats/:id/messages');
+    setOnline(false);
+
+    typeMessage('On my way');
+    await pressButton('Send');
+
+    await screen.findByTestId('outbox-row');
+    expect(screen.getByText('Text 10500')).toBeOnTheScreen();
   });
 
   it('mounts only the rows near the viewport', async () => {
@@ -106,9 +136,7 @@ describe('the cache of a thread with 10,000 messages', () => {
   it('holds 500 messages after 1,000 more arrive', async () => {
     await openThread(0);
 
-    for (let sequence = 10_001; sequence <= 11_000; sequence++) {
-      upsertCachedMessage(createMessage(sequence));
-    }
+    receiveMessages(1000);
 
     expect(getCachedRange()).toEqual({ oldest: 10_501, newest: 11_000, count: 500 });
   });

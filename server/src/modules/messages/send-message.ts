@@ -11,7 +11,7 @@ import { createFileTooLargeError } from '../files/errors.ts';
 import { getBusinessFile } from '../files/find-file.ts';
 import { restartNoReplyJobs } from '../follow-ups/no-reply-jobs.ts';
 import { createChannelFileTypeError, createEmptyMessageError } from './errors.ts';
-import { getBusinessMessage, getChatWithChannel } from './find-message.ts';
+import { getChatWithChannel } from './find-message.ts';
 import { requireMessageView } from './message-view.ts';
 import type { MessageView, SendMessageRequest } from './schemas.ts';
 
