@@ -95,7 +95,7 @@ export async function startDevServer(): Promise<DevServer> {
   await listenOnPort(httpServer.on('request', devApp), config.PORT, config.HOST);
 
   if ((await dependencies.database.$count(businesses)) === 0) await seedDatabase(context);
-  await server.startWorkers();
+  server.startWorkers();
 
   return {
     config,

@@ -29,6 +29,7 @@ const environmentSchema = z.object({
   MODEL_BASE_URL: httpUrlSchema,
   MODEL_NAME: z.string(),
   MODEL_API_KEY: z.string().optional(),
+  MODEL_REASONING_EFFORT: z.string().optional(),
   TELEGRAM_API_URL: httpUrlSchema.optional(),
   WHATSAPP_API_URL: httpUrlSchema.optional(),
   INSTAGRAM_API_URL: httpUrlSchema.optional(),

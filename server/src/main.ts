@@ -28,7 +28,7 @@ async function runServer(): Promise<void> {
   const httpServer = createHttpServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS });
   const server = await createServer(dependencies, httpServer);
   httpServer.on('request', server.app);
-  await server.startWorkers();
+  server.startWorkers();
   if (config.METRICS_PORT !== undefined) {
     await listenOnPort(
       createMetricsServer(dependencies.metrics.registry),

@@ -16,7 +16,7 @@ export interface Server extends Stoppable {
   /** The entry point passes the HTTP server's requests to it. */
   app: Express;
   /** Starts the job worker and the periodic tasks. Tests run them on demand instead. */
-  startWorkers(): Promise<void>;
+  startWorkers(): void;
 }
 
 /** Assembles the server for the production entry, the dev entry and the tests. */
@@ -38,8 +38,8 @@ export async function createServer(
       ...modules.flatMap((module) => module.createRouter?.(dependencies) ?? []),
       createRouter(dependencies, routes, findRequestSession),
     ]),
-    async startWorkers() {
-      workers.push(await startWorker(dependencies, jobs));
+    startWorkers() {
+      workers.push(startWorker(dependencies, jobs));
       for (const task of periodicTasks) {
         workers.push(
           startRepeating(logger, task.name, task.intervalMs, () => task.run(dependencies)),

@@ -4,6 +4,7 @@ import { seedBooking } from './booking.ts';
 import { seedChannels } from './channels.ts';
 import { seedChats } from './chats.ts';
 import { seedCrm } from './crm.ts';
+import { seedFollowUps } from './follow-ups.ts';
 import { seedSalon } from './salon.ts';
 import { seedTeam } from './team.ts';
 import { seedThread } from './thread.ts';
@@ -17,5 +18,6 @@ export async function seedDatabase(devContext: DevContext): Promise<void> {
   await seedThread(context);
   await seedBooking(context);
   await seedCrm(context);
+  await seedFollowUps(context);
   await seedTeam(context);
 }

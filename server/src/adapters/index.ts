@@ -45,6 +45,7 @@ export function createAdapters(config: Config): Adapters {
       baseUrl: config.MODEL_BASE_URL,
       name: config.MODEL_NAME,
       apiKey: config.MODEL_API_KEY,
+      reasoningEffort: config.MODEL_REASONING_EFFORT,
     }),
     easyAppointments: createEasyAppointments(publicHttpClient),
     crm: createEspoCrm(publicHttpClient),

@@ -16,7 +16,7 @@ it('runs a job that a killed worker pool had locked', async ({ server }) => {
   );
   await database.insert(workerPools).values({ id: 'killed-pool', heartbeatAt: new Date(0) });
 
-  const worker = await startWorker(server.dependencies, [job]);
+  const worker = startWorker(server.dependencies, [job]);
 
   await expect.poll(() => run).toHaveBeenCalledOnce();
   await worker.stop();

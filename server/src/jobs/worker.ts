@@ -1,5 +1,4 @@
-import { EventEmitter } from 'node:events';
-import { lt, sql } from 'drizzle-orm';
+import { EventEmitter, once } from 'node:events';
 import {
   Logger as WorkerLogger,
   run,
@@ -7,16 +6,13 @@ import {
   type Task,
   type WorkerEvents,
 } from 'graphile-worker';
-import type { Database } from '../db/database.ts';
-import { addToDatabaseTime } from '../db/queries.ts';
-import { workerPools } from '../db/schema/jobs.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { Job } from './job.ts';
 import { startRepeating, type Stoppable } from './periodic-task.ts';
+import { startWorkerHeartbeat } from './worker-heartbeat.ts';
 
 const CONCURRENCY = 16;
-const HEARTBEAT_INTERVAL_MS = 5_000;
-const HEARTBEAT_TIMEOUT_MS = 25_000;
+const RESTART_DELAY_MS = 500;
 
 function createTask(dependencies: Dependencies, job: Job): Task {
   return async (payload, { job: { attempts, max_attempts: maxAttempts, run_at: runAt } }) => {
@@ -52,35 +48,21 @@ export function createWorkerOptions(dependencies: Dependencies, jobs: Job[]): Ru
   };
 }
 
-async function recordHeartbeat(database: Database, poolId: string): Promise<void> {
-  await database
-    .insert(workerPools)
-    .values({ id: poolId })
-    .onConflictDoUpdate({ target: workerPools.id, set: { heartbeatAt: sql`now()` } });
-}
-
-// graphile-worker keeps the jobs of a killed process locked for 4 hours.
-export async function unlockAbandonedJobs(database: Database): Promise<void> {
-  await database.transaction(async (transaction) => {
-    const deadPools = await transaction
-      .delete(workerPools)
-      .where(lt(workerPools.heartbeatAt, addToDatabaseTime(-HEARTBEAT_TIMEOUT_MS)))
-      .returning();
-    for (const { id } of deadPools) {
-      await transaction.execute(sql`select graphile_worker.force_unlock_workers(array[${id}])`);
-    }
-  });
-}
-
-export async function startWorker(dependencies: Dependencies, jobs: Job[]): Promise<Stoppable> {
-  const { database, logger } = dependencies;
-  let heartbeat: Stoppable | undefined;
+/** Resolves on `control`'s next "end" event. The pool's running jobs then finish in the background. */
+async function runWorkerPool(
+  dependencies: Dependencies,
+  jobs: Job[],
+  control: EventEmitter,
+): Promise<void> {
+  const hasEnded = once(control, 'end');
   const events: WorkerEvents = new EventEmitter();
+  let heartbeat: Stoppable | undefined;
   events.once('pool:create', ({ workerPool }) => {
-    heartbeat = startRepeating(logger, 'worker-heartbeat', HEARTBEAT_INTERVAL_MS, async () => {
-      await recordHeartbeat(database, workerPool.id);
-      await unlockAbandonedJobs(database);
-    });
+    heartbeat = startWorkerHeartbeat(dependencies, workerPool.id);
+  });
+  events.once('worker:getJob:error', ({ error }) => {
+    dependencies.logger.warn({ err: error }, 'worker pool failed');
+    control.emit('end');
   });
 
   const runner = await run({
@@ -88,10 +70,39 @@ export async function startWorker(dependencies: Dependencies, jobs: Job[]): Prom
     concurrency: CONCURRENCY,
     events,
   });
+  await hasEnded;
+  dependencies.backgroundTasks.start('stop-worker-pool', async () => {
+    try {
+      await runner.stop();
+    } finally {
+      await heartbeat?.stop();
+    }
+  });
+}
+
+/**
+ * A pool that loses a connection may hold locks that it does not know of. It is replaced, so that
+ * its heartbeat ends and those jobs are unlocked.
+ */
+export function startWorker(dependencies: Dependencies, jobs: Job[]): Stoppable {
+  const { logger } = dependencies;
+  const control = new EventEmitter();
+  // graphile-worker does not await the query that records a job's result, so its failure arrives
+  // here, and would otherwise end the process.
+  const handleRejection = (error: unknown): void => {
+    logger.error({ err: error }, 'unhandled rejection');
+    control.emit('end');
+  };
+  process.on('unhandledRejection', handleRejection);
+
+  const loop = startRepeating(logger, 'worker-pool', RESTART_DELAY_MS, () =>
+    runWorkerPool(dependencies, jobs, control),
+  );
   return {
     async stop() {
-      await runner.stop();
-      await heartbeat?.stop();
+      control.emit('end');
+      await loop.stop();
+      process.off('unhandledRejection', handleRejection);
     },
   };
 }

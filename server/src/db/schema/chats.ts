@@ -81,7 +81,7 @@ export const chats = pgTable(
       .on(table.replyDeadline)
       .where(sql`${table.replyDeadline} is not null`),
     index('chats_paused_index')
-      .on(table.businessId, table.aiPausedUntil)
+      .on(table.businessId, table.lastMessageAt, table.id, table.aiPausedUntil)
       .where(sql`${table.aiPausedUntil} is not null`),
     index('chats_hidden_index')
       .on(table.businessId, table.lastMessageAt, table.id)

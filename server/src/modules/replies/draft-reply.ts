@@ -37,6 +37,7 @@ export async function draftReply(
 
   try {
     const reply = await generateReply(dependencies, {
+      chatId: chat.id,
       knowledge,
       customer,
       history,

@@ -126,7 +126,7 @@ async function runTurn(dependencies: ReplyDependencies, lease: Lease): Promise<T
   const { text, sources, visitId } = outcome;
   return sendReply(dependencies, lease, {
     text,
-    sources: { faqs: [], ...sources },
+    sources: { faqs: draft.faqs, ...sources },
     visitId,
     answeredSequence,
     ignoresNewerMessages: true,
