@@ -20,8 +20,9 @@ const MESSAGES = {
 async function createAccountWithChats(): Promise<Account> {
   const account = await createAccount();
   const { id: channelId } = await connectTelegramBot(account);
-  for (const [name, text] of Object.entries(MESSAGES))
+  for (const [name, text] of Object.entries(MESSAGES)) {
     await sendCustomerMessage({ channelId, name }, text);
+  }
   return account;
 }
 

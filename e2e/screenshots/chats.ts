@@ -69,8 +69,9 @@ defineScene('chats/extreme-content', async ({ page, openApp }) => {
     path: { id },
     body: { needsHuman: true, aiPausedUntil: INDEFINITE_PAUSE_END },
   });
-  for (let index = 0; index < 100; index++)
+  for (let index = 0; index < 100; index++) {
     await sendCustomerMessage(customer, 'One more thing.\n'.repeat(20));
+  }
 
   await openApp(account);
   await expect(page.getByText('99+')).toBeVisible();

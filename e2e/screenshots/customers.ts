@@ -1,4 +1,4 @@
-import { updateChat } from '../../src/api/generated';
+import { createCustomer, updateChat, updateCustomer } from '../../src/api/generated';
 import {
   captureScreen,
   connectTelegramBot,
@@ -8,6 +8,7 @@ import {
   failRequests,
   getChatByName,
   sendCustomerMessage,
+  setOffline,
   signInAs,
   stallRequests,
   test,
@@ -49,6 +50,10 @@ test('customers/editor', async ({ page, openApp, t }) => {
   await page.getByRole('button', { name: t('common:actions.save') }).click();
   await expect(page.getByText(/\+\d[\d ]+\.$/)).toBeVisible();
   await captureScreen(page, 'customers/editor-invalid');
+
+  await setOffline(page, true);
+  await expect(page.getByText(t('customers:offline'))).toBeVisible();
+  await captureScreen(page, 'customers/editor-offline');
 });
 
 defineScene('customers/hidden-chat', async ({ page, openApp, t }) => {
@@ -60,6 +65,31 @@ defineScene('customers/hidden-chat', async ({ page, openApp, t }) => {
 
   await openApp(account, `/customers/${customer.id}?chatId=${id}`);
   await expect(page.getByText(t('chats:hidden.title'))).toBeVisible();
+});
+
+test('customers/extreme-content', async ({ page, openApp, t }) => {
+  const account = await createAccount();
+  const { client } = account;
+  const name = 'Maximiliane Wolfeschlegelsteinhausen-Bergerdorff';
+  const { data: customer } = await createCustomer({
+    client,
+    body: { name, phone: '+4915123456789' },
+  });
+  await updateCustomer({
+    client,
+    path: { id: customer.id },
+    body: {
+      notes: 'Любить чай 🍵\nحساسية من اللاتكس',
+      tags: ['Haarverlängerungsstammkundin', 'VIP 🌸'],
+    },
+  });
+  await openApp(account, `/customers/${customer.id}`);
+  await expect(page.getByRole('heading', { name })).toBeVisible();
+  await captureScreen(page, 'customers/extreme-content');
+
+  await setOffline(page, true);
+  await page.getByText(t('customers:link.action')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'customers/profile-offline');
 });
 
 defineScene('customers/loading', async ({ page, openApp }) => {

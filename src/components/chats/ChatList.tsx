@@ -5,6 +5,7 @@ import type { RefreshControlProps } from 'react-native';
 
 import type { Chat } from '../../api/generated';
 import type { ChatListState } from '../../hooks/chats/useChatList';
+import { FlashListCell } from '../lists/FlashListCell';
 import { Spinner } from '../ui';
 import { ChatRow } from './ChatRow';
 
@@ -41,6 +42,7 @@ export function ChatList({ list, refreshControl }: ChatListProps): ReactElement 
       data={list.chats}
       keyExtractor={getChatKey}
       renderItem={renderChat}
+      CellRendererComponent={FlashListCell}
       maintainVisibleContentPosition={CONTENT_POSITION}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

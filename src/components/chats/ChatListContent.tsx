@@ -50,16 +50,28 @@ export function ChatListContent({
   if (list.isLoading) return <SkeletonList variant="row" rowCount={8} className="pt-1" />;
   if (!hasActiveFilter(filters)) return <NoChatsState refreshControl={refreshControl} />;
 
+  const showAllAction = { label: t('noResults.showAll'), onPress: onClearFilters };
+  if (filters.search) {
+    // The compact form fits above the keyboard.
+    return (
+      <EmptyState
+        isCompact
+        icon="search"
+        variant="neutral"
+        title={t('noResults.title')}
+        message={t('noResults.search', { search: filters.search })}
+        secondaryAction={showAllAction}
+      />
+    );
+  }
   return (
     <EmptyState
-      icon={filters.search ? 'search' : 'checkmark-done'}
-      variant={filters.search ? 'neutral' : 'success'}
+      icon="checkmark-done"
+      variant="success"
       title={t('noResults.title')}
-      message={
-        filters.search ? t('noResults.search', { search: filters.search }) : t('noResults.filters')
-      }
+      message={t('noResults.filters')}
+      secondaryAction={showAllAction}
       refreshControl={refreshControl}
-      secondaryAction={{ label: t('noResults.showAll'), onPress: onClearFilters }}
     />
   );
 }

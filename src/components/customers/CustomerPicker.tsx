@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import type { CustomerSummary } from '../../api/generated';
 import { useCustomerList } from '../../hooks/customers/useCustomerList';
 import { formatPhone } from '../../utils/formatPhone';
+import { FlashListCell } from '../lists/FlashListCell';
 import { EmptyState, IconTile, ListRow, QueryContent, SkeletonList, Spinner } from '../ui';
 import { CustomerAvatar } from './CustomerAvatar';
 import { DebouncedSearchField } from './DebouncedSearchField';
@@ -93,6 +94,7 @@ export function CustomerPicker({
             renderItem={({ item }) => (
               <CustomerRow customer={item} onPress={() => onSelect(item)} />
             )}
+            CellRendererComponent={FlashListCell}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             maintainVisibleContentPosition={{ disabled: true }}

@@ -34,7 +34,7 @@ export function ProfileContact({
           <ListRow
             key={id}
             leading={<ChannelIcon kind={channelKind} size={22} shape="circle" />}
-            title={t(`integrations:kinds.${channelKind}.name`)}
+            title={t(`integrations:kinds.${channelKind}.platform`)}
             value={handle ? `@${handle}` : t('profile.openChat')}
             hasChevron
             onPress={() => onOpenChat(id)}
