@@ -88,6 +88,15 @@ describe('chat search', () => {
     });
   });
 
+  it.for(['\n', '  '])(
+    'finds a phrase written with %j between its words',
+    async (separator, { server, owner, chat }) => {
+      await insertCustomerMessage(server, chat, `Are you open${separator}today?`);
+
+      expect(await listAllIds(owner, '/chats', { search: 'open today' })).toEqual([chat.id]);
+    },
+  );
+
   it('lists a name match once, before more recent message matches', async ({
     server,
     owner,
