@@ -30,8 +30,18 @@ export function createPool(connectionString: string, maxSize: number, logger: Lo
   return pool;
 }
 
+const databasesByClient = new WeakMap<pg.Pool | pg.PoolClient, Database>();
+const connectionsByTransaction = new WeakMap<Database, Database>();
+
 function wrapClient(client: pg.Pool | pg.PoolClient): Database {
-  return drizzle({ client, casing: 'snake_case' });
+  const database = databasesByClient.get(client) ?? drizzle({ client, casing: 'snake_case' });
+  databasesByClient.set(client, database);
+  return database;
+}
+
+/** For a transaction, returns its connection, which outlives it. Returns any other Database as is. */
+export function getConnection(database: Database): Database {
+  return connectionsByTransaction.get(database) ?? database;
 }
 
 export function createDatabase(pool: pg.Pool): Database {
@@ -40,8 +50,12 @@ export function createDatabase(pool: pg.Pool): Database {
   // would exhaust the pool.
   database.transaction = async (run, config) => {
     const client = await pool.connect();
+    const connection = wrapClient(client);
     try {
-      return await wrapClient(client).transaction(run, config);
+      return await connection.transaction((transaction) => {
+        connectionsByTransaction.set(transaction, connection);
+        return run(transaction);
+      }, config);
     } finally {
       client.release();
     }

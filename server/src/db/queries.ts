@@ -1,9 +1,9 @@
 import { DrizzleQueryError, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import pg from 'pg';
-import type { Database } from './database.ts';
+import { getConnection, type Database } from './database.ts';
 
 /**
- * Builds a query once per Database instead of once per call, which costs more CPU time than
+ * Builds a query once per pool or connection, because building it costs more CPU time than
  * running it. Call the result as `getQuery(database).execute({ ...placeholderValues })`.
  */
 export function definePreparedQuery<Query>(
@@ -11,8 +11,9 @@ export function definePreparedQuery<Query>(
 ): (database: Database) => Query {
   const queries = new WeakMap<Database, Query>();
   return (database) => {
-    const query = queries.get(database) ?? buildQuery(database);
-    queries.set(database, query);
+    const connection = getConnection(database);
+    const query = queries.get(connection) ?? buildQuery(connection);
+    queries.set(connection, query);
     return query;
   };
 }
