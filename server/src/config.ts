@@ -6,7 +6,7 @@ const countSchema = z.coerce.number().int().min(1);
 
 const environmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// address'),
-  DATABASE_POOL_SIZE: countSchema.default(20),
+  DATABASE_POOL_SIZE: countSchema.default(16),
   HOST: z.string().default('127.0.0.1'),
   PORT: portSchema.default(4000),
   PUBLIC_URL: httpUrlSchema,

@@ -1,5 +1,6 @@
 import type { Server as HttpServer } from 'node:http';
 import type { Express } from 'express';
+import { createDatabase, createPool } from './db/database.ts';
 import type { Dependencies } from './dependencies.ts';
 import { createApp } from './http/app.ts';
 import { closeHttpServer } from './http/listen.ts';
@@ -8,6 +9,7 @@ import type { FindSession } from './http/session.ts';
 import { startRepeating, type Stoppable } from './jobs/periodic-task.ts';
 import { startWorker } from './jobs/worker.ts';
 import { findSession } from './modules/auth/sessions.ts';
+import { HANDOFF_CONCURRENCY } from './modules/handoffs/hand-off-chat.ts';
 import { jobs, modules, periodicTasks, routes } from './modules/index.ts';
 import { loadServerEvent } from './modules/server-events.ts';
 import { startSocketServer } from './realtime/socket-server.ts';
@@ -24,13 +26,15 @@ export async function createServer(
   dependencies: Dependencies,
   httpServer: HttpServer,
 ): Promise<Server> {
-  const { database, pool, logger, backgroundTasks } = dependencies;
+  const { database, pool, settings, logger, backgroundTasks } = dependencies;
   const findRequestSession: FindSession = (authorizationHeader) =>
     findSession(database, authorizationHeader);
   const socketServer = await startSocketServer(dependencies, httpServer, {
     findSession: findRequestSession,
     loadFrame: (event) => loadServerEvent(dependencies, event),
   });
+  const deadlinePool = createPool(settings.databaseUrl, HANDOFF_CONCURRENCY, logger);
+  const deadlineDependencies = { ...dependencies, database: createDatabase(deadlinePool) };
   const workers: Stoppable[] = [];
 
   return {
@@ -41,8 +45,9 @@ export async function createServer(
     startWorkers() {
       workers.push(startWorker(dependencies, jobs));
       for (const task of periodicTasks) {
+        const taskDependencies = task.enforcesDeadline ? deadlineDependencies : dependencies;
         workers.push(
-          startRepeating(logger, task.name, task.intervalMs, () => task.run(dependencies)),
+          startRepeating(logger, task.name, task.intervalMs, () => task.run(taskDependencies)),
         );
       }
     },
@@ -52,7 +57,7 @@ export async function createServer(
       await backgroundTasks.waitForCurrentTasks();
       await Promise.all(workers.map((worker) => worker.stop()));
       await backgroundTasks.waitUntilIdle();
-      await pool.end();
+      await Promise.all([pool.end(), deadlinePool.end()]);
     },
   };
 }

@@ -1,7 +1,7 @@
 import type { Config } from './config.ts';
 
 export interface Timing {
-  /** From receipt of a message until its chat is handed off. It leaves 1 s of the promised 15. */
+  /** From receipt of a message until its chat is handed off. The promise is 15 s. */
   replyDeadlineMs: number;
   /** The end of that time, kept free of model calls for storing and sending the reply. */
   sendReserveMs: number;
@@ -38,8 +38,8 @@ export function createSettings(config: Config): Settings {
     signUpsPerAddressPerHour: config.SIGN_UPS_PER_ADDRESS_PER_HOUR,
     supportEmail: config.SUPPORT_EMAIL,
     timing: {
-      replyDeadlineMs: 14_000,
-      sendReserveMs: 3_000,
+      replyDeadlineMs: 13_500,
+      sendReserveMs: 2_500,
       redraftMarginMs: 2_000,
       leaseMs: 4_000,
       typingDelayMs: 250,

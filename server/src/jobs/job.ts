@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Database } from '../db/database.ts';
+import { definePreparedQuery } from '../db/queries.ts';
 import type { Dependencies } from '../dependencies.ts';
 
 const DEFAULT_MAX_ATTEMPTS = 10;
@@ -24,14 +25,25 @@ export function defineJob<Payload>(job: Job<Payload>): Job<Payload> {
   return job;
 }
 
+const getEnqueueQuery = definePreparedQuery((database) => {
+  const { placeholder } = sql;
+  return database
+    .select({ id: sql`id` })
+    .from(
+      sql`graphile_worker.add_job(${placeholder('name')}, ${placeholder('payload')}, max_attempts => ${placeholder('maxAttempts')})`,
+    )
+    .prepare('enqueue_job');
+});
+
 /** Pass a transaction to commit the job together with the rows that it concerns. */
 export async function enqueueJob<Payload>(
   database: Database,
   job: Job<Payload>,
   payload: NoInfer<Payload>,
 ): Promise<void> {
-  const maxAttempts = job.maxAttempts ?? DEFAULT_MAX_ATTEMPTS;
-  await database.execute(
-    sql`select from graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json, max_attempts => ${maxAttempts})`,
-  );
+  await getEnqueueQuery(database).execute({
+    name: job.name,
+    payload: JSON.stringify(payload),
+    maxAttempts: job.maxAttempts ?? DEFAULT_MAX_ATTEMPTS,
+  });
 }

@@ -5,6 +5,8 @@ import type { Dependencies } from '../dependencies.ts';
 export interface PeriodicTask {
   name: string;
   intervalMs: number;
+  /** Runs on reserved database connections, so that it never waits behind a backlog of requests. */
+  enforcesDeadline?: boolean;
   run(dependencies: Dependencies): Promise<void>;
 }
 

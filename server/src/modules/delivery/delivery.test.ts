@@ -5,7 +5,7 @@ import { it } from '../../../test/fixtures.ts';
 import { sendStaffMessage } from '../../../test/replies.ts';
 import type { TestServer } from '../../../test/test-server.ts';
 import { messages } from '../../db/schema/messages.ts';
-import { recoverDeliveriesTask } from './recover-deliveries.ts';
+import { failOverdueSendsTask, recoverDeliveriesTask } from './recover-deliveries.ts';
 
 const PAST_TIME = new Date(0);
 
@@ -15,17 +15,15 @@ async function insertPendingMessage(
   chat: TestChat,
   values: Partial<typeof messages.$inferInsert>,
 ) {
-  await server.database
-    .insert(messages)
-    .values({
-      businessId: chat.businessId,
-      chatId: chat.id,
-      sender: 'staff',
-      body: 'Hello',
-      status: 'pending',
-      createdAt: server.clock.now(),
-      ...values,
-    });
+  await server.database.insert(messages).values({
+    businessId: chat.businessId,
+    chatId: chat.id,
+    sender: 'staff',
+    body: 'Hello',
+    status: 'pending',
+    createdAt: server.clock.now(),
+    ...values,
+  });
 }
 
 async function runRetries(server: TestServer, chat: TestChat) {
@@ -90,7 +88,7 @@ it('sends a message that a killed process had not started', async ({ server, cha
 it('fails a send that a killed process had started', async ({ server, chat }) => {
   await insertPendingMessage(server, chat, { sendStartedAt: PAST_TIME });
 
-  await server.runPeriodicTasks([recoverDeliveriesTask]);
+  await server.runPeriodicTasks([failOverdueSendsTask]);
 
   expect(await chat.loadMessages()).toMatchObject([
     { status: 'failed', failureCode: 'unknown_outcome' },
@@ -100,7 +98,7 @@ it('fails a send that a killed process had started', async ({ server, chat }) =>
 it('expires an AI reply that is still pending at its deadline', async ({ server, chat }) => {
   await insertPendingMessage(server, chat, { sender: 'ai', sendDeadline: PAST_TIME });
 
-  await server.runPeriodicTasks([recoverDeliveriesTask]);
+  await server.runPeriodicTasks([failOverdueSendsTask]);
 
   expect(await chat.loadMessages()).toMatchObject([{ status: 'failed', failureCode: 'expired' }]);
 });

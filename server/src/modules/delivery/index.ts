@@ -1,4 +1,6 @@
 import type { Module } from '../module.ts';
-import { recoverDeliveriesTask } from './recover-deliveries.ts';
+import { failOverdueSendsTask, recoverDeliveriesTask } from './recover-deliveries.ts';
 
-export const deliveryModule: Module = { periodicTasks: [recoverDeliveriesTask] };
+export const deliveryModule: Module = {
+  periodicTasks: [failOverdueSendsTask, recoverDeliveriesTask],
+};

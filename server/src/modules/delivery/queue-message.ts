@@ -3,7 +3,7 @@ import type { Transaction } from '../../db/database.ts';
 import { getOnlyRow } from '../../db/queries.ts';
 import { chats } from '../../db/schema/chats.ts';
 import { messages, type Message } from '../../db/schema/messages.ts';
-import { NO_HANDOFF, NO_REPLY_OWED } from './chat-state.ts';
+import { lockChat, NO_HANDOFF, NO_REPLY_OWED } from './chat-state.ts';
 import { startDelivery, type DeliveryDependencies } from './deliver-messages.ts';
 import { publishMessageEvent, type MessageReference } from './message-events.ts';
 
@@ -17,8 +17,7 @@ export async function appendMessage(
   transaction: Transaction,
   values: MessageValues,
 ): Promise<Message | undefined> {
-  const isChat = eq(chats.id, values.chatId);
-  await transaction.select({ id: chats.id }).from(chats).where(isChat).for('no key update');
+  await lockChat(transaction, values.chatId);
   const [message] = await transaction
     .insert(messages)
     .values(values)
@@ -30,7 +29,7 @@ export async function appendMessage(
   await transaction
     .update(chats)
     .set({ lastMessageAt: message.createdAt, ...(message.sender === 'staff' && staffReplyChanges) })
-    .where(isChat);
+    .where(eq(chats.id, values.chatId));
   return message;
 }
 

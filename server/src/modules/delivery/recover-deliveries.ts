@@ -5,10 +5,10 @@ import type { PeriodicTask } from '../../jobs/periodic-task.ts';
 import { startDelivery } from './deliver-messages.ts';
 import { failPendingMessages, isReadyToSend } from './send-state.ts';
 
-/** Fails sends that have run out of time, and starts due retries and sends that a crash left behind. */
-export const recoverDeliveriesTask: PeriodicTask = {
-  name: 'recover-deliveries',
+export const failOverdueSendsTask: PeriodicTask = {
+  name: 'fail-overdue-sends',
   intervalMs: 250,
+  enforcesDeadline: true,
   async run(dependencies) {
     const isPastDeadline = lte(messages.sendDeadline, sql`now()`);
     const isAbandoned = lte(
@@ -25,7 +25,14 @@ export const recoverDeliveriesTask: PeriodicTask = {
       and(isNotNull(messages.sendStartedAt), or(isPastDeadline, isAbandoned)),
       'unknown_outcome',
     );
+  },
+};
 
+/** Starts the retries that are due, and the sends that a killed process had not started. */
+export const recoverDeliveriesTask: PeriodicTask = {
+  name: 'recover-deliveries',
+  intervalMs: 250,
+  async run(dependencies) {
     const waitingChats = await dependencies.database
       .selectDistinct({ id: messages.chatId })
       .from(messages)

@@ -17,8 +17,8 @@ const REASONS_WITHOUT_NOTICE = new Set<HandoffReason>([
   'staff_request',
 ]);
 
-/** How many pooled connections a periodic task uses for handoffs. */
-export const HANDOFF_CONCURRENCY = 8;
+/** How many handoffs a periodic task records at once. */
+export const HANDOFF_CONCURRENCY = 6;
 
 export interface HandoffRequest {
   chatId: string;

@@ -1,8 +1,9 @@
 import { and, eq, not } from 'drizzle-orm';
 import pLimit from 'p-limit';
-import { chats, type HandoffReason } from '../../db/schema/chats.ts';
+import type { HandoffReason } from '../../db/schema/chats.ts';
 import { messages, type SendFailureCode } from '../../db/schema/messages.ts';
 import type { PeriodicTask } from '../../jobs/periodic-task.ts';
+import { lockChat } from '../delivery/chat-state.ts';
 import type { DeliveryDependencies } from '../delivery/deliver-messages.ts';
 import { notifyMembers } from '../notifications/notify-members.ts';
 import { announceHandoff, HANDOFF_CONCURRENCY, recordHandoff } from './hand-off-chat.ts';
@@ -24,11 +25,7 @@ async function reportChatFailures(
   { chatId, businessId }: { chatId: string; businessId: string },
 ): Promise<void> {
   const handoff = await dependencies.database.transaction(async (transaction) => {
-    await transaction
-      .select({ id: chats.id })
-      .from(chats)
-      .where(eq(chats.id, chatId))
-      .for('no key update');
+    await lockChat(transaction, chatId);
     const failedMessages = await transaction
       .update(messages)
       .set({ isFailureReported: true })
@@ -52,6 +49,7 @@ async function reportChatFailures(
 export const reportFailedSendsTask: PeriodicTask = {
   name: 'report-failed-sends',
   intervalMs: 250,
+  enforcesDeadline: true,
   async run(dependencies) {
     const affectedChats = await dependencies.database
       .selectDistinct({ chatId: messages.chatId, businessId: messages.businessId })

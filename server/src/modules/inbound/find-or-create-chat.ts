@@ -46,6 +46,14 @@ const getFindChatQuery = definePreparedQuery((database) =>
     .prepare('find_inbound_chat'),
 );
 
+export async function getInboundChat(
+  database: Database,
+  channelId: string,
+  externalChatId: string,
+): Promise<InboundChat> {
+  return getOnlyRow(await getFindChatQuery(database).execute({ channelId, externalChatId }));
+}
+
 /** A platform can change a customer's id while her verified phone stays. Returns true if it had. */
 async function rekeyChatByPhone(
   database: Database,
@@ -135,5 +143,5 @@ export async function findOrCreateChat(
     // A concurrent webhook for the same customer created the chat first.
     if (!isConstraintViolation(error, 'chats_external_id_index')) throw error;
   }
-  return getOnlyRow(await getFindChatQuery(database).execute(key));
+  return getInboundChat(database, channel.id, message.externalChatId);
 }

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { describe, expect } from 'vitest';
 import { createFakeCustomer } from '../../../dev/fakes/messengers/driver.ts';
 import { connectChannel, createChat } from '../../../test/chats.ts';
@@ -45,6 +46,30 @@ describe('receiving a message', () => {
     await server.runPendingJobs();
 
     expect(chat.getSentTexts()).toEqual([getOptOutNotice('en')]);
+  });
+
+  it('answers a message that arrives while a handoff is being ended', async ({
+    server,
+    channel,
+  }) => {
+    const { database } = server;
+    const chat = await createChat(server, channel, { chat: { needsHuman: true } });
+    const countBlockedQueries = () =>
+      database.$count(
+        sql`pg_stat_activity`,
+        sql`datname = current_database() and wait_event_type = 'Lock'`,
+      );
+
+    const { webhook } = await database.transaction(async (transaction) => {
+      await transaction.update(chats).set({ needsHuman: false });
+      const webhook = chat.postCustomerMessage('Are you open today?');
+      await expect.poll(countBlockedQueries).toBe(1);
+      return { webhook };
+    });
+    await webhook;
+    await server.runPendingJobs();
+
+    expect(chat.getSentTexts()).toHaveLength(1);
   });
 
   it('stores nothing for a hidden chat', async ({ server, channel }) => {

@@ -1,12 +1,13 @@
 import { eq } from 'drizzle-orm';
 import type { InboundMessage } from '../../adapters/messengers/messenger.ts';
-import type { Transaction } from '../../db/database.ts';
+import type { Database, Transaction } from '../../db/database.ts';
 import type { Channel } from '../../db/schema/channels.ts';
 import { chats } from '../../db/schema/chats.ts';
 import { customers } from '../../db/schema/customers.ts';
 import { enqueueJob } from '../../jobs/job.ts';
 import { linkCustomerByPhone } from '../booking/link-customers.ts';
 import { enqueueCrmSync } from '../crm/enqueue-crm-sync.ts';
+import { lockChat } from '../delivery/chat-state.ts';
 import { publishMessageEvent, type MessageReference } from '../delivery/message-events.ts';
 import { loadNoticeContext } from '../delivery/notice-context.ts';
 import { announceQueuedMessage, queueMessage } from '../delivery/queue-message.ts';
@@ -17,24 +18,32 @@ import { announceHandoff, recordHandoff, type Handoff } from '../handoffs/hand-o
 import { notifyMembers } from '../notifications/notify-members.ts';
 import type { ReplyDependencies } from '../replies/draft-reply.ts';
 import { startReply } from '../replies/reply-to-chat.ts';
-import { chooseResponse, type InboundResponse } from './choose-response.ts';
-import { findOrCreateChat, type InboundChat } from './find-or-create-chat.ts';
+import { chooseResponse, isOptOut, type InboundResponse } from './choose-response.ts';
+import { findOrCreateChat, getInboundChat, type InboundChat } from './find-or-create-chat.ts';
 import { storeCustomerMessage } from './store-customer-message.ts';
+
+type InboundChannel = Pick<Channel, 'id' | 'businessId' | 'status'>;
 
 interface ResponseEffects {
   handoff?: Handoff;
   notice?: MessageReference;
 }
 
+interface CommitResult extends ResponseEffects {
+  /** Undefined for a repeated delivery. */
+  storedMessage: MessageReference | undefined;
+  isForAi: boolean;
+}
+
 /** Idempotent, because it runs before a repeated delivery is recognized. */
 async function updateCustomer(
   dependencies: ReplyDependencies,
   chat: InboundChat,
-  { sender }: InboundMessage,
-  response: InboundResponse,
+  message: InboundMessage,
 ): Promise<void> {
   const { database, clock, events } = dependencies;
   const { businessId, customerId } = chat;
+  const { sender } = message;
   if (sender.handle !== null && sender.handle !== chat.handle) {
     await database.update(chats).set({ handle: sender.handle }).where(eq(chats.id, chat.id));
   }
@@ -46,7 +55,7 @@ async function updateCustomer(
     await linkCustomerByPhone(dependencies, customerId);
     await enqueueCrmSync(database, chat);
   }
-  if (response.type === 'opt_out') {
+  if (isOptOut(message)) {
     await setFollowUpsEnabled(database, { customerId, isEnabled: false, now: clock.now() });
     events.publish({ type: 'resource.changed', businessId, resource: 'customers' });
   }
@@ -88,51 +97,68 @@ async function recordResponse(
 /** Commits the message together with whatever must not be lost once the webhook is acknowledged. */
 async function commitMessage(
   { database, clock, settings }: ReplyDependencies,
+  channel: InboundChannel,
   chat: InboundChat,
   message: InboundMessage,
-  response: InboundResponse,
-): Promise<ResponseEffects & { storedMessage?: MessageReference }> {
+): Promise<CommitResult> {
   const now = clock.now();
-  const { media } = message;
-  const isForAi = response.type === 'ai_reply';
-  const context = {
-    chatId: chat.id,
-    now,
-    replyDeadlineMs: isForAi ? settings.timing.replyDeadlineMs : null,
-  };
-  if (isForAi && !media)
-    return { storedMessage: await storeCustomerMessage(database, message, context) };
+  const { media, externalChatId } = message;
+
+  async function storeMessage(target: Database, { type }: InboundResponse): Promise<CommitResult> {
+    const isForAi = type === 'ai_reply';
+    const replyDeadlineMs = isForAi ? settings.timing.replyDeadlineMs : null;
+    return {
+      isForAi,
+      storedMessage: await storeCustomerMessage(target, message, {
+        chatId: chat.id,
+        now,
+        replyDeadlineMs,
+      }),
+    };
+  }
+
+  // The common case needs no transaction: the reply task checks eligibility again.
+  const expectedResponse = chooseResponse(message, chat, channel.status, now);
+  if (expectedResponse.type === 'ai_reply' && !media)
+    return storeMessage(database, expectedResponse);
 
   return database.transaction(async (transaction) => {
-    const storedMessage = await storeCustomerMessage(transaction, message, context);
-    if (!storedMessage) return {};
-    if (media)
-      await enqueueJob(transaction, downloadMediaJob, { messageId: storedMessage.id, media });
-    return { storedMessage, ...(await recordResponse(transaction, chat, response, now)) };
+    // A staff reply may have ended the handoff since `chat` was read.
+    await lockChat(transaction, chat.id);
+    const lockedChat = await getInboundChat(transaction, channel.id, externalChatId);
+    const response = chooseResponse(message, lockedChat, channel.status, now);
+    const result = await storeMessage(transaction, response);
+    if (!result.storedMessage) return result;
+    if (media) {
+      await enqueueJob(transaction, downloadMediaJob, {
+        messageId: result.storedMessage.id,
+        media,
+      });
+    }
+    return { ...result, ...(await recordResponse(transaction, lockedChat, response, now)) };
   });
 }
 
 /** Resolves once the message is committed. A repeated delivery stores and sends nothing. */
 export async function receiveCustomerMessage(
   dependencies: ReplyDependencies,
-  channel: Pick<Channel, 'id' | 'businessId' | 'status'>,
+  channel: InboundChannel,
   message: InboundMessage,
 ): Promise<void> {
   const chat = await findOrCreateChat(dependencies, channel, message);
   if (chat.isHidden) return;
 
-  const response = chooseResponse(message, chat, channel.status, dependencies.clock.now());
-  await updateCustomer(dependencies, chat, message, response);
-  const { storedMessage, handoff, notice } = await commitMessage(
+  await updateCustomer(dependencies, chat, message);
+  const { storedMessage, isForAi, handoff, notice } = await commitMessage(
     dependencies,
+    channel,
     chat,
     message,
-    response,
   );
   if (!storedMessage) return;
 
   publishMessageEvent(dependencies.events, 'message.created', storedMessage);
   if (handoff) announceHandoff(dependencies, handoff);
   if (notice) announceQueuedMessage(dependencies, notice);
-  if (response.type === 'ai_reply') startReply(dependencies, chat);
+  if (isForAi) startReply(dependencies, chat);
 }

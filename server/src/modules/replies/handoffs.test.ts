@@ -5,7 +5,7 @@ import { sendStaffMessage, startDraft } from '../../../test/replies.ts';
 import { chats } from '../../db/schema/chats.ts';
 import { getHandoffNotice } from '../handoffs/handoff-notice.ts';
 import { reportFailedSendsTask } from '../handoffs/report-failed-sends.ts';
-import { recoverRepliesTask } from './recover-replies.ts';
+import { handOffOverdueChatsTask, recoverRepliesTask } from './recover-replies.ts';
 
 const NOTICE = getHandoffNotice('other', 'en');
 
@@ -119,7 +119,7 @@ describe('recovery', () => {
       .set({ replyDeadline: new Date(0) })
       .where(eq(chats.id, chat.id));
 
-    await recoverRepliesTask.run(server.dependencies);
+    await handOffOverdueChatsTask.run(server.dependencies);
     modelCall.release();
     await server.runPendingJobs();
 
@@ -177,7 +177,7 @@ describe('recovery', () => {
   }) => {
     await server.database.update(chats).set({ needsHuman: true, replyDeadline: new Date(0) });
 
-    await server.runPeriodicTasks([recoverRepliesTask]);
+    await server.runPeriodicTasks([handOffOverdueChatsTask]);
 
     expect((await chat.loadRow()).replyDeadline).toBeNull();
   });

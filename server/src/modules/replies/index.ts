@@ -1,4 +1,6 @@
 import type { Module } from '../module.ts';
-import { recoverRepliesTask } from './recover-replies.ts';
+import { handOffOverdueChatsTask, recoverRepliesTask } from './recover-replies.ts';
 
-export const repliesModule: Module = { periodicTasks: [recoverRepliesTask] };
+export const repliesModule: Module = {
+  periodicTasks: [handOffOverdueChatsTask, recoverRepliesTask],
+};

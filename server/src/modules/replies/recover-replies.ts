@@ -27,7 +27,14 @@ async function handOffOverdueChats(dependencies: DeliveryDependencies): Promise<
   await database.update(chats).set(NO_REPLY_OWED).where(and(isOverdue, chats.needsHuman));
 }
 
-/** Resumes the replies of a killed process, and hands off each chat that has none by its deadline. */
+export const handOffOverdueChatsTask: PeriodicTask = {
+  name: 'hand-off-overdue-chats',
+  intervalMs: 250,
+  enforcesDeadline: true,
+  run: handOffOverdueChats,
+};
+
+/** Resumes the replies of a killed process. */
 export const recoverRepliesTask: PeriodicTask = {
   name: 'recover-replies',
   intervalMs: 250,
@@ -37,6 +44,5 @@ export const recoverRepliesTask: PeriodicTask = {
       .from(chats)
       .where(isAwaitingLease);
     for (const chat of waitingChats) startReply(dependencies, chat);
-    await handOffOverdueChats(dependencies);
   },
 };
