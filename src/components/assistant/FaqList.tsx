@@ -9,6 +9,7 @@ import { useIsOwner } from '../../hooks/useCurrentUser';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { SCREEN_MARGIN } from '../../theme';
 import { normalizeSearchText } from '../../utils/normalizeSearchText';
+import { FlashListCell } from '../lists/FlashListCell';
 import { EmptyState, SearchField, SectionLabel, type ButtonProps } from '../ui';
 import { FaqCard } from './FaqCard';
 import { FaqSuggestionCard } from './FaqSuggestionCard';
@@ -90,6 +91,7 @@ export function FaqList({
       <FlashList
         data={visibleFaqs}
         keyExtractor={({ id }) => id}
+        CellRendererComponent={FlashListCell}
         renderItem={({ item }) => (
           <FaqCard
             faq={item}

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { FollowUpJob, FollowUpState } from '../../api/generated';
+import { useBusinessFormatters } from '../../hooks/booking/useBusinessTime';
 import { useFollowUpJobs } from '../../hooks/followUps/useFollowUpJobs';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useFormatters } from '../../hooks/useFormatters';
+import { FlashListCell } from '../lists/FlashListCell';
 import {
   Chip,
   ChipRow,
@@ -33,7 +33,7 @@ const STATE_STYLES = {
 function JobRow({ job }: { job: FollowUpJob }): ReactElement {
   const { t } = useTranslation('followUps');
   const navigation = useNavigation();
-  const { formatRelativeDay, formatTime } = useFormatters(useCurrentUser().business.timezone);
+  const { formatRelativeDay, formatTime } = useBusinessFormatters();
 
   function openCustomer(): void {
     if (job.chatId === null) {
@@ -99,6 +99,7 @@ function JobList({ state }: { state: FollowUpState }): ReactElement {
           data={jobs}
           keyExtractor={(job) => job.id}
           renderItem={({ item }) => <JobRow job={item} />}
+          CellRendererComponent={FlashListCell}
           onEndReached={loadNextPage}
           maintainVisibleContentPosition={{ disabled: true }}
           ListFooterComponent={jobsQuery.isFetchingNextPage ? <Spinner className="py-4" /> : null}

@@ -8,6 +8,7 @@ import {
   useFollowLatestMessage,
 } from '../../hooks/thread/useFollowLatestMessage';
 import { loadAdjacentPage, type ThreadQuery } from '../../hooks/thread/useThreadMessages';
+import { FlashListCell } from '../lists/FlashListCell';
 import { Button, Spinner } from '../ui';
 import { JumpToLatestButton } from './JumpToLatestButton';
 import { MessageRow } from './MessageRow';
@@ -107,6 +108,7 @@ export function MessageList({
         renderItem={renderRow}
         keyExtractor={getRowKey}
         getItemType={getRowType}
+        CellRendererComponent={FlashListCell}
         ListHeaderComponent={<OlderMessagesIndicator query={query} onLoad={loadOlderPage} />}
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,
