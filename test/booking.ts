@@ -1,4 +1,5 @@
 import type { BookingSettings, Service, Specialist, Visit } from '../src/api/generated';
+import { addCalendarDays } from '../src/utils/calendarDates';
 import { fakeServer } from './fakeServer';
 
 export const HAIRCUT: Service = {
@@ -32,6 +33,11 @@ export function createVisit(overrides: Partial<Visit> = {}): Visit {
     isReminderUndeliverable: false,
     ...overrides,
   };
+}
+
+/** Returns the calendar date `dayCount` days after the current UTC date. */
+export function getFutureDate(dayCount: number): string {
+  return addCalendarDays(new Date().toISOString().slice(0, 10), dayCount);
 }
 
 export function stubList(path: `/${string}`, items: unknown[]): void {

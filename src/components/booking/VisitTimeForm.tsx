@@ -10,6 +10,7 @@ import { useBusinessFormatters, useDateRange } from '../../hooks/booking/useBusi
 import { useWorkingWeekdays } from '../../hooks/booking/useCalendar';
 import { useVisitChangeFeedback } from '../../hooks/booking/useVisitChangeFeedback';
 import { useSaveVisit } from '../../hooks/booking/useVisitMutations';
+import { useSlots } from '../../hooks/booking/useVisits';
 import { isDateInRange } from '../../utils/calendarDates';
 import { getServiceSpecialists } from '../../utils/catalog';
 import { triggerHaptic } from '../../utils/haptics';
@@ -30,7 +31,7 @@ interface VisitTimeFormProps {
   service: { id: string; price: number | null };
   serviceCard: ReactNode;
   specialists: Specialist[];
-  /** Defaults to today, as does a date in the past. */
+  /** Defaults to the first day with a free slot, as does a date in the past. */
   date?: string;
   onChangeDate: (date: string) => void;
   /** Set to move this visit instead of booking a new one. */
@@ -57,7 +58,14 @@ export function VisitTimeForm({
   const [selection, setSelection] = useState<SlotSelection | null>(null);
   const [notifyCustomer, setNotifyCustomer] = useState(true);
 
-  const date = isDateInRange(requestedDate, range) ? requestedDate : range.firstDate;
+  const hasRequestedDate = isDateInRange(requestedDate, range);
+  const { data: firstDateSlots } = useSlots(
+    { serviceId: service.id, date: range.firstDate, visitId: movedVisit?.id },
+    { enabled: !hasRequestedDate },
+  );
+  const defaultDate = firstDateSlots?.nextAvailableDate ?? range.firstDate;
+  const date = hasRequestedDate ? requestedDate : defaultDate;
+
   const serviceSpecialists = getServiceSpecialists(specialists, service.id);
   const chosenSpecialist = serviceSpecialists.find(({ id }) => id === specialistId);
   const slotSpecialist = specialists.find(({ id }) => id === selection?.specialistId);
@@ -85,6 +93,8 @@ export function VisitTimeForm({
     // After a timeout that hid a success, the same time can be listed with another specialist.
     if (slot.startsAt === selection?.startsAt) return;
     triggerHaptic('selection');
+    // `defaultDate` changes when its last slot is taken, and must not move under a selection.
+    if (!hasRequestedDate) onChangeDate(date);
     setSelection({ ...slot, idempotencyKey: randomUUID() });
     mutation.reset();
   }

@@ -10,25 +10,23 @@ import { IconButton, useActionMenu, type MenuAction } from '../ui';
 export function AddButton({
   provider,
   date,
+  onBook,
 }: {
   provider: IntegrationProvider;
   date: string;
+  onBook: () => void;
 }): ReactElement {
   const { t } = useTranslation('today');
   const navigation = useNavigation();
   const isOwner = useIsOwner();
   const showActionMenu = useActionMenu();
 
-  function openBooking(): void {
-    navigation.navigate('Booking', { date });
-  }
-
   if (provider !== 'built_in_calendar') {
-    return <IconButton icon="add" accessibilityLabel={t('bookVisit')} onPress={openBooking} />;
+    return <IconButton icon="add" accessibilityLabel={t('bookVisit')} onPress={onBook} />;
   }
 
   const actions: MenuAction[] = [
-    { label: t('bookVisit'), icon: 'calendar-outline', onPress: openBooking },
+    { label: t('bookVisit'), icon: 'calendar-outline', onPress: onBook },
     {
       label: t('blockTime'),
       icon: 'ban-outline',

@@ -58,6 +58,17 @@ export function usePeriodVisits(period: Period, specialistId?: string): UseQuery
   });
 }
 
+/** Whether any visit overlaps `period`. False until the server has answered. */
+export function useHasVisits(period: Period, { enabled }: { enabled: boolean }): boolean {
+  const { data: hasVisits = false } = useQuery({
+    queryKey: ['visits', 'exists', period],
+    queryFn: async ({ signal }) =>
+      (await listVisits({ query: period, signal })).data.items.length > 0,
+    enabled,
+  });
+  return hasVisits;
+}
+
 /** Returns the first page of ended visits that nobody has marked, which one request can complete. */
 export function useUnmarkedVisits(): UseQueryResult<Visit[]> {
   return useQuery({
@@ -70,10 +81,14 @@ export function useUnmarkedVisits(): UseQueryResult<Visit[]> {
 }
 
 /** The key starts with `visits`, so that a booking made elsewhere refreshes the free slots. */
-export function useSlots(query: ListSlotsData['query']): UseQueryResult<SlotList> {
+export function useSlots(
+  query: ListSlotsData['query'],
+  { enabled = true } = {},
+): UseQueryResult<SlotList> {
   return useQuery({
     queryKey: ['visits', 'slots', query],
     queryFn: async ({ signal }) => (await listSlots({ query, signal })).data,
+    enabled,
     gcTime: 0,
     meta: { isPersisted: false },
   });

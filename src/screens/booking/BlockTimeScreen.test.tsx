@@ -1,10 +1,10 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createBusiness, createCurrentUser, fakeServer, renderApp } from '../../../test';
-import { createVisit, stubCalendar, stubList } from '../../../test/booking';
+import { createVisit, getFutureDate, stubCalendar, stubList } from '../../../test/booking';
 import { addCalendarDays } from '../../utils/calendarDates';
 
-const DATE = addCalendarDays(new Date().toISOString().slice(0, 10), 5);
+const DATE = getFutureDate(5);
 
 beforeEach(() => stubCalendar());
 

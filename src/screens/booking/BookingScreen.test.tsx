@@ -1,8 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { fakeServer, renderApp, setOnline } from '../../../test';
-import { createVisit, NORA, stubCalendar } from '../../../test/booking';
-import { addCalendarDays } from '../../utils/calendarDates';
+import { createVisit, getFutureDate, NORA, stubCalendar } from '../../../test/booking';
 
 const BOOKING_PATH = 'booking?customerId=customer-1';
 
@@ -42,7 +41,7 @@ it('books without a message when the switch is turned off', async () => {
   );
 });
 
-it('shows fresh slots when the chosen one has gone', async () => {
+it('refetches the slots when the chosen one is unavailable', async () => {
   fakeServer.stubError('POST /visits', 409, { code: 'slot_unavailable', message: 'Taken' });
   await renderWithSelectedSlot();
   stubSlots(['11:30']);
@@ -92,10 +91,21 @@ it('explains why a visit of a deleted service cannot be moved', async () => {
   expect(await screen.findByText(/Nobody offers Perm any more/)).toBeOnTheScreen();
 });
 
-it('jumps from a full day to the next free one', async () => {
-  const nextAvailableDate = addCalendarDays(new Date().toISOString().slice(0, 10), 3);
+it('opens on the first day with a free slot when no date is requested', async () => {
+  const nextAvailableDate = getFutureDate(3);
   stubSlots([], nextAvailableDate);
+
   await renderApp({ path: BOOKING_PATH });
+
+  await waitFor(() =>
+    expect(fakeServer.getRequests('GET /slots').at(-1)?.query.date).toBe(nextAvailableDate),
+  );
+});
+
+it('jumps from a requested day that is full to the next free one', async () => {
+  const nextAvailableDate = getFutureDate(3);
+  stubSlots([], nextAvailableDate);
+  await renderApp({ path: `${BOOKING_PATH}&date=${getFutureDate(2)}` });
 
   await userEvent.press(await screen.findByText(/^Next free/));
 

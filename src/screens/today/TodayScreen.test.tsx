@@ -1,4 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { subDays } from 'date-fns';
 import { Linking } from 'react-native';
 
 import { createBusiness, createCurrentUser, fakeServer, renderApp } from '../../../test';
@@ -89,4 +90,27 @@ it('refers staff to the owner while there is no calendar', async () => {
 
   expect(await screen.findByText(/Ask the owner/)).toBeOnTheScreen();
   expect(screen.queryByText('Set up my calendar')).toBeNull();
+});
+
+it('hides the day strip when there is neither a calendar nor a visit', async () => {
+  stubCalendar({ provider: null, status: 'disconnected' });
+
+  await renderApp({ path: 'today' });
+  await screen.findByText('Set up my calendar');
+
+  expect(screen.queryAllByLabelText('Choose a date')).toEqual([]);
+});
+
+it('keeps the day strip for the past visits of a disconnected calendar', async () => {
+  const startsAt = subDays(new Date(), 7).toISOString();
+  stubCalendar({ provider: null, status: 'disconnected' });
+  fakeServer.stubResponse('GET /visits', ({ query: { from = '' } }) => ({
+    items: from <= startsAt ? [createVisit({ startsAt })] : [],
+    nextCursor: null,
+  }));
+
+  await renderApp({ path: 'today' });
+  await screen.findByText('Set up my calendar');
+
+  expect(await screen.findByRole('button', { name: 'Choose a date' })).toBeOnTheScreen();
 });

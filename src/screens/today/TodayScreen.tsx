@@ -27,12 +27,13 @@ import {
 } from '../../hooks/booking/useBusinessTime';
 import { useBookingSettings, useCatalog } from '../../hooks/booking/useCalendar';
 import { refreshBookingQueries } from '../../hooks/booking/useIntegrations';
-import { useUnmarkedVisits } from '../../hooks/booking/useVisits';
+import { useHasVisits, useUnmarkedVisits } from '../../hooks/booking/useVisits';
 import { useAgenda, type AgendaEntry } from '../../hooks/today/useAgenda';
 import { refreshStatistics } from '../../hooks/today/useStatistics';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { TabScreenProps } from '../../navigation/types';
-import { isDateInRange } from '../../utils/calendarDates';
+import { isDateInRange, toWholeDaysPeriod } from '../../utils/calendarDates';
 
 const PAST_DAY_COUNT = 90;
 
@@ -55,9 +56,22 @@ export function TodayScreen({ navigation, route }: TabScreenProps<'Today'>): Rea
     Promise.all([refreshBookingQueries(), refreshStatistics()]),
   );
 
+  // A disconnected calendar leaves its visits behind, and the day strip is the way to reach them.
+  const { timezone } = useCurrentUser().business;
+  const isCalendarMissing = settings?.provider === null;
+  const hasVisits = useHasVisits(toWholeDaysPeriod(range, timezone), {
+    enabled: isCalendarMissing,
+  });
+  const hasAgendaHeader = !isCalendarMissing || hasVisits || entries.length > 0;
+
   // Without a date parameter the screen follows the current day across midnight.
   function selectDate(newDate: string): void {
     navigation.setParams({ date: newDate === currentDate ? undefined : newDate });
+  }
+
+  // Without a date the form skips the current day if it has no free slot.
+  function openBooking(): void {
+    navigation.navigate('Booking', date === currentDate ? {} : { date });
   }
 
   function renderEntry(entry: AgendaEntry): ReactElement {
@@ -69,11 +83,8 @@ export function TodayScreen({ navigation, route }: TabScreenProps<'Today'>): Rea
   }
 
   function renderEmptyDay(): ReactElement {
-    if (settings?.provider === null) return <NoCalendarState isCompact />;
-    const bookAction = {
-      label: t('bookVisit'),
-      onPress: (): void => navigation.navigate('Booking', { date }),
-    };
+    if (isCalendarMissing) return <NoCalendarState isCompact />;
+    const bookAction = { label: t('bookVisit'), onPress: openBooking };
     return (
       <EmptyState
         isCompact
@@ -92,7 +103,11 @@ export function TodayScreen({ navigation, route }: TabScreenProps<'Today'>): Rea
         <ScreenHeader
           leading="menu"
           title={formatRelativeDay(date)}
-          trailing={settings?.provider && <AddButton provider={settings.provider} date={date} />}
+          trailing={
+            settings?.provider && (
+              <AddButton provider={settings.provider} date={date} onBook={openBooking} />
+            )
+          }
         />
       }
     >
@@ -108,15 +123,17 @@ export function TodayScreen({ navigation, route }: TabScreenProps<'Today'>): Rea
           <View className="gap-3 px-4">
             <StatisticsCard />
             {unmarkedVisits.length > 0 && <UnmarkedVisitsCard visits={unmarkedVisits} />}
-            <AgendaHeader
-              range={range}
-              date={date}
-              onChangeDate={selectDate}
-              specialists={specialists}
-              selectedSpecialist={selectedSpecialist}
-              onSelectSpecialist={setSpecialistId}
-              visitCount={visitCount}
-            />
+            {hasAgendaHeader && (
+              <AgendaHeader
+                range={range}
+                date={date}
+                onChangeDate={selectDate}
+                specialists={specialists}
+                selectedSpecialist={selectedSpecialist}
+                onSelectSpecialist={setSpecialistId}
+                visitCount={visitCount}
+              />
+            )}
           </View>
         }
         ListEmptyComponent={
