@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Chip, ChipRow, FormTextField } from '../ui';
 import { appendTag, MAX_TAG_COUNT, MAX_TAG_LENGTH, type CustomerFormValues } from './customerForm';
@@ -11,6 +12,9 @@ export function TagsField(): ReactElement {
   const { t } = useTranslation('customers');
   const { control, setValue } = useFormContext<CustomerFormValues>();
   const [tags, newTag] = useWatch({ control, name: ['tags', 'newTag'] });
+  // One row fits between the field and the keyboard, so it scrolls and starts with the newest tag.
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const tagsNewestFirst = [...tags].reverse();
 
   function addTag(): void {
     setValue('tags', appendTag(tags, newTag), { shouldDirty: true });
@@ -38,7 +42,7 @@ export function TagsField(): ReactElement {
         submitBehavior="submit"
         onSubmitEditing={addTag}
       />
-      <ChipRow wraps>
+      <ChipRow wraps={!isKeyboardVisible}>
         {newTag.trim() !== '' && (
           <Chip
             isSelected
@@ -47,7 +51,7 @@ export function TagsField(): ReactElement {
             onPress={addTag}
           />
         )}
-        {tags.map((tag) => (
+        {tagsNewestFirst.map((tag) => (
           <Chip
             key={tag}
             label={tag}
