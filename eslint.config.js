@@ -37,6 +37,7 @@ module.exports = defineConfig([
     'test-results',
   ]),
   expoConfig,
+  { rules: { curly: ['error', 'multi-line'] } },
   {
     files: ['**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
