@@ -1,7 +1,7 @@
 import type { AssistantConfig, Faq } from '../src/api/generated';
 import { fakeServer } from './fakeServer';
 
-export const ASSISTANT_CONFIG: AssistantConfig = {
+const ASSISTANT_CONFIG: AssistantConfig = {
   isEnabled: true,
   tone: 'friendly',
   greeting: '',

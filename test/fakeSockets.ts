@@ -7,7 +7,7 @@ export interface FakeSocket {
   isClosed: boolean;
 }
 
-export interface FakeSockets {
+interface FakeSockets {
   openSocket: OpenSocket;
   /** Every socket that was opened, oldest first. */
   sockets: FakeSocket[];

@@ -5,7 +5,7 @@ import type {
   PushToken,
 } from '../../src/services/pushService';
 
-export interface FakePushService extends PushService {
+interface FakePushService extends PushService {
   permission: PushPermission;
   /** What the user answers when the permission prompt is shown. */
   promptResult: PushPermission;

@@ -119,13 +119,13 @@ defineScene('today/error', async ({ page, openApp, t }) => {
 });
 
 test.describe('while the booking system is down', () => {
-  async function syncInMode(mode: string): Promise<void> {
+  async function syncBookingSystem(mode: string): Promise<void> {
     await setSimulatorControl('booking-system', mode);
     await setSimulatorControl('booking-sync', 'run');
   }
 
-  test.beforeEach(() => syncInMode('down'));
-  test.afterEach(() => syncInMode('normal'));
+  test.beforeEach(() => syncBookingSystem('down'));
+  test.afterEach(() => syncBookingSystem('normal'));
 
   defineScene('booking/provider-cards-error', async ({ page, openApp, t }) => {
     await openApp(await signInAs('owner'), '/today');

@@ -19,7 +19,7 @@ import { simulatorApi } from './simulator';
 /** Differs from the browser's zone, so that a time shown in the wrong zone fails a test. */
 const TIME_ZONE = 'Europe/Berlin';
 
-export interface TestCalendar {
+interface TestCalendar {
   account: Account;
   tomorrow: string;
   addCustomer: (name: string, phone?: string) => Promise<string>;

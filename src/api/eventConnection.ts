@@ -10,7 +10,7 @@ export const HEARTBEAT_TIMEOUT_MS = 60_000;
 export const INITIAL_RECONNECT_DELAY_MS = 1_000;
 export const MAX_RECONNECT_DELAY_MS = 30_000;
 
-export interface EventConnectionOptions {
+interface EventConnectionOptions {
   serverUrl: string;
   token: string;
   openSocket: OpenSocket;

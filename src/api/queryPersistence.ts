@@ -15,7 +15,7 @@ export const MAX_CACHE_SIZE_BYTES = 1_400_000;
 type DehydratedQuery = DehydratedState['queries'][number];
 
 /** The app cannot start offline without the current user, so that query ranks first. */
-function getPriority(query: DehydratedQuery): number {
+function getPersistencePriority(query: DehydratedQuery): number {
   const isCurrentUser = query.queryHash === hashKey(CURRENT_USER_QUERY_KEY);
   return isCurrentUser ? Number.MAX_SAFE_INTEGER : query.state.dataUpdatedAt;
 }
@@ -51,7 +51,7 @@ export function serializeCache(persistedClient: PersistedClient): string {
   const candidates = persistedClient.clientState.queries
     .map(omitError)
     .map(omitLaterPages)
-    .sort((first, second) => getPriority(second) - getPriority(first));
+    .sort((first, second) => getPersistencePriority(second) - getPersistencePriority(first));
 
   const encoder = new TextEncoder();
   const queries: DehydratedQuery[] = [];

@@ -4,7 +4,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { InterfaceLanguage } from '../i18n/languages';
 
-export interface Preferences {
+interface Preferences {
   appearance: 'system' | 'light' | 'dark';
   language: 'system' | InterfaceLanguage;
   /** Selects the first screen without a session: Sign in when true, Sign up when false. */

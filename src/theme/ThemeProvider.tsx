@@ -14,7 +14,7 @@ import { COLORS_BY_SCHEME, type ColorScheme, type ThemeColors } from './colors';
 
 type AppearancePreference = 'system' | ColorScheme;
 
-export interface Theme {
+interface Theme {
   colorScheme: ColorScheme;
   colors: ThemeColors;
   /** The CSS variables that the color classes of tailwind.config.js read. */

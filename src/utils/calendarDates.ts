@@ -2,7 +2,6 @@ import { TZDate } from '@date-fns/tz';
 import {
   addDays,
   addMonths,
-  differenceInCalendarDays,
   eachDayOfInterval,
   endOfMonth,
   formatISO,
@@ -41,10 +40,6 @@ export function getCalendarWeekday(date: string): number {
 /** Returns the first day of the month that is `monthOffset` months after `date`. */
 export function getMonthStart(date: string, monthOffset = 0): string {
   return formatCalendarDate(startOfMonth(addMonths(parseISO(date), monthOffset)));
-}
-
-export function countDaysBetween(firstDate: string, lastDate: string): number {
-  return differenceInCalendarDays(parseISO(lastDate), parseISO(firstDate));
 }
 
 export function listCalendarDates({ firstDate, lastDate }: DateRange): string[] {

@@ -24,7 +24,7 @@ const DATE_STYLES = {
 export type DateStyle = keyof typeof DATE_STYLES;
 type WeekdayStyle = Extract<DateStyle, `weekday${string}`>;
 
-export interface DateFormatSettings {
+interface DateFormatSettings {
   locale: string;
   /** IANA name. Defaults to the device's time zone. */
   timeZone?: string;

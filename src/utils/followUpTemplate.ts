@@ -3,7 +3,7 @@ export interface TextSelection {
   end: number;
 }
 
-export interface TemplatePart {
+interface TemplatePart {
   text: string;
   /** Set if `text` is a placeholder such as `{customer}`. */
   variableName?: string;

@@ -1,6 +1,6 @@
 import { createMessage, LOCAL_PDF, THREAD_CHAT } from '../../test/thread';
 import type { Message } from '../api/generated';
-import { canDeleteMessage, canDiscardMessage, findAttachmentProblem } from './messageRules';
+import { canDeleteMessage, canDiscardMessage, findAttachmentError } from './messageRules';
 
 const MEGABYTE = 1024 * 1024;
 
@@ -41,7 +41,7 @@ describe('canDiscardMessage', () => {
   });
 });
 
-describe('findAttachmentProblem', () => {
+describe('findAttachmentError', () => {
   const fileLimits = [
     { mimeTypes: ['image/png'], maxSizeBytes: 5 * MEGABYTE },
     { mimeTypes: ['application/pdf'], maxSizeBytes: 100 * MEGABYTE },
@@ -62,6 +62,6 @@ describe('findAttachmentProblem', () => {
     [{ mimeType: 'video/mp4' }, { type: 'unsupportedType' }],
     [{ mimeType: 'text/csv' }, { type: 'unsupportedByChannel' }],
   ])('for %j is %j', (values, expected) => {
-    expect(findAttachmentProblem({ ...LOCAL_PDF, ...values }, channel)).toEqual(expected);
+    expect(findAttachmentError({ ...LOCAL_PDF, ...values }, channel)).toEqual(expected);
   });
 });

@@ -8,7 +8,7 @@ export const MAX_MESSAGE_LENGTH = 4096;
 
 type ChatChannel = Chat['channel'];
 
-export type AttachmentProblem =
+export type AttachmentError =
   | { type: 'tooLarge'; maxSizeBytes: number }
   | { type: 'empty' | 'unsupportedType' | 'unsupportedByChannel' };
 
@@ -40,10 +40,10 @@ export function canDiscardMessage({ sender, status, failureCode }: Message): boo
 }
 
 /** Returns why `file` cannot be sent on `channel`, or null if it can. */
-export function findAttachmentProblem(
+export function findAttachmentError(
   { mimeType, sizeBytes }: LocalFile,
   channel: ChatChannel,
-): AttachmentProblem | null {
+): AttachmentError | null {
   const channelLimit = channel.capabilities.fileLimits.find(
     ({ mimeTypes }) => mimeTypes?.includes(mimeType) ?? true,
   );

@@ -1,7 +1,7 @@
 import { findPhoneNumbersInText, isSupportedCountry } from 'libphonenumber-js';
 import { find } from 'linkifyjs';
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   /** Set for a web address, an email address or a phone number. */
   url?: string;

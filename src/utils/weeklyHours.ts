@@ -9,7 +9,7 @@ export interface WeeklyInterval {
   endTime: string;
 }
 
-export type DayHoursError = 'endBeforeStart' | 'overlap';
+type DayHoursError = 'endBeforeStart' | 'overlap';
 
 /** Monday first. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];

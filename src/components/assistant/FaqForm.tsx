@@ -9,13 +9,11 @@ import { useDeleteFaq, useSaveFaq, type FaqTarget } from '../../hooks/assistant/
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import {
+  DeleteButton,
   FormTextField,
-  IconButton,
   Screen,
   ScreenHeader,
-  showErrorToast,
   showToast,
-  useConfirm,
   useUnsavedChangesGuard,
 } from '../ui';
 import { TrainingFormBody } from './TrainingFormBody';
@@ -27,28 +25,15 @@ function DeleteFaqButton({
   faqId: string;
   onDeleted: () => void;
 }): ReactElement {
-  const { t } = useTranslation(['assistant', 'common']);
-  const requestConfirmation = useConfirm();
-  const deleteFaq = useDeleteFaq();
-  const isOnline = useIsOnline();
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('faqEditor.deleteTitle'),
-      message: t('faqEditor.deleteMessage'),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) deleteFaq.mutate(faqId, { onSuccess: onDeleted, onError: showErrorToast });
-  }
-
+  const { t } = useTranslation('assistant');
+  const mutation = useDeleteFaq();
   return (
-    <IconButton
-      icon="trash-outline"
+    <DeleteButton
+      itemId={faqId}
+      mutation={mutation}
       accessibilityLabel={t('faqEditor.delete')}
-      isLoading={deleteFaq.isPending}
-      disabled={!isOnline}
-      onPress={confirmDeletion}
+      confirmation={{ title: t('faqEditor.deleteTitle'), message: t('faqEditor.deleteMessage') }}
+      onDeleted={onDeleted}
     />
   );
 }

@@ -47,7 +47,7 @@ export function ChatList({ list, refreshControl }: ChatListProps): ReactElement 
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       onStartReached={list.trimPages}
-      onEndReached={list.loadMore}
+      onEndReached={list.loadNextPage}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
       ListFooterComponent={list.isLoadingMore ? <Spinner className="py-4" /> : null}

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Share, type RefreshControlProps } from 'react-native';
+import type { RefreshControlProps } from 'react-native';
 
 import type { Channel } from '../../api/generated';
 import { useChannels } from '../../hooks/integrations/useChannels';
 import { useIsOwner } from '../../hooks/useCurrentUser';
+import { useLinkActions } from '../../hooks/useLinkActions';
 import {
   ChannelsIllustration,
   EmptyState,
   QueryContent,
-  showErrorToast,
   SkeletonList,
   type ButtonProps,
 } from '../ui';
@@ -24,6 +24,7 @@ export function NoChatsState({ refreshControl }: NoChatsStateProps): ReactElemen
   const { t } = useTranslation('chats');
   const navigation = useNavigation();
   const isOwner = useIsOwner();
+  const { shareLink } = useLinkActions();
   const channelsQuery = useChannels();
 
   function getNextStep(channels: Channel[]): { message: string; action?: ButtonProps } {
@@ -45,7 +46,7 @@ export function NoChatsState({ refreshControl }: NoChatsStateProps): ReactElemen
       action: {
         label: t('empty.share'),
         icon: 'share-outline',
-        onPress: () => Share.share({ message: shareUrl }).catch(showErrorToast),
+        onPress: () => shareLink(shareUrl),
       },
     };
   }

@@ -60,7 +60,7 @@ export function CustomerPicker({
     setSearch('');
   }
 
-  function loadMore(): void {
+  function loadNextPage(): void {
     if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
   }
 
@@ -98,7 +98,7 @@ export function CustomerPicker({
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             maintainVisibleContentPosition={{ disabled: true }}
-            onEndReached={loadMore}
+            onEndReached={loadNextPage}
             ListEmptyComponent={
               <EmptyState
                 isCompact

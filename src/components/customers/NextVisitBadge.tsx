@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useFormatters, type Formatters } from '../../hooks/useFormatters';
+import { useBusinessFormatters } from '../../hooks/booking/useBusinessTime';
+import type { Formatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
 import { Badge } from '../ui';
 
@@ -19,7 +19,7 @@ function formatUpcomingDay(
 
 /** Shows a visit's start in the business's time zone. */
 export function NextVisitBadge({ startsAt }: { startsAt: string }): ReactElement {
-  const formatters = useFormatters(useCurrentUser().business.timezone);
+  const formatters = useBusinessFormatters();
   const now = useNow();
   return (
     <Badge

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Channel, ChannelErrorCode } from '../../api/generated';
 import { useChannelActions } from '../../hooks/integrations/useChannelActions';
-import { useLinkActions } from '../../hooks/integrations/useLinkActions';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useLinkActions } from '../../hooks/useLinkActions';
 import { ChannelIcon, type ButtonProps, type MenuAction } from '../ui';
 import { IntegrationCard } from './IntegrationCard';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Chat, MessageTemplate } from '../../api/generated';
-import { useLinkActions } from '../../hooks/integrations/useLinkActions';
+import { startCall } from '../booking/startCall';
 import { Button, Notice } from '../ui';
 import { TemplateSheet } from './TemplateSheet';
 
@@ -20,7 +20,6 @@ export function ClosedWindowNotice({
 }: ClosedWindowNoticeProps): ReactElement {
   const { t } = useTranslation('integrations');
   const navigation = useNavigation();
-  const { openLink } = useLinkActions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { supportsTemplates, staffMessagingWindowHours } = channel.capabilities;
   const { phone } = customer;
@@ -59,7 +58,7 @@ export function ClosedWindowNotice({
                 size="small"
                 icon="call-outline"
                 label={t('closedWindow.call')}
-                onPress={() => openLink(`tel:${phone}`)}
+                onPress={() => startCall(phone)}
               />
             )}
           </View>

@@ -34,7 +34,7 @@ function StatusLabel({ status }: { status: ConnectionStatus }): ReactElement | n
   );
 }
 
-export interface IntegrationCardProps {
+interface IntegrationCardProps {
   /** A 40-point IconTile or ChannelIcon. */
   tile: ReactNode;
   title: string;

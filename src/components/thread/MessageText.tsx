@@ -1,11 +1,11 @@
-import { openURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useLinkActions } from '../../hooks/useLinkActions';
 import { mergeClassNames } from '../../utils/mergeClassNames';
 import { splitTextAtLinks } from '../../utils/textLinks';
-import { getBubbleTone, showErrorToast, Text, type BubbleSender } from '../ui';
+import { getBubbleTone, Text, type BubbleSender } from '../ui';
 
 interface MessageTextProps {
   text: string;
@@ -21,12 +21,9 @@ export function MessageText({
   className,
 }: MessageTextProps): ReactElement | null {
   const { t } = useTranslation('thread');
+  const { openLink } = useLinkActions();
   const segments = useMemo(() => splitTextAtLinks(text, getLocales()[0].regionCode), [text]);
   if (text === '') return null;
-
-  function openLink(url: string): void {
-    openURL(url).catch(() => showErrorToast(t('message.linkFailed')));
-  }
 
   return (
     <Text

@@ -8,6 +8,7 @@ export * from './ChannelIcon';
 export * from './Chip';
 export * from './Composer';
 export * from './ConfirmDialog';
+export * from './DeleteButton';
 export * from './EmptyState';
 export * from './ErrorState';
 export * from './FieldButton';

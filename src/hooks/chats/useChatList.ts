@@ -22,7 +22,7 @@ export interface ChatListState {
   isLoading: boolean;
   isLoadingMore: boolean;
   error: Error | null;
-  loadMore: () => void;
+  loadNextPage: () => void;
   /** Releases the pages far below the top of the list. */
   trimPages: () => void;
   /** Fetches the first pages and the counts again. */
@@ -77,7 +77,7 @@ export function useChatList(filters: ChatFilters): ChatListState {
     error,
     isLoading: query.isPending || query.isPlaceholderData,
     isLoadingMore: query.isFetchingNextPage,
-    loadMore() {
+    loadNextPage() {
       if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
     },
     trimPages,

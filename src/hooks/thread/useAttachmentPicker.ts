@@ -9,7 +9,7 @@ import type { LocalFile } from '../../services/deviceFiles';
 import type { FileSource } from '../../services/filePicker';
 import { useServices } from '../../services/services';
 import type { Attachment } from '../../stores/draftsStore';
-import { findAttachmentProblem, type AttachmentProblem } from '../../utils/messageRules';
+import { findAttachmentError, type AttachmentError } from '../../utils/messageRules';
 import { useFormatters } from '../useFormatters';
 
 const SOURCES: { source: FileSource; icon: IconName }[] = [
@@ -34,19 +34,19 @@ export function useAttachmentPicker(
   const showActionMenu = useActionMenu();
   const requestConfirmation = useConfirm();
 
-  function describeProblem(problem: AttachmentProblem, file: LocalFile): string {
-    return problem.type === 'tooLarge'
+  function describeAttachmentError(error: AttachmentError, file: LocalFile): string {
+    return error.type === 'tooLarge'
       ? t('attach.tooLarge', {
           size: formatFileSize(file.sizeBytes),
-          limit: formatFileSize(problem.maxSizeBytes),
+          limit: formatFileSize(error.maxSizeBytes),
         })
-      : t(`attach.${problem.type}`);
+      : t(`attach.${error.type}`);
   }
 
   async function attachFile(file: LocalFile): Promise<void> {
-    const problem = findAttachmentProblem(file, channel);
-    if (problem) {
-      showErrorToast(describeProblem(problem, file));
+    const error = findAttachmentError(file, channel);
+    if (error) {
+      showErrorToast(describeAttachmentError(error, file));
       return;
     }
     const { uri, ...properties } = file;

@@ -1,18 +1,14 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 
-import { showToast, useActionMenu, type MenuAction } from '../../components/ui';
+import { useActionMenu, type MenuAction } from '../../components/ui';
 import { triggerHaptic } from '../../utils/haptics';
+import { useLinkActions } from '../useLinkActions';
 
 /** Returns a function that shows Copy, if there is a `body`, followed by `otherActions`. */
 export function useMessageMenu(): (body: string, otherActions: MenuAction[]) => void {
   const { t } = useTranslation('thread');
   const showActionMenu = useActionMenu();
-
-  async function copyText(text: string): Promise<void> {
-    await setStringAsync(text);
-    showToast(t('message.copied'));
-  }
+  const { copyText } = useLinkActions();
 
   return (body, otherActions) => {
     const copyAction: MenuAction = {

@@ -8,8 +8,7 @@ import { zSignInRequest } from '../../api/generated/zod.gen';
 import { AuthLayout } from '../../components/auth/AuthLayout';
 import {
   CURRENT_PASSWORD_INPUT_PROPS,
-  EMAIL_INPUT_PROPS,
-  NEXT_INPUT_PROPS,
+  USERNAME_INPUT_PROPS,
 } from '../../components/auth/inputProps';
 import { Button, FormError, FormTextField, Notice } from '../../components/ui';
 import { useAuthenticate } from '../../hooks/auth/useAuthenticate';
@@ -52,10 +51,8 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
         control={form.control}
         name="email"
         label={t('email')}
-        textContentType="username"
         onSubmitEditing={() => form.setFocus('password')}
-        {...EMAIL_INPUT_PROPS}
-        {...NEXT_INPUT_PROPS}
+        {...USERNAME_INPUT_PROPS}
       />
       <FormTextField
         control={form.control}

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { signUp, type SignUpRequest } from '../../api/generated';
 import { zSignUpRequest } from '../../api/generated/zod.gen';
 import { AuthLayout } from '../../components/auth/AuthLayout';
-import { EMAIL_INPUT_PROPS, NEXT_INPUT_PROPS } from '../../components/auth/inputProps';
+import { NEXT_INPUT_PROPS, USERNAME_INPUT_PROPS } from '../../components/auth/inputProps';
 import { NewPasswordField } from '../../components/auth/NewPasswordField';
 import { Button, FormError, FormTextField } from '../../components/ui';
 import { useAuthenticate } from '../../hooks/auth/useAuthenticate';
@@ -51,10 +51,8 @@ export function SignUpScreen({ navigation }: RootScreenProps<'SignUp'>): ReactEl
         control={form.control}
         name="email"
         label={t('email')}
-        textContentType="username"
         onSubmitEditing={() => form.setFocus('password')}
-        {...EMAIL_INPUT_PROPS}
-        {...NEXT_INPUT_PROPS}
+        {...USERNAME_INPUT_PROPS}
       />
       <NewPasswordField
         control={form.control}

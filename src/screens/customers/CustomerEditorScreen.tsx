@@ -12,48 +12,33 @@ import {
 } from '../../components/customers/customerForm';
 import { TagsField } from '../../components/customers/TagsField';
 import {
-  Button,
   FormBody,
-  FormError,
   FormTextField,
   OfflineBanner,
   QueryContent,
   Screen,
   ScreenHeader,
+  SubmitButton,
   useUnsavedChangesGuard,
 } from '../../components/ui';
 import { useCustomer } from '../../hooks/customers/useCustomer';
 import { useUpdateCustomer } from '../../hooks/customers/useCustomerMutations';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import type { RootScreenProps } from '../../navigation/types';
 
 function CustomerEditor({ customer }: { customer: Customer }): ReactElement {
   const { t } = useTranslation(['customers', 'common']);
-  const isOnline = useIsOnline();
   const updateCustomer = useUpdateCustomer(customer.id);
   const [initialValues] = useState(() => toFormValues(customer));
   const form = useForm({ resolver: zodResolver(customerFormSchema), defaultValues: initialValues });
   const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
-  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, async (values) => {
+  const submission = useFormSubmit(form, async (values) => {
     await updateCustomer.mutateAsync(getCustomerChanges(initialValues, values));
     leaveScreen();
   });
 
   return (
-    <FormBody
-      footer={
-        <>
-          <FormError message={errorMessage} />
-          <Button
-            label={t('common:actions.save')}
-            onPress={submitForm}
-            isLoading={isSubmitting}
-            disabled={!isOnline}
-          />
-        </>
-      }
-    >
+    <FormBody footer={<SubmitButton label={t('common:actions.save')} submission={submission} />}>
       <FormProvider {...form}>
         <ContactFields />
         <FormTextField

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { CalendarMutation } from '../../../hooks/booking/useCalendarMutations';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
-import { FormScreen, SubmitButton, useUnsavedChangesGuard } from '../../ui';
-import { DeleteButton } from './DeleteButton';
+import { DeleteButton, FormScreen, SubmitButton, useUnsavedChangesGuard } from '../../ui';
 import { EditorHeader } from './EditorHeader';
 
 interface CatalogItemEditorProps<Values extends FieldValues, Request> extends PropsWithChildren {
@@ -38,9 +37,13 @@ export function CatalogItemEditor<Values extends FieldValues, Request>({
   const title = item ? t(`${kind}.editTitle`) : t(`${kind}.newTitle`);
   const deleteButton = item && (
     <DeleteButton
-      item={item}
-      consequence={t(`${kind}.deleteMessage`)}
+      itemId={item.id}
       mutation={deleteMutation}
+      accessibilityLabel={t('common:actions.delete')}
+      confirmation={{
+        title: t('calendar.deleteTitle', { name: item.name }),
+        message: t(`${kind}.deleteMessage`),
+      }}
       onDeleted={leaveScreen}
     />
   );

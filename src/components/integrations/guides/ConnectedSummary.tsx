@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Channel } from '../../../api/generated';
-import { useLinkActions } from '../../../hooks/integrations/useLinkActions';
+import { useLinkActions } from '../../../hooks/useLinkActions';
 import { triggerHaptic } from '../../../utils/haptics';
 import {
   Button,

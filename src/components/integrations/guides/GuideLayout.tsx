@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Channel, ChannelKind } from '../../../api/generated';
-import { useLinkActions } from '../../../hooks/integrations/useLinkActions';
+import { useLinkActions } from '../../../hooks/useLinkActions';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { Button, ChannelIcon, FormBody, FormError, PageHeading, type ButtonProps } from '../../ui';
 

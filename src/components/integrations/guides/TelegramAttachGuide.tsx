@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useChannelSetup } from '../../../hooks/integrations/useChannelSetup';
-import { useLinkActions } from '../../../hooks/integrations/useLinkActions';
+import { useLinkActions } from '../../../hooks/useLinkActions';
 import { Button, Card, GuideStep, QueryContent, Spinner, Text } from '../../ui';
 import { GuideLayout, OpenLinkButton } from './GuideLayout';
 

@@ -2,7 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { Linking, Share } from 'react-native';
 
-import { showErrorToast, showToast } from '../../components/ui';
+import { showErrorToast, showToast } from '../components/ui';
 
 interface LinkActions {
   openLink: (url: string) => Promise<void>;
@@ -11,7 +11,7 @@ interface LinkActions {
 }
 
 export function useLinkActions(): LinkActions {
-  const { t } = useTranslation('integrations');
+  const { t } = useTranslation('common');
   return {
     async openLink(url) {
       await Linking.openURL(url).catch(() => showErrorToast(t('links.openFailed')));
