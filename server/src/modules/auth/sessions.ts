@@ -39,23 +39,23 @@ export async function findSession(
 }
 
 /** Each optional field narrows the selection within the business. */
-interface SessionFilter {
+export interface SessionFilter {
   businessId: string;
   userId?: string;
   sessionId?: string;
   exceptSessionId?: string;
 }
 
-/** Deletes sessions with their device tokens, and closes their sockets in every process. */
-export async function endSessions(
-  { database, events }: Pick<Dependencies, 'database' | 'events'>,
+/** Deletes sessions with their device tokens, and returns their ids. */
+export async function deleteSessions(
+  database: Database,
   { businessId, userId, sessionId, exceptSessionId }: SessionFilter,
-): Promise<void> {
+): Promise<string[]> {
   const memberIds = database
     .select({ id: users.id })
     .from(users)
     .where(eq(users.businessId, businessId));
-  const endedSessions = await database
+  const deletedSessions = await database
     .delete(sessions)
     .where(
       and(
@@ -66,5 +66,22 @@ export async function endSessions(
       ),
     )
     .returning({ id: sessions.id });
-  for (const { id } of endedSessions) events.publish({ type: 'session.ended', businessId, id });
+  return deletedSessions.map(({ id }) => id);
+}
+
+/** Closes the sockets of `sessionIds` in every process. */
+export function publishEndedSessions(
+  { events }: Pick<Dependencies, 'events'>,
+  businessId: string,
+  sessionIds: string[],
+): void {
+  for (const id of sessionIds) events.publish({ type: 'session.ended', businessId, id });
+}
+
+export async function endSessions(
+  dependencies: Pick<Dependencies, 'database' | 'events'>,
+  filter: SessionFilter,
+): Promise<void> {
+  const sessionIds = await deleteSessions(dependencies.database, filter);
+  publishEndedSessions(dependencies, filter.businessId, sessionIds);
 }

@@ -1,10 +1,10 @@
 import { eq } from 'drizzle-orm';
-import { users } from '../../db/schema/auth.ts';
 import { passwordResets } from '../../db/schema/password-resets.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Session } from '../../http/session.ts';
 import { hashPassword } from '../auth/password-hash.ts';
-import { endSessions } from '../auth/sessions.ts';
+import { publishEndedSessions } from '../auth/sessions.ts';
+import { savePassword } from './save-password.ts';
 import type { ChangePasswordRequest } from './schemas.ts';
 import { verifyCurrentPassword } from './verify-current-password.ts';
 
@@ -14,12 +14,15 @@ export async function changePassword(
   { id: sessionId, userId, businessId }: Session,
   { password, newPassword }: ChangePasswordRequest,
 ): Promise<void> {
-  const { database } = dependencies;
   await verifyCurrentPassword(dependencies, userId, password);
-  await database.delete(passwordResets).where(eq(passwordResets.userId, userId));
-  await database
-    .update(users)
-    .set({ passwordHash: await hashPassword(newPassword) })
-    .where(eq(users.id, userId));
-  await endSessions(dependencies, { businessId, userId, exceptSessionId: sessionId });
+  const passwordHash = await hashPassword(newPassword);
+  const endedSessionIds = await dependencies.database.transaction(async (transaction) => {
+    await transaction.delete(passwordResets).where(eq(passwordResets.userId, userId));
+    return savePassword(transaction, passwordHash, {
+      businessId,
+      userId,
+      exceptSessionId: sessionId,
+    });
+  });
+  publishEndedSessions(dependencies, businessId, endedSessionIds);
 }

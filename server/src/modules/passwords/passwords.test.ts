@@ -1,4 +1,5 @@
 import { addMinutes } from 'date-fns';
+import { sql } from 'drizzle-orm';
 import type { Test } from 'supertest';
 import { describe, expect } from 'vitest';
 import { it } from '../../../test/fixtures.ts';
@@ -29,6 +30,17 @@ function changePassword({ api }: TestMember, password = TEST_PASSWORD): Test {
   return api.put('/me/password').send({ password, newPassword: NEW_PASSWORD });
 }
 
+/** Sends `request` while a foreign key makes the deletion of any existing session fail. */
+async function sendWithUndeletableSessions({ database }: TestServer, request: Test): Promise<void> {
+  await database.execute(sql`create table session_references (id uuid references sessions)`);
+  try {
+    await database.execute(sql`insert into session_references select id from sessions`);
+    await request;
+  } finally {
+    await database.execute(sql`drop table session_references`);
+  }
+}
+
 describe('resetting a password', () => {
   it('sets the new password', async ({ server, api, owner }) => {
     const { email } = owner;
@@ -41,6 +53,15 @@ describe('resetting a password', () => {
     await submitResetCode(api, owner.email, await obtainResetCode(server, owner.email)).expect(200);
 
     await owner.api.get('/me').expect(401);
+  });
+
+  it('keeps the old password if the sessions cannot be ended', async ({ server, api, owner }) => {
+    const { email } = owner;
+    const code = await obtainResetCode(server, email);
+
+    await sendWithUndeletableSessions(server, submitResetCode(api, email, code).expect(500));
+
+    await api.post('/auth/signin').send({ email, password: TEST_PASSWORD }).expect(200);
   });
 
   it('accepts a code typed with a space', async ({ server, api, owner }) => {
@@ -143,6 +164,15 @@ describe('changing a password', () => {
     await changePassword(staff).expect(204);
 
     await createApiClient(server, otherSession.token).get('/me').expect(401);
+  });
+
+  it('keeps the old password if the sessions cannot be ended', async ({ server, api, staff }) => {
+    const { email, userId } = staff;
+    await createSession(server.database, userId);
+
+    await sendWithUndeletableSessions(server, changePassword(staff).expect(500));
+
+    await api.post('/auth/signin').send({ email, password: TEST_PASSWORD }).expect(200);
   });
 
   it('keeps the current session', async ({ staff }) => {

@@ -4,8 +4,9 @@ import { passwordResets } from '../../db/schema/password-resets.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { hashPassword } from '../auth/password-hash.ts';
 import type { NewSession } from '../auth/schemas.ts';
-import { createSession, endSessions } from '../auth/sessions.ts';
+import { createSession, publishEndedSessions } from '../auth/sessions.ts';
 import { createInvalidResetCodeError } from './errors.ts';
+import { savePassword } from './save-password.ts';
 import type { ResetPasswordRequest } from './schemas.ts';
 
 const MAX_ATTEMPTS_PER_CODE = 5;
@@ -42,13 +43,13 @@ export async function resetPassword(
 
   const { userId, businessId } = reset;
   const passwordHash = await hashPassword(password);
-  await database.transaction(async (transaction) => {
+  const endedSessionIds = await database.transaction(async (transaction) => {
     const { rowCount } = await transaction
       .delete(passwordResets)
       .where(eq(passwordResets.userId, userId));
     if (rowCount === 0) throw createInvalidResetCodeError();
-    await transaction.update(users).set({ passwordHash }).where(eq(users.id, userId));
+    return savePassword(transaction, passwordHash, { businessId, userId });
   });
-  await endSessions(dependencies, { businessId, userId });
+  publishEndedSessions(dependencies, businessId, endedSessionIds);
   return createSession(database, userId);
 }
