@@ -23,7 +23,6 @@ const MODULE_ORDER = [
   'messages',
   'chats',
   'webhooks',
-  'templates',
   'follow-up-dispatch',
   'statistics',
   'team',
@@ -48,6 +47,7 @@ function restrictImports(files, ...patterns) {
 export default defineConfig(
   { ignores: ['dist', '.cache', '.data'] },
   js.configs.recommended,
+  { rules: { curly: ['error', 'multi-line'] } },
   {
     files: ['**/*.ts'],
     extends: [typescript.configs.strictTypeChecked],

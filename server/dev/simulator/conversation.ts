@@ -17,13 +17,16 @@ export async function describeAiState(
     .where(eq(assistantConfigs.businessId, channel.businessId));
   const chat = row?.chat;
 
-  if (channel.status !== 'connected')
+  if (channel.status !== 'connected') {
     return `The AI is silent: the channel’s status is “${channel.status}”.`;
+  }
   if (!row?.isEnabled) return 'The AI is silent: the assistant is switched off.';
   if (chat?.isHidden) return 'The AI is silent: this chat is marked “Not a customer”.';
-  if (chat?.handoffReason)
+  if (chat?.handoffReason) {
     return `The AI is silent: the chat needs a human (${chat.handoffReason}).`;
-  if (chat?.aiPausedUntil && chat.aiPausedUntil > clock.now())
+  }
+  if (chat?.aiPausedUntil && chat.aiPausedUntil > clock.now()) {
     return 'The AI is silent: it is paused in this chat.';
+  }
   return chat?.replyDeadline ? 'The AI is writing…' : null;
 }

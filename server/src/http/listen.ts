@@ -9,8 +9,9 @@ const IDLE_CHECK_INTERVAL_MS = 50;
 export async function listenOnPort(server: Server, port: number, host: string): Promise<number> {
   await once(server.listen(port, host), 'listening');
   const address = server.address();
-  if (address === null || typeof address === 'string')
+  if (address === null || typeof address === 'string') {
     throw new Error(`expected a TCP address for host ${host}, received ${address}`);
+  }
   return address.port;
 }
 

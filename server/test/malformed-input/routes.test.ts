@@ -64,8 +64,9 @@ it(
         const response = await owner.api[method](url)
           .type('json')
           .send(JSON.stringify(request.body));
-        if (response.status === 500)
+        if (response.status === 500) {
           failures.push(`${method} ${url} ${JSON.stringify(request.body)}`.slice(0, 400));
+        }
       }
     }
 

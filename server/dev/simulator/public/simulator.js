@@ -88,8 +88,9 @@ async function refreshConversation() {
   });
   const { messages, aiState } = await callApi(`conversation?${query}`);
   elements.status.textContent = aiState;
-  if (renderList(elements.messages, messages, renderMessage))
+  if (renderList(elements.messages, messages, renderMessage)) {
     elements.messages.scrollTop = elements.messages.scrollHeight;
+  }
 }
 
 function renderControl({ id, label, options, value, lines }) {

@@ -38,8 +38,9 @@ export async function consumeRateLimit(
     // Keys are email and IP addresses, so they are stored hashed.
     await createLimiter(dependencies, limit).consume(hashToken(key));
   } catch (error) {
-    if (error instanceof RateLimiterRes)
+    if (error instanceof RateLimiterRes) {
       throw createRateLimitError(Math.ceil(error.msBeforeNext / 60_000));
+    }
     throw error;
   }
 }
