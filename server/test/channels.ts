@@ -6,6 +6,7 @@ import { chats } from '../src/db/schema/chats.ts';
 import { messages, type Message } from '../src/db/schema/messages.ts';
 import { connectChannel, createChat, type TestChat } from './chats.ts';
 import type { TestMember } from './members.ts';
+import { sendStaffMessage } from './messages.ts';
 import type { TestServer } from './test-server.ts';
 
 export async function createChatOnNewChannel(
@@ -39,9 +40,8 @@ export async function sendStaffText(
   chat: TestChat,
   body = 'See you at 3',
 ): Promise<Message> {
-  await member.api.post(`/chats/${chat.id}/messages`).send({ body }).expect(201);
-  await server.runPendingJobs();
+  const messageId = await sendStaffMessage(server, member, chat, { body });
   return getOnlyRow(
-    (await chat.loadMessages()).filter((message) => message.staffUserId !== null).slice(-1),
+    await server.database.select().from(messages).where(eq(messages.id, messageId)),
   );
 }

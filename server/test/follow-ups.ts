@@ -7,6 +7,7 @@ import {
 } from '../src/modules/follow-ups/schemas.ts';
 import { it as bookingIt, getResponseId } from './booking.ts';
 import type { TestChat } from './chats.ts';
+import { sendStaffMessage } from './messages.ts';
 
 export const NO_REPLY_RULE: CreateRuleRequest = {
   trigger: 'no_reply',
@@ -61,11 +62,7 @@ export const it = bookingIt.extend<{ followUps: TestFollowUps }>({
         return jobPageSchema.parse(response.body).items;
       },
       async sendStaffMessage(chat) {
-        await owner.api
-          .post(`/chats/${chat.id}/messages`)
-          .send({ body: STAFF_TEXT, idempotencyKey: crypto.randomUUID() })
-          .expect(201);
-        await server.runPendingJobs();
+        await sendStaffMessage(server, owner, chat, { body: STAFF_TEXT });
       },
       async dispatchAt(time) {
         server.clock.setTime(new Date(time));

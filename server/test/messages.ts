@@ -29,6 +29,16 @@ export function padFile(file: SampleFile, sizeBytes: number): SampleFile {
   return { ...file, content: Buffer.concat([file.content], sizeBytes) };
 }
 
+/** Returns the id of the queued message, without waiting for its delivery. */
+export async function postStaffMessage(
+  member: TestMember,
+  chat: TestChat,
+  request: Partial<SendMessageRequest>,
+): Promise<string> {
+  const response = await member.api.post(`/chats/${chat.id}/messages`).send(request).expect(201);
+  return createdSchema.parse(response.body).id;
+}
+
 /** Returns the id of the message once its delivery has succeeded or failed. */
 export async function sendStaffMessage(
   server: TestServer,
@@ -36,7 +46,7 @@ export async function sendStaffMessage(
   chat: TestChat,
   request: Partial<SendMessageRequest> = { body: 'See you at 3' },
 ): Promise<string> {
-  const response = await member.api.post(`/chats/${chat.id}/messages`).send(request).expect(201);
+  const messageId = await postStaffMessage(member, chat, request);
   await server.runPendingJobs();
-  return createdSchema.parse(response.body).id;
+  return messageId;
 }

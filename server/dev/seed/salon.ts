@@ -7,7 +7,7 @@ import { createUser } from '../../src/modules/auth/users.ts';
 import type { DevContext } from '../context.ts';
 
 export const OWNER_EMAIL = 'nora@juniper.example';
-export const STAFF_EMAIL = 'ines@juniper.example';
+const STAFF_EMAIL = 'ines@juniper.example';
 export const TEST_PASSWORD = 'juniper-dev';
 
 export interface SeedContext extends DevContext {

@@ -1,7 +1,6 @@
-import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { z } from 'zod';
+import { listenOnPort } from '../http/listen.ts';
 import {
   createPublicHttpClient,
   isHostListed,
@@ -17,12 +16,11 @@ interface LoopbackServer {
 async function startLoopbackServer(
   listener: RequestListener = (_request, response) => response.end('ok'),
 ): Promise<LoopbackServer> {
-  const server = createServer(listener).listen(0, '127.0.0.1');
-  await once(server, 'listening');
+  const server = createServer(listener);
+  const port = await listenOnPort(server, 0, '127.0.0.1');
   onTestFinished(() => {
     server.close().closeAllConnections();
   });
-  const { port } = z.object({ port: z.number() }).parse(server.address());
   const state = { port, connectionCount: 0 };
   server.on('connection', () => (state.connectionCount += 1));
   return state;

@@ -5,7 +5,7 @@ import { toInstant } from '../../../src/zoned-time.ts';
 export const FAKE_EASY_APPOINTMENTS_API_KEY = 'fake-easy-appointments-key';
 export const FAKE_SITE_MODES = ['normal', 'down', 'hangs', 'refuses_key'] as const;
 
-export const localDateTimeSchema = z.string().regex(/^\d{4}-\d\d-\d\d \d\d:\d\d:\d\d$/);
+const localDateTimeSchema = z.string().regex(/^\d{4}-\d\d-\d\d \d\d:\d\d:\d\d$/);
 
 const serviceSchema = z.object({
   id: z.int(),

@@ -4,6 +4,7 @@ import express, { Router, type RequestHandler } from 'express';
 import multer from 'multer';
 import type { MessengerSettings } from '../../../src/adapters/messengers/index.ts';
 import type { Clock } from '../../../src/clock.ts';
+import { listenOnPort } from '../../../src/http/listen.ts';
 import { createFakeMessengerDriver, type FakeMessengerDriver } from './driver.ts';
 import { createFakeInstagramApi, FAKE_INSTAGRAM_APP } from './instagram-api.ts';
 import { createInstagramFormat } from './instagram-webhooks.ts';
@@ -40,13 +41,8 @@ export async function startFakeMessengers({
 }: FakeMessengersOptions): Promise<FakeMessengers> {
   const store = createFakeStore(clock, stateFile);
   const app = express();
-  const server = createServer({ keepAliveTimeout: 120_000 }, app).listen(port, '127.0.0.1');
-  await once(server, 'listening');
-  const address = server.address();
-  if (address === null || typeof address === 'string') {
-    throw new Error('fake messenger server has no TCP address');
-  }
-  const baseUrl = `http://127.0.0.1:${address.port}`;
+  const server = createServer({ keepAliveTimeout: 120_000 }, app);
+  const baseUrl = `http://127.0.0.1:${await listenOnPort(server, port, '127.0.0.1')}`;
 
   const saveAfterResponse: RequestHandler = (_request, response, next) => {
     response.once('close', () => {

@@ -76,7 +76,7 @@ async function passesHandshake(url: string, verifyToken: string): Promise<boolea
   return (await response.body.text()) === query.get('hub.challenge');
 }
 
-function authenticate(store: FakeStore): RequestHandler {
+function createTokenCheck(store: FakeStore): RequestHandler {
   return (request, response, next) => {
     const token = getBearerToken(request);
     const isValid =
@@ -261,7 +261,7 @@ function addMessageRoutes(router: Router, store: FakeStore): void {
 
 /** The Cloud API. Every token that starts with "EAA" is valid until it is revoked. */
 export function createFakeWhatsAppApi(store: FakeStore): Router {
-  const router = Router().use(authenticate(store));
+  const router = Router().use(createTokenCheck(store));
   addAccountRoutes(router, store);
   addTemplateRoutes(router, store);
   addMessageRoutes(router, store);

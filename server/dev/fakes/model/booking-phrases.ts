@@ -1,4 +1,4 @@
-import { foldText } from '../../../src/modules/assistant/fold-text.ts';
+import { foldText } from '../../../src/i18n/fold-text.ts';
 
 /** Folded words and phrases. The fake understands English, and a few words of other languages. */
 const KEYWORDS = {

@@ -9,7 +9,7 @@ import { answerBookingRequest } from './booking-dialogue.ts';
 import { findMatchingFaq } from './match-faq.ts';
 import { parseDataSection, parseReplyPrompt, type ParsedReplyPrompt } from './parse-prompt.ts';
 
-export const CANNED_REPLIES: Record<ReplyLanguage, string> = {
+const CANNED_REPLIES: Record<ReplyLanguage, string> = {
   en: 'Thanks for your message! How can I help?',
   es: '¡Gracias por tu mensaje! ¿En qué puedo ayudarte?',
   pt: 'Agradecemos sua mensagem! Como posso ajudar?',

@@ -1,4 +1,4 @@
-import { foldText } from '../../../src/modules/assistant/fold-text.ts';
+import { foldText } from '../../../src/i18n/fold-text.ts';
 import type { KnowledgeFaq } from '../../../src/modules/assistant/knowledge.ts';
 
 const STEM_LENGTH = 4;

@@ -25,29 +25,33 @@ export function toStorableText(text: string, maxLength = MAX_TEXT_LENGTH): strin
 }
 
 /** A field that reads as undefined when it is absent or malformed, so that its message survives. */
-export function toLenient<Output>(
+export function toLenientSchema<Output>(
   schema: z.ZodType<Output>,
 ): z.ZodOptional<z.ZodType<Output | undefined>> {
   return schema.optional().catch(undefined).optional();
 }
 
 /** An array without its malformed items. Any other value reads as an empty array. */
-export function toLenientArray<Output>(itemSchema: z.ZodType<Output>): z.ZodType<Output[]> {
+export function toLenientArraySchema<Output>(itemSchema: z.ZodType<Output>): z.ZodType<Output[]> {
   return z
-    .array(toLenient(itemSchema))
+    .array(toLenientSchema(itemSchema))
     .catch([])
     .transform((items) => items.filter((item) => item !== undefined))
     .default([]);
 }
 
 export const idSchema = z.union([z.string().regex(/^[!-~]{1,512}$/), z.int().transform(String)]);
-export const optionalIdSchema = toLenient(idSchema);
-export const optionalTextSchema = toLenient(z.string().transform((text) => toStorableText(text)));
-export const optionalNameSchema = toLenient(
+export const optionalIdSchema = toLenientSchema(idSchema);
+export const optionalTextSchema = toLenientSchema(
+  z.string().transform((text) => toStorableText(text)),
+);
+export const optionalNameSchema = toLenientSchema(
   z.string().transform((name) => toStorableText(name, MAX_NAME_LENGTH).trim() || undefined),
 );
-export const optionalFlagSchema = toLenient(z.boolean());
-export const optionalNumberSchema = toLenient(z.union([z.number(), z.string().transform(Number)]));
+export const optionalFlagSchema = toLenientSchema(z.boolean());
+export const optionalNumberSchema = toLenientSchema(
+  z.union([z.number(), z.string().transform(Number)]),
+);
 
 /** Returns `now` for a time that is absent, invalid or in the future. */
 export function toSentAt(
@@ -67,7 +71,7 @@ export function toE164(phone: string | undefined): string | null {
   return digits ? `+${digits}` : null;
 }
 
-export function joinPresent(parts: (string | null | undefined)[], separator: string): string {
+export function joinNonEmptyParts(parts: (string | null | undefined)[], separator: string): string {
   return parts.filter(Boolean).join(separator);
 }
 
@@ -79,7 +83,7 @@ export function describeLocation(location: {
 }): MessageContent {
   return {
     kind: 'location',
-    text: joinPresent(
+    text: joinNonEmptyParts(
       [location.name, location.address, `${location.latitude}, ${location.longitude}`],
       '\n',
     ),

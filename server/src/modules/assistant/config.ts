@@ -4,8 +4,8 @@ import { getOnlyRow } from '../../db/queries.ts';
 import { assistantConfigs, type AssistantConfig } from '../../db/schema/assistant.ts';
 import { businesses } from '../../db/schema/businesses.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { foldText } from '../../i18n/fold-text.ts';
 import { REPLY_LANGUAGES } from '../../i18n/languages.ts';
-import { foldText } from './fold-text.ts';
 import { getHandoffKeywords } from './guards/handoff-keywords.ts';
 import type { AssistantConfigView } from './schemas.ts';
 

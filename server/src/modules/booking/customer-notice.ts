@@ -1,14 +1,11 @@
-import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
-import { getOnlyRow } from '../../db/queries.ts';
 import type { Visit } from '../../db/schema/booking.ts';
-import { customers } from '../../db/schema/customers.ts';
 import type { Message } from '../../db/schema/messages.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { selectReplyLanguage } from '../../i18n/languages.ts';
+import { getBusiness } from '../businesses/businesses.ts';
+import { loadNoticeContext } from '../delivery/notice-context.ts';
 import { queueMessage } from '../delivery/queue-message.ts';
 import { isWindowOpen, listCustomerChats } from '../follow-ups/reachability.ts';
-import { getBusinessProfile } from '../follow-ups/settings.ts';
 import type { VisitChange } from '../notifications/notification.ts';
 import { describeVisitChange } from './describe-visit.ts';
 
@@ -28,22 +25,14 @@ export async function queueCustomerNotice(
   );
   if (!chat) return null;
 
-  const business = await getBusinessProfile(transaction, visit.businessId);
-  const customer = getOnlyRow(
-    await transaction
-      .select({ language: customers.language })
-      .from(customers)
-      .where(eq(customers.id, visit.customerId)),
-  );
+  const { timezone } = await getBusiness(transaction, visit.businessId);
+  const { language } = await loadNoticeContext(transaction, visit.customerId);
   return queueMessage(transaction, {
     businessId: visit.businessId,
     chatId: chat.id,
     sender: 'system',
     purpose: 'visit_notice',
-    body: describeVisitChange(change, visit, {
-      language: selectReplyLanguage(customer.language, business),
-      timezone: business.timezone,
-    }),
+    body: describeVisitChange(change, visit, { language, timezone }),
     visitId: visit.id,
     createdAt: now,
   });

@@ -74,7 +74,6 @@ export const updateCurrentUserRequestSchema = z
   .partial()
   .meta({ id: 'UpdateCurrentUserRequest' });
 
-export type BusinessView = z.infer<typeof businessSchema>;
 export type UpdateBusinessRequest = z.infer<typeof updateBusinessRequestSchema>;
 export type CurrentUser = z.infer<typeof currentUserSchema>;
 export type UpdateCurrentUserRequest = z.infer<typeof updateCurrentUserRequestSchema>;

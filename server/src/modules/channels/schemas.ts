@@ -5,8 +5,8 @@ import { CONNECTION_STATUSES } from '../../db/schema/channels.ts';
 import { replyLanguageSchema, timestampSchema } from '../../http/schemas.ts';
 
 export const channelKindSchema = z.enum(CHANNEL_KINDS).meta({ id: 'ChannelKind' });
-export const connectionStatusSchema = z.enum(CONNECTION_STATUSES).meta({ id: 'ConnectionStatus' });
-export const templateStatusSchema = z.enum(TEMPLATE_STATUSES).meta({ id: 'TemplateStatus' });
+const connectionStatusSchema = z.enum(CONNECTION_STATUSES).meta({ id: 'ConnectionStatus' });
+const templateStatusSchema = z.enum(TEMPLATE_STATUSES).meta({ id: 'TemplateStatus' });
 
 const capabilitiesSchema = z
   .object({

@@ -1,7 +1,8 @@
+import { foldText } from '../../i18n/fold-text.ts';
 import type { ReplyLanguage } from '../../i18n/languages.ts';
 
 // "Cancel" and its translations are absent: after a reminder they refer to the visit.
-export const STOP_KEYWORDS: Record<ReplyLanguage, string[]> = {
+const STOP_KEYWORDS: Record<ReplyLanguage, string[]> = {
   en: ['stop', 'stop all', 'unsubscribe', 'opt out'],
   es: ['alto', 'basta', 'baja', 'parar', 'darme de baja'],
   pt: ['pare', 'parar', 'sair', 'descadastrar'],
@@ -20,15 +21,10 @@ export const STOP_KEYWORDS: Record<ReplyLanguage, string[]> = {
 
 const MAX_MESSAGE_LENGTH = 60;
 
-// After NFKD an accent is a separate mark, so this also removes accents.
 const NON_ALPHANUMERIC_PATTERN = /[^\p{L}\p{N}]/gu;
 
 function foldKeyword(text: string): string {
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replaceAll('ı', 'i')
-    .replace(NON_ALPHANUMERIC_PATTERN, '');
+  return foldText(text).replace(NON_ALPHANUMERIC_PATTERN, '');
 }
 
 const FOLDED_KEYWORDS = new Set(Object.values(STOP_KEYWORDS).flat().map(foldKeyword));

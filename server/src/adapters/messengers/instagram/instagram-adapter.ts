@@ -12,7 +12,7 @@ import {
   type GraphRequest,
 } from '../meta/graph-api.ts';
 import { downloadMetaMedia } from '../meta/media-download.ts';
-import { optionalNameSchema, toLenient } from '../payload.ts';
+import { optionalNameSchema, toLenientSchema } from '../payload.ts';
 import { createUploadRequest } from '../platform-request.ts';
 import { classifyInstagramError } from './instagram-errors.ts';
 import {
@@ -40,7 +40,7 @@ const attachmentSchema = z.object({ attachment_id: z.string() });
 const profileSchema = z.object({
   name: optionalNameSchema,
   username: optionalNameSchema,
-  profile_pic: toLenient(z.url()),
+  profile_pic: toLenientSchema(z.url()),
 });
 
 export interface InstagramSettings {

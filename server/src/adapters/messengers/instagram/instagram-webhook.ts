@@ -6,8 +6,8 @@ import {
   optionalFlagSchema,
   optionalNumberSchema,
   optionalTextSchema,
-  toLenient,
-  toLenientArray,
+  toLenientSchema,
+  toLenientArraySchema,
   toSentAt,
   UNSUPPORTED_CONTENT,
   type MessageContent,
@@ -22,9 +22,9 @@ const FILE_KINDS = new Map<string, MessageKind>([
 
 const attachmentSchema = z.object({
   type: z.string(),
-  payload: toLenient(
+  payload: toLenientSchema(
     z.object({
-      url: toLenient(
+      url: toLenientSchema(
         z
           .string()
           .regex(/^[!-~]{1,4096}$/)
@@ -37,7 +37,7 @@ const attachmentSchema = z.object({
 const messageSchema = z.object({
   mid: idSchema,
   text: optionalTextSchema,
-  attachments: toLenientArray(attachmentSchema),
+  attachments: toLenientArraySchema(attachmentSchema),
   is_echo: optionalFlagSchema,
   is_deleted: optionalFlagSchema,
 });
@@ -46,16 +46,18 @@ const itemSchema = z.object({
   sender: z.object({ id: idSchema }),
   recipient: z.object({ id: idSchema }),
   timestamp: optionalNumberSchema,
-  message: toLenient(messageSchema),
-  postback: toLenient(z.object({ mid: idSchema, title: optionalTextSchema })),
-  message_edit: toLenient(z.object({ mid: idSchema, text: optionalTextSchema })),
-  read: toLenient(z.object({ mid: idSchema })),
+  message: toLenientSchema(messageSchema),
+  postback: toLenientSchema(z.object({ mid: idSchema, title: optionalTextSchema })),
+  message_edit: toLenientSchema(z.object({ mid: idSchema, text: optionalTextSchema })),
+  read: toLenientSchema(z.object({ mid: idSchema })),
 });
 
 const payloadSchema = z
-  .object({ entry: toLenientArray(z.object({ id: idSchema, messaging: z.unknown().optional() })) })
+  .object({
+    entry: toLenientArraySchema(z.object({ id: idSchema, messaging: z.unknown().optional() })),
+  })
   .catch({ entry: [] });
-const itemsSchema = toLenientArray(itemSchema);
+const itemsSchema = toLenientArraySchema(itemSchema);
 
 type MessagingItem = z.infer<typeof itemSchema>;
 

@@ -4,7 +4,7 @@ import type { InboundMessage, MessageKind } from '../messenger.ts';
 import {
   describeLocation,
   idSchema,
-  joinPresent,
+  joinNonEmptyParts,
   optionalFlagSchema,
   optionalIdSchema,
   optionalNameSchema,
@@ -12,8 +12,8 @@ import {
   optionalTextSchema,
   toStorableText,
   toE164,
-  toLenient,
-  toLenientArray,
+  toLenientSchema,
+  toLenientArraySchema,
   toSentAt,
   type MessageContent,
 } from '../payload.ts';
@@ -42,26 +42,26 @@ const messageSchema = z.object({
   message_id: idSchema,
   date: optionalNumberSchema,
   chat: userSchema.extend({ type: z.literal('private') }),
-  from: toLenient(userSchema),
+  from: toLenientSchema(userSchema),
   business_connection_id: optionalIdSchema,
-  sender_business_bot: toLenient(userSchema),
+  sender_business_bot: toLenientSchema(userSchema),
   is_from_offline: optionalFlagSchema,
   text: optionalTextSchema,
   caption: optionalTextSchema,
   rich_message: z.unknown().optional(),
-  photo: toLenientArray(fileSchema),
-  animation: toLenient(fileSchema),
-  document: toLenient(fileSchema),
-  audio: toLenient(fileSchema),
-  voice: toLenient(fileSchema),
-  video: toLenient(fileSchema),
-  video_note: toLenient(fileSchema),
-  sticker: toLenient(z.object({ emoji: optionalNameSchema })),
-  location: toLenient(locationSchema),
-  venue: toLenient(
+  photo: toLenientArraySchema(fileSchema),
+  animation: toLenientSchema(fileSchema),
+  document: toLenientSchema(fileSchema),
+  audio: toLenientSchema(fileSchema),
+  voice: toLenientSchema(fileSchema),
+  video: toLenientSchema(fileSchema),
+  video_note: toLenientSchema(fileSchema),
+  sticker: toLenientSchema(z.object({ emoji: optionalNameSchema })),
+  location: toLenientSchema(locationSchema),
+  venue: toLenientSchema(
     z.object({ location: locationSchema, title: optionalNameSchema, address: optionalNameSchema }),
   ),
-  contact: toLenient(
+  contact: toLenientSchema(
     z.object({ ...nameFields, phone_number: optionalNameSchema, user_id: optionalIdSchema }),
   ),
   // Service messages, which nobody wrote, do not match either.
@@ -77,7 +77,9 @@ const callbackQuerySchema = z.object({
   from: userSchema,
   data: z.string(),
   message: messageSchema.pick({ chat: true }).extend({
-    reply_markup: toLenient(z.object({ inline_keyboard: z.array(toLenientArray(buttonSchema)) })),
+    reply_markup: toLenientSchema(
+      z.object({ inline_keyboard: z.array(toLenientArraySchema(buttonSchema)) }),
+    ),
   }),
 });
 
@@ -85,7 +87,7 @@ export const businessConnectionSchema = z.object({
   id: idSchema,
   user: userSchema,
   is_enabled: z.boolean(),
-  rights: toLenient(
+  rights: toLenientSchema(
     z.object({
       can_reply: optionalFlagSchema,
       can_delete_sent_messages: optionalFlagSchema,
@@ -96,17 +98,17 @@ export const businessConnectionSchema = z.object({
 
 const updateSchema = z
   .object({
-    message: toLenient(messageSchema),
-    edited_message: toLenient(messageSchema),
-    callback_query: toLenient(callbackQuerySchema),
-    business_connection: toLenient(businessConnectionSchema),
-    business_message: toLenient(messageSchema),
-    edited_business_message: toLenient(messageSchema),
-    deleted_business_messages: toLenient(
+    message: toLenientSchema(messageSchema),
+    edited_message: toLenientSchema(messageSchema),
+    callback_query: toLenientSchema(callbackQuerySchema),
+    business_connection: toLenientSchema(businessConnectionSchema),
+    business_message: toLenientSchema(messageSchema),
+    edited_business_message: toLenientSchema(messageSchema),
+    deleted_business_messages: toLenientSchema(
       z.object({
         business_connection_id: idSchema,
         chat: userSchema,
-        message_ids: toLenientArray(idSchema),
+        message_ids: toLenientArraySchema(idSchema),
       }),
     ),
   })
@@ -121,7 +123,7 @@ export function parseUpdate(payload: unknown): TelegramUpdate {
 }
 
 export function getFullName(person: { first_name?: string; last_name?: string }): string {
-  return joinPresent([person.first_name, person.last_name], ' ');
+  return joinNonEmptyParts([person.first_name, person.last_name], ' ');
 }
 
 /** A rich message is a tree of blocks, whose `text` is a string, a formatted span or a list of both. */
@@ -129,7 +131,7 @@ function flattenRichText(node: unknown, separator: string, depth: number): strin
   if (typeof node === 'string') return node;
   if (typeof node !== 'object' || node === null || depth > MAX_RICH_TEXT_DEPTH) return '';
   if (Array.isArray(node)) {
-    return joinPresent(
+    return joinNonEmptyParts(
       node.map((child) => flattenRichText(child, separator, depth + 1)),
       separator,
     );
@@ -159,7 +161,7 @@ function readContent(message: TelegramMessage): MessageContent {
   if (message.contact) {
     return {
       kind: 'contact',
-      text: joinPresent([getFullName(message.contact), message.contact.phone_number], '\n'),
+      text: joinNonEmptyParts([getFullName(message.contact), message.contact.phone_number], '\n'),
     };
   }
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { CredentialsError, type ChannelAccount } from '../channel-adapter.ts';
 import { checkCredential, createRandomSecret } from '../credentials.ts';
 import { signWithAppSecret, type CallGraph } from '../meta/graph-api.ts';
-import { toLenient } from '../payload.ts';
+import { toLenientSchema } from '../payload.ts';
 
 const REQUIRED_PERMISSIONS = ['whatsapp_business_messaging', 'whatsapp_business_management'];
 
@@ -15,7 +15,7 @@ const phoneNumbersSchema = z.object({
 });
 /** `expires_at` is 0 for a token that never expires. */
 const tokenInfoSchema = z.object({
-  data: toLenient(z.object({ app_id: z.string(), expires_at: z.number().default(0) })),
+  data: toLenientSchema(z.object({ app_id: z.string(), expires_at: z.number().default(0) })),
 });
 
 export interface WhatsAppCredentials {

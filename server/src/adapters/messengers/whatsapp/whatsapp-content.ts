@@ -3,14 +3,14 @@ import type { MessageKind } from '../messenger.ts';
 import {
   describeLocation,
   idSchema,
-  joinPresent,
+  joinNonEmptyParts,
   optionalFlagSchema,
   optionalNameSchema,
   optionalTextSchema,
   toStorableText,
   toE164,
-  toLenient,
-  toLenientArray,
+  toLenientSchema,
+  toLenientArraySchema,
   UNSUPPORTED_CONTENT,
   type MessageContent,
 } from '../payload.ts';
@@ -22,21 +22,21 @@ const mediaSchema = z.object({
   mime_type: optionalNameSchema,
   voice: optionalFlagSchema,
 });
-const replySchema = toLenient(z.object({ title: optionalTextSchema }));
+const replySchema = toLenientSchema(z.object({ title: optionalTextSchema }));
 const contactCardSchema = z.object({
-  name: toLenient(z.object({ formatted_name: optionalNameSchema })),
-  phones: toLenientArray(z.object({ phone: optionalNameSchema, wa_id: optionalNameSchema })),
+  name: toLenientSchema(z.object({ formatted_name: optionalNameSchema })),
+  phones: toLenientArraySchema(z.object({ phone: optionalNameSchema, wa_id: optionalNameSchema })),
   origin: optionalNameSchema,
 });
 
 export const contentSchema = z.object({
-  text: toLenient(z.object({ body: optionalTextSchema })),
-  image: toLenient(mediaSchema),
-  video: toLenient(mediaSchema),
-  document: toLenient(mediaSchema),
-  audio: toLenient(mediaSchema),
-  sticker: toLenient(z.object({})),
-  location: toLenient(
+  text: toLenientSchema(z.object({ body: optionalTextSchema })),
+  image: toLenientSchema(mediaSchema),
+  video: toLenientSchema(mediaSchema),
+  document: toLenientSchema(mediaSchema),
+  audio: toLenientSchema(mediaSchema),
+  sticker: toLenientSchema(z.object({})),
+  location: toLenientSchema(
     z.object({
       latitude: z.number(),
       longitude: z.number(),
@@ -44,9 +44,9 @@ export const contentSchema = z.object({
       address: optionalNameSchema,
     }),
   ),
-  contacts: toLenientArray(contactCardSchema),
-  interactive: toLenient(z.object({ button_reply: replySchema, list_reply: replySchema })),
-  button: toLenient(z.object({ text: optionalTextSchema })),
+  contacts: toLenientArraySchema(contactCardSchema),
+  interactive: toLenientSchema(z.object({ button_reply: replySchema, list_reply: replySchema })),
+  button: toLenientSchema(z.object({ text: optionalTextSchema })),
 });
 
 type WhatsAppContent = z.infer<typeof contentSchema>;
@@ -76,7 +76,7 @@ export function readContent(content: WhatsAppContent): MessageContent {
     card.name?.formatted_name,
     ...card.phones.map(({ phone }) => phone),
   ]);
-  return { kind: 'contact', text: toStorableText(joinPresent(lines, '\n')) };
+  return { kind: 'contact', text: toStorableText(joinNonEmptyParts(lines, '\n')) };
 }
 
 /** WhatsApp itself fills a card whose origin is `contact_request` with the sender's number. */

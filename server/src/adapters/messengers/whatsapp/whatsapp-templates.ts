@@ -3,7 +3,7 @@ import type { MessageTemplate, TemplateClient, TemplateStatus } from '../channel
 import { getCredential } from '../credentials.ts';
 import type { ChannelConnection } from '../messenger.ts';
 import type { CallGraph } from '../meta/graph-api.ts';
-import { toLenientArray } from '../payload.ts';
+import { toLenientArraySchema } from '../payload.ts';
 import { countTemplateParameters, renderTemplateBody } from '../template-body.ts';
 
 /** WhatsApp has no plain code for these languages. */
@@ -21,7 +21,7 @@ const templateSchema = z.object({
   components: z.array(componentSchema),
 });
 const templatePageSchema = z.object({
-  data: toLenientArray(templateSchema),
+  data: toLenientArraySchema(templateSchema),
   paging: z
     .object({ next: z.string().optional(), cursors: z.object({ after: z.string() }).optional() })
     .optional(),

@@ -7,8 +7,8 @@ import {
   optionalNameSchema,
   optionalNumberSchema,
   toE164,
-  toLenient,
-  toLenientArray,
+  toLenientSchema,
+  toLenientArraySchema,
   toSentAt,
 } from '../payload.ts';
 import { contentSchema, readContent, readSharedOwnPhone } from './whatsapp-content.ts';
@@ -35,9 +35,9 @@ const messageSchema = contentSchema.extend({
   from_user_id: optionalIdSchema,
   to: optionalIdSchema,
   to_user_id: optionalIdSchema,
-  edit: toLenient(z.object({ original_message_id: idSchema, message: contentSchema })),
-  revoke: toLenient(z.object({ original_message_id: idSchema })),
-  system: toLenient(
+  edit: toLenientSchema(z.object({ original_message_id: idSchema, message: contentSchema })),
+  revoke: toLenientSchema(z.object({ original_message_id: idSchema })),
+  system: toLenientSchema(
     z.object({
       type: optionalNameSchema,
       wa_id: optionalIdSchema,
@@ -50,7 +50,7 @@ const messageSchema = contentSchema.extend({
 const contactSchema = z.object({
   wa_id: optionalIdSchema,
   user_id: optionalIdSchema,
-  profile: toLenient(z.object({ name: optionalNameSchema, username: optionalNameSchema })),
+  profile: toLenientSchema(z.object({ name: optionalNameSchema, username: optionalNameSchema })),
 });
 
 const statusSchema = z.object({
@@ -58,8 +58,8 @@ const statusSchema = z.object({
   status: z.enum(['delivered', 'read', 'played', 'failed']),
   recipient_id: optionalIdSchema,
   recipient_user_id: optionalIdSchema,
-  biz_opaque_callback_data: toLenient(z.uuid()),
-  errors: toLenientArray(z.object({ code: z.number(), message: optionalNameSchema })),
+  biz_opaque_callback_data: toLenientSchema(z.uuid()),
+  errors: toLenientArraySchema(z.object({ code: z.number(), message: optionalNameSchema })),
 });
 
 /** A message with a `group_id` does not match. */
@@ -67,16 +67,16 @@ const directMessageSchema = messageSchema.extend({ group_id: z.never().optional(
 
 const changeValueSchema = z.object({
   metadata: z.object({ phone_number_id: idSchema }),
-  contacts: toLenientArray(contactSchema),
-  messages: toLenientArray(directMessageSchema),
-  message_echoes: toLenientArray(directMessageSchema),
-  statuses: toLenientArray(statusSchema),
+  contacts: toLenientArraySchema(contactSchema),
+  messages: toLenientArraySchema(directMessageSchema),
+  message_echoes: toLenientArraySchema(directMessageSchema),
+  statuses: toLenientArraySchema(statusSchema),
 });
 
 const payloadSchema = z
   .object({
-    entry: toLenientArray(
-      z.object({ changes: toLenientArray(z.object({ value: changeValueSchema })) }),
+    entry: toLenientArraySchema(
+      z.object({ changes: toLenientArraySchema(z.object({ value: changeValueSchema })) }),
     ),
   })
   .catch({ entry: [] });

@@ -1,4 +1,4 @@
-import { foldText } from '../fold-text.ts';
+import { foldText } from '../../../i18n/fold-text.ts';
 
 /** Email addresses, @handles, and phone or account numbers of 7 or more digits. */
 const CONTACT_PATTERN = /[\w.+-]*@[\w.-]*\w|[+(]*\d(?:[ ().-]{0,2}\d){6,}/g;

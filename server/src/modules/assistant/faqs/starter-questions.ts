@@ -1,7 +1,7 @@
 import type { Database } from '../../../db/database.ts';
 import type { BusinessType } from '../../../db/schema/businesses.ts';
+import { foldText } from '../../../i18n/fold-text.ts';
 import type { InterfaceLanguage, LocalizedText } from '../../../i18n/languages.ts';
-import { foldText } from '../fold-text.ts';
 import { loadAssistantKnowledge } from '../knowledge.ts';
 import type { StarterQuestion } from './schemas.ts';
 

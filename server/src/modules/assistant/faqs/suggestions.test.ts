@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 import { addFaq, getFaqSuggestions } from '../../../../test/assistant.ts';
 import type { TestChat } from '../../../../test/chats.ts';
 import { it } from '../../../../test/fixtures.ts';
 import type { TestMember } from '../../../../test/members.ts';
+import { sendStaffMessage } from '../../../../test/messages.ts';
 import type { TestServer } from '../../../../test/test-server.ts';
 import { getOnlyRow } from '../../../db/queries.ts';
 
@@ -25,11 +25,7 @@ async function sendStaffAnswer(
   chat: TestChat,
   body = GIFT_CARDS.answer,
 ): Promise<void> {
-  await member.api
-    .post(`/chats/${chat.id}/messages`)
-    .send({ body, idempotencyKey: randomUUID() })
-    .expect(201);
-  await server.runPendingJobs();
+  await sendStaffMessage(server, member, chat, { body });
 }
 
 /** Returns the suggestion's id. */

@@ -1,5 +1,5 @@
+import { foldText } from '../../../i18n/fold-text.ts';
 import type { ReplyLanguage } from '../../../i18n/languages.ts';
-import { foldText } from '../fold-text.ts';
 import type { AssistantKnowledge } from '../knowledge.ts';
 
 // "human" and "person" appear only in phrases, so that "Are you a human?" gets an answer.

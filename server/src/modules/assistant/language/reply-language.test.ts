@@ -7,7 +7,7 @@ import { resolveReplyLanguage } from './reply-language.ts';
 const ALL_LANGUAGES: LanguagePolicy = { allowedLanguages: REPLY_LANGUAGES, defaultLanguage: 'en' };
 const GERMAN_QUESTION = 'Haben Sie morgen noch einen Termin frei?';
 
-function resolveForMessage(
+function resolveMessageLanguage(
   body: string,
   storedLanguage: string | null,
   policy = ALL_LANGUAGES,
@@ -17,7 +17,7 @@ function resolveForMessage(
 
 describe('resolveReplyLanguage', () => {
   it('switches to the language of a full sentence and reports it for storing', () => {
-    expect(resolveForMessage(GERMAN_QUESTION, 'es')).toEqual({
+    expect(resolveMessageLanguage(GERMAN_QUESTION, 'es')).toEqual({
       language: 'de',
       detectedLanguage: 'de',
     });
@@ -26,7 +26,7 @@ describe('resolveReplyLanguage', () => {
   it('uses the default language when the detected one is not allowed', () => {
     const policy: LanguagePolicy = { allowedLanguages: ['es', 'en'], defaultLanguage: 'es' };
 
-    expect(resolveForMessage(GERMAN_QUESTION, null, policy)).toEqual({
+    expect(resolveMessageLanguage(GERMAN_QUESTION, null, policy)).toEqual({
       language: 'es',
       detectedLanguage: 'de',
     });
@@ -41,7 +41,7 @@ describe('resolveReplyLanguage', () => {
     'Mary Jane Watson',
     'https://example.com/what-is-the-price',
   ])('keeps the stored language after "%s"', (body) => {
-    expect(resolveForMessage(body, 'es')).toEqual({ language: 'es', detectedLanguage: null });
+    expect(resolveMessageLanguage(body, 'es')).toEqual({ language: 'es', detectedLanguage: null });
   });
 
   it.for([
@@ -50,7 +50,7 @@ describe('resolveReplyLanguage', () => {
     { body: 'Guten Tag', language: 'de' },
     { body: 'balayage price?', language: 'en' },
   ])('answers a first $body in $language without storing the language', ({ body, language }) => {
-    expect(resolveForMessage(body, null)).toEqual({ language, detectedLanguage: null });
+    expect(resolveMessageLanguage(body, null)).toEqual({ language, detectedLanguage: null });
   });
 
   it('keeps the language of an earlier greeting after a message without a language', () => {
@@ -66,7 +66,7 @@ describe('resolveReplyLanguage', () => {
   it.for(['manicure', 'Balayage?', 'gel manicure'])(
     'answers the treatment name "%s" in the default language',
     (body) => {
-      expect(resolveForMessage(body, null).language).toBe('en');
+      expect(resolveMessageLanguage(body, null).language).toBe('en');
     },
   );
 

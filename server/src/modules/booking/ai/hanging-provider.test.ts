@@ -4,7 +4,7 @@ import type { FakeSite } from '../../../../dev/fakes/easy-appointments/site.ts';
 import { BOOK_FIRST_SLOT, FIND_TEN_O_CLOCK, it } from '../../../../test/booking-dialogue.ts';
 import { advanceClock } from '../../../../test/booking.ts';
 import { chats } from '../../../db/schema/chats.ts';
-import { recoverRepliesTask } from '../../replies/recover-replies.ts';
+import { handOffOverdueChatsTask } from '../../replies/recover-replies.ts';
 import { announceAiChangesTask } from './announce-changes.ts';
 
 function resumeSite(site: FakeSite): void {
@@ -46,7 +46,7 @@ describe('a write that is still in progress at the reply deadline', () => {
       .update(chats)
       .set({ replyDeadline: sql`now()` })
       .where(eq(chats.id, chat.id));
-    await recoverRepliesTask.run(server.dependencies);
+    await handOffOverdueChatsTask.run(server.dependencies);
     return () => {
       resumeSite(site);
     };
