@@ -36,14 +36,12 @@ export async function insertCustomerMessage(
   { id, businessId }: TestChat,
   body: string,
 ): Promise<void> {
-  await database
-    .insert(messages)
-    .values({
-      businessId,
-      chatId: id,
-      sender: 'customer',
-      status: 'delivered',
-      body,
-      createdAt: clock.now(),
-    });
+  await database.insert(messages).values({
+    businessId,
+    chatId: id,
+    sender: 'customer',
+    status: 'delivered',
+    body,
+    createdAt: clock.now(),
+  });
 }

@@ -21,8 +21,9 @@ export function definePreparedQuery<Query>(
 /** Returns the row of a statement that always yields one, such as an unconditional insert. */
 export function getOnlyRow<Row>(rows: Row[]): Row {
   const [row] = rows;
-  if (row === undefined || rows.length > 1)
+  if (row === undefined || rows.length > 1) {
     throw new Error(`expected 1 row, received ${rows.length}`);
+  }
   return row;
 }
 

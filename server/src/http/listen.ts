@@ -10,7 +10,7 @@ export async function listenOnPort(server: Server, port: number, host: string): 
   await once(server.listen(port, host), 'listening');
   const address = server.address();
   if (address === null || typeof address === 'string') {
-    throw new Error(`expected a TCP address for host ${host}, received ${address}`);
+    throw new Error(`expected a TCP address for host ${host}, received ${String(address)}`);
   }
   return address.port;
 }

@@ -1,5 +1,5 @@
 import { promisify } from 'node:util';
-import express, { type Request, type Router } from 'express';
+import express, { type Request, type Response, type Router } from 'express';
 import type { Dependencies } from '../dependencies.ts';
 import { sanitizeText } from '../text.ts';
 import { createForbiddenError, createNotFoundError, createUnauthorizedError } from './api-error.ts';
@@ -14,7 +14,7 @@ function sanitizeValue(value: unknown): unknown {
   return typeof value === 'string' ? sanitizeText(value) : value;
 }
 
-const readJsonBody = promisify(
+const readJsonBody = promisify<Request, Response>(
   express.json({ limit: MAX_JSON_BODY_SIZE, reviver: (_key, value) => sanitizeValue(value) }),
 );
 

@@ -30,8 +30,9 @@ function createTask(dependencies: Dependencies, job: Job): Task {
       );
       // The queue would store the original message and keep an exhausted job's payload
       // indefinitely. Both can hold customer data.
-      if (!isLastAttempt)
+      if (!isLastAttempt) {
         throw new Error(`job ${job.name} failed on attempt ${attempts}`, { cause: error });
+      }
     }
   };
 }

@@ -1,4 +1,5 @@
-import { jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { NotNull } from 'drizzle-orm';
+import { jsonb, pgEnum, pgTable, text, uuid, type PgUUIDBuilderInitial } from 'drizzle-orm/pg-core';
 import { REPLY_LANGUAGES } from '../../i18n/languages.ts';
 import { createIdColumn, createTimestampColumn } from './columns.ts';
 
@@ -24,7 +25,8 @@ export const businesses = pgTable('businesses', {
 export type Business = typeof businesses.$inferSelect;
 export type BusinessType = Business['type'];
 
-export const createBusinessIdColumn = () =>
-  uuid()
+export function createBusinessIdColumn(): NotNull<PgUUIDBuilderInitial<''>> {
+  return uuid()
     .notNull()
     .references(() => businesses.id, { onDelete: 'cascade' });
+}

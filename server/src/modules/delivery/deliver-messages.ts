@@ -52,8 +52,9 @@ async function sendMessage(
   message: ClaimedMessage,
 ): Promise<SentMessage> {
   const { channel, ciphertext } = message;
-  if (ciphertext === null)
+  if (ciphertext === null) {
     throw new MessengerError('channel_error', `channelId ${channel.id} is disconnected`);
+  }
   return dependencies.messengers[channel.kind].sendMessage(
     toChannelConnection(dependencies, channel, ciphertext),
     {

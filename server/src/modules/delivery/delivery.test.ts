@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { expect } from 'vitest';
 import type { TestChat } from '../../../test/chats.ts';
 import { it } from '../../../test/fixtures.ts';
-import { sendStaffMessage } from '../../../test/replies.ts';
+import { postStaffMessage } from '../../../test/messages.ts';
 import type { TestServer } from '../../../test/test-server.ts';
 import { messages } from '../../db/schema/messages.ts';
 import { failOverdueSendsTask, recoverDeliveriesTask } from './recover-deliveries.ts';
@@ -37,7 +37,7 @@ async function runRetries(server: TestServer, chat: TestChat) {
 
 it('retries a rate-limited send', async ({ server, staff, channel, chat }) => {
   server.fakes.messengers.failNextSend(channel, 'rate_limited');
-  await sendStaffMessage(staff, chat, 'Hello');
+  await postStaffMessage(staff, chat, { body: 'Hello' });
 
   await runRetries(server, chat);
 
@@ -51,8 +51,8 @@ it('keeps later messages behind one that waits for a retry', async ({
   chat,
 }) => {
   server.fakes.messengers.failNextSend(channel, 'rate_limited');
-  await sendStaffMessage(staff, chat, 'First');
-  await sendStaffMessage(staff, chat, 'Second');
+  await postStaffMessage(staff, chat, { body: 'First' });
+  await postStaffMessage(staff, chat, { body: 'Second' });
 
   await runRetries(server, chat);
 
@@ -70,7 +70,7 @@ it('fails a message after its sixth rate-limited attempt', async ({ server, chan
 
 it('does not repeat a send whose outcome is unknown', async ({ server, staff, channel, chat }) => {
   server.fakes.messengers.failNextSend(channel, 'connection_lost');
-  await sendStaffMessage(staff, chat, 'Hello');
+  await postStaffMessage(staff, chat, { body: 'Hello' });
 
   await runRetries(server, chat);
 

@@ -22,7 +22,7 @@ export interface ClaimedMessage
 const otherMessages = alias(messages, 'other_messages');
 
 /** A literal, because a prepared statement's generic plan cannot match a parameter to a partial index. */
-export function isPending(table: { status: PgColumn }): SQL {
+function isPending(table: { status: PgColumn }): SQL {
   return sql`${table.status} = 'pending'`;
 }
 

@@ -25,7 +25,8 @@ export function chooseResponse(
   if (isOptOut({ kind, text })) return { type: 'opt_out' };
   if (!isAiAssigned(aiState, now)) return { type: 'notify_staff' };
   if (channelStatus !== 'connected') return { type: 'handoff', reason: 'channel_error' };
-  if (kind === 'voice' || kind === 'unsupported' || text.trim() === '')
+  if (kind === 'voice' || kind === 'unsupported' || text.trim() === '') {
     return { type: 'handoff', reason: 'attachment' };
+  }
   return { type: 'ai_reply' };
 }

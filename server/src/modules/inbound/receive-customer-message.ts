@@ -119,8 +119,9 @@ async function commitMessage(
 
   // The common case needs no transaction: the reply task checks eligibility again.
   const expectedResponse = chooseResponse(message, chat, channel.status, now);
-  if (expectedResponse.type === 'ai_reply' && !media)
+  if (expectedResponse.type === 'ai_reply' && !media) {
     return storeMessage(database, expectedResponse);
+  }
 
   return database.transaction(async (transaction) => {
     // A staff reply may have ended the handoff since `chat` was read.

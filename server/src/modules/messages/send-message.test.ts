@@ -137,14 +137,12 @@ describe('POST /chats/:id/template-messages', () => {
     status: FakeTemplate['status'],
   ): Promise<TestChat> {
     const channel = await connectChannel(server, businessId, 'whatsapp');
-    server.fakes.messengers
-      .getAccount(channel)
-      .templates.push({
-        name: 'check_in',
-        language: 'en',
-        status,
-        body: 'Hi {{1}}, are you there?',
-      });
+    server.fakes.messengers.getAccount(channel).templates.push({
+      name: 'check_in',
+      language: 'en',
+      status,
+      body: 'Hi {{1}}, are you there?',
+    });
     return createChat(server, channel, { chat: { lastCustomerMessageAt: new Date('2026-01-01') } });
   }
 

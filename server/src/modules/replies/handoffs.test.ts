@@ -1,7 +1,8 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect } from 'vitest';
 import { it } from '../../../test/fixtures.ts';
-import { sendStaffMessage, startDraft } from '../../../test/replies.ts';
+import { postStaffMessage } from '../../../test/messages.ts';
+import { startDraft } from '../../../test/replies.ts';
 import { chats } from '../../db/schema/chats.ts';
 import { getHandoffNotice } from '../handoffs/handoff-notice.ts';
 import { reportFailedSendsTask } from '../handoffs/report-failed-sends.ts';
@@ -74,7 +75,7 @@ describe('a handoff', () => {
     await chat.postCustomerMessage('Is keratin safe for me?');
     await server.runPendingJobs();
 
-    await sendStaffMessage(staff, chat, 'Let me check.');
+    await postStaffMessage(staff, chat, { body: 'Let me check.' });
 
     expect(await chat.loadRow()).toMatchObject({ needsHuman: false, handoffReason: null });
   });
@@ -83,7 +84,7 @@ describe('a handoff', () => {
     server.fakes.model.mode = 'uncertain';
     const modelCall = await startDraft(server, chat);
 
-    await sendStaffMessage(staff, chat, 'Yes, until 6.');
+    await postStaffMessage(staff, chat, { body: 'Yes, until 6.' });
     modelCall.release();
     await server.runPendingJobs();
 

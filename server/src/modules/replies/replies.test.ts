@@ -2,7 +2,8 @@ import { addMinutes } from 'date-fns';
 import { describe, expect } from 'vitest';
 import { createChat } from '../../../test/chats.ts';
 import { it } from '../../../test/fixtures.ts';
-import { sendStaffMessage, startDraft } from '../../../test/replies.ts';
+import { postStaffMessage } from '../../../test/messages.ts';
+import { startDraft } from '../../../test/replies.ts';
 
 describe('an eligible message', () => {
   it('gets the reply of the model', async ({ server, chat }) => {
@@ -107,7 +108,7 @@ describe('a draft is discarded', () => {
   it('by a staff reply', async ({ server, staff, chat }) => {
     const modelCall = await startDraft(server, chat);
 
-    await sendStaffMessage(staff, chat, 'Yes, until 6.');
+    await postStaffMessage(staff, chat, { body: 'Yes, until 6.' });
     modelCall.release();
     await server.runPendingJobs();
 
@@ -158,7 +159,7 @@ describe('the AI', () => {
   });
 
   it('answers the message that follows a staff reply', async ({ server, staff, chat }) => {
-    await sendStaffMessage(staff, chat, 'Hello from Ines');
+    await postStaffMessage(staff, chat, { body: 'Hello from Ines' });
     server.fakes.model.enqueueOutput({ reply: 'Hello from the AI' });
 
     await chat.postCustomerMessage('Are you open today?');

@@ -46,8 +46,9 @@ async function skipTurn(
       .update(chats)
       .set(NO_REPLY_OWED)
       .where(and(isLeaseHeld(chatId, lease.token), hasNoNewerMessage));
-    if (shouldNotifyStaff)
+    if (shouldNotifyStaff) {
       await notifyMembers(transaction, { businessId, event: 'unanswered_message', chatId });
+    }
     await releaseLease(transaction, lease);
   });
   return 'repeat';
@@ -92,15 +93,18 @@ async function runTurn(dependencies: ReplyDependencies, lease: Lease): Promise<T
 
   const answeredSequence = history.findLast(({ isUnanswered }) => isUnanswered)?.sequence;
   if (answeredSequence === undefined) return skipTurn(dependencies, lease, false);
-  if (!isAiAssigned({ ...chat, isAssistantEnabled: knowledge.config.isEnabled }, now))
+  if (!isAiAssigned({ ...chat, isAssistantEnabled: knowledge.config.isEnabled }, now)) {
     return skipTurn(dependencies, lease, !chat.isHidden);
+  }
   if (lease.channelStatus !== 'connected') return handOffTurn(dependencies, lease, 'channel_error');
-  if (await isReplyLimitReached(database, chat.id, history, now))
+  if (await isReplyLimitReached(database, chat.id, history, now)) {
     return handOffTurn(dependencies, lease, 'reply_limit');
+  }
 
   const draft = await draftReply(dependencies, lease, knowledge, history);
-  if (draft.type === 'handoff')
+  if (draft.type === 'handoff') {
     return handOffTurn(dependencies, lease, draft.reason, draft.language);
+  }
   if (draft.type === 'reply') {
     const { text, sources } = draft;
     return sendReply(dependencies, lease, {
@@ -121,8 +125,9 @@ async function runTurn(dependencies: ReplyDependencies, lease: Lease): Promise<T
     action: draft.action,
     language: draft.language,
   });
-  if (outcome.type === 'handoff')
+  if (outcome.type === 'handoff') {
     return handOffTurn(dependencies, lease, outcome.reason, draft.language);
+  }
   const { text, sources, visitId } = outcome;
   return sendReply(dependencies, lease, {
     text,
