@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 
 import { useFaqs } from '../../hooks/assistant/useFaqs';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { Chip, Illustration, Text } from '../ui';
 
@@ -18,6 +19,7 @@ export function SandboxIntro({
   const { business } = useCurrentUser();
   const { data: faqs = [] } = useFaqs();
   const isOnline = useIsOnline();
+  const isCompactHeight = useIsCompactHeight();
 
   // The first sample is always one that the assistant can answer with what it has been told.
   const sampleQuestions = new Set([
@@ -32,7 +34,7 @@ export function SandboxIntro({
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow items-center justify-center gap-4 px-8 py-4"
     >
-      <Illustration icon="sparkles" />
+      {!isCompactHeight && <Illustration icon="sparkles" />}
       <View className="max-w-full gap-2">
         <Text accessibilityRole="header" variant="heading" className="text-center">
           {t('test.title')}

@@ -3,6 +3,8 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
+import { mergeClassNames } from '../../utils/mergeClassNames';
 import { Button, FormScreen, OfflineBanner, Text, Wordmark } from '../ui';
 
 interface AuthLinkProps {
@@ -32,13 +34,17 @@ interface AuthLayoutProps extends PropsWithChildren {
 export function AuthLayout({ tagline, link, children }: AuthLayoutProps): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const navigation = useNavigation();
+  const isCompactHeight = useIsCompactHeight();
   return (
     <FormScreen
       header={<OfflineBanner message={t('common:errors.offline')} />}
-      className="w-full max-w-md justify-center gap-4 self-center px-7 py-6"
+      className={mergeClassNames(
+        'w-full max-w-md justify-center self-center px-7',
+        isCompactHeight ? 'gap-3 py-3' : 'gap-4 py-6',
+      )}
     >
-      <View className="mb-4 items-center gap-1">
-        <Wordmark size={62} />
+      <View className={mergeClassNames('items-center gap-1', !isCompactHeight && 'mb-4')}>
+        <Wordmark size={isCompactHeight ? 44 : 62} />
         <Text tone="muted" className="text-center text-[17px] leading-[26px]">
           {tagline}
         </Text>
