@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { BehaviourSettings } from '../../components/assistant/BehaviourSettings';
 import { FaqList } from '../../components/assistant/FaqList';
+import { FaqListSkeleton } from '../../components/assistant/FaqListSkeleton';
 import { SandboxChat } from '../../components/assistant/SandboxChat';
 import {
   IconButton,
@@ -87,7 +88,7 @@ export function AssistantScreen({ navigation, route }: TabScreenProps<'Assistant
           </QueryContent>
         )}
         {activeTab === 'faqs' && (
-          <QueryContent query={faqsQuery}>
+          <QueryContent query={faqsQuery} skeleton={<FaqListSkeleton />}>
             {(faqs) => <FaqList faqs={faqs} suggestions={suggestions} />}
           </QueryContent>
         )}

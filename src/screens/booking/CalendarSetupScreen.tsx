@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import type { BookingSettings, Integration } from '../../api/generated';
 import { BookingRulesSection } from '../../components/booking/calendar/BookingRulesSection';
@@ -81,11 +81,9 @@ function CalendarContent({ settings }: { settings: BookingSettings }): ReactElem
     <>
       <CalendarOverview settings={settings} />
       {setupStatus === 'completed' && (
-        <Button
-          label={t('actions.done')}
-          onPress={() => navigation.goBack()}
-          className="mx-4 my-3"
-        />
+        <View className="border-t border-border px-4 py-3">
+          <Button label={t('actions.done')} onPress={() => navigation.goBack()} />
+        </View>
       )}
     </>
   );
