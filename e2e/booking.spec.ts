@@ -133,7 +133,7 @@ test('a visit in the time being blocked is cancelled from there', async ({ page,
     .getByRole('button', { name: 'Cancel visit' })
     .click();
 
-  await expect(page.getByText('No visits in this time')).toBeVisible();
+  await expect(page.getByText('No visits during this time')).toBeVisible();
 });
 
 test('an owner sets up the built-in calendar from its defaults in two taps', async ({

@@ -31,5 +31,5 @@ it('does not count a cancelled visit as affected', async () => {
 
   await renderApp({ path: `block-time?date=${DATE}` });
 
-  expect(await screen.findByText('1 visit is in this time')).toBeOnTheScreen();
+  expect(await screen.findByText('1 visit during this time')).toBeOnTheScreen();
 });
