@@ -127,6 +127,7 @@ defineScene('integrations/whatsapp-connected', async ({ page, openApp, t }) => {
     .fill(credentials.businessAccountId);
   await page.getByLabel(t('integrations:whatsapp.secret.label')).fill(credentials.appSecret);
   await page.getByLabel(t('integrations:whatsapp.token.label')).fill(credentials.accessToken);
+  await page.getByText(t('integrations:whatsapp.publish.link')).scrollIntoViewIfNeeded();
   await captureScreen(page, 'integrations/whatsapp-form-filled');
 
   await page.getByRole('button', { name: t('integrations:actions.connect'), exact: true }).click();

@@ -29,6 +29,7 @@ test('settings', async ({ page, openApp, t }) => {
   await expect(page.getByText(t('settings:password.changed'))).toBeVisible();
   await captureScreen(page, 'settings/password-changed');
 
+  await expect(page.getByText(t('settings:password.changed'))).not.toBeInViewport();
   await pressButton(t('settings:signOut.action'));
   await captureScreen(page, 'settings/sign-out');
 

@@ -12,7 +12,7 @@ export function IntegrationsScreen({ navigation }: RootScreenProps<'Integrations
   return (
     <Screen header={<ScreenHeader title={t('title')} />}>
       <OfflineBanner message={t('offline')} />
-      <ScrollView contentContainerClassName="gap-6 px-4 pb-6 pt-2">
+      <ScrollView contentContainerClassName="gap-6 px-4 pb-6 pt-4">
         <Section label={t('sections.messengers')}>
           <ChannelChoiceList onSelect={(kind) => navigation.navigate('ConnectChannel', { kind })} />
         </Section>
