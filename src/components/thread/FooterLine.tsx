@@ -30,7 +30,7 @@ export function FooterLine({
 
 export function FooterText({ parts }: { parts: (string | null)[] }): ReactElement {
   return (
-    <Text variant="caption" tone="muted" numberOfLines={1} className="max-w-[85%]">
+    <Text variant="caption" tone="muted" numberOfLines={1} className="max-w-[85%] shrink-0">
       {parts.filter(Boolean).join(' · ')}
     </Text>
   );
