@@ -4,7 +4,6 @@ import type { Database } from '../../db/database.ts';
 import { getOnlyRow } from '../../db/queries.ts';
 
 const PHONE_TERM_PATTERN = /^[\p{Nd}\s+()./-]+$/u;
-const TRIGRAM_LENGTH = 3;
 const MAX_LOCAL_PART_LENGTH = 4;
 const MAX_NATIONAL_NUMBER_LENGTH = 10;
 
@@ -25,8 +24,6 @@ export async function foldSearchTerm(
 
 /** True where `column` contains `text`, with `%` and `_` as ordinary characters. */
 export function containsText(column: SQLWrapper, text: string): SQL {
-  // Only LIKE can use a trigram index. Without a trigram, strpos scans faster.
-  if (text.length < TRIGRAM_LENGTH) return sql`strpos(${column}, ${text}) > 0`;
   return like(sql`${column}`, `%${text.replaceAll(/[\\%_]/g, '\\$&')}%`);
 }
 
