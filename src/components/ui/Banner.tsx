@@ -7,14 +7,32 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TINTS, type Tint } from './tints';
 
-interface BannerProps {
+interface StatusViewProps {
+  variant?: Tint;
+  className?: string;
+  testID?: string;
+}
+
+/** A tinted container whose changes a screen reader announces. */
+function StatusView({
+  variant = 'accent',
+  className,
+  ...viewProps
+}: PropsWithChildren<StatusViewProps>): ReactElement {
+  return (
+    <View
+      aria-live="polite"
+      className={mergeClassNames(TINTS[variant].className, className)}
+      {...viewProps}
+    />
+  );
+}
+
+interface BannerProps extends StatusViewProps {
   title: string;
   message?: string;
   icon?: IconName;
-  variant?: Tint;
   action?: ButtonProps;
-  className?: string;
-  testID?: string;
 }
 
 /** A full-width strip under a header, with its action at the end. */
@@ -22,22 +40,18 @@ export function Banner({
   title,
   message,
   icon,
-  variant = 'accent',
   action,
+  variant = 'accent',
   className,
   testID,
 }: BannerProps): ReactElement {
   const { tone } = TINTS[variant];
   const isNeutral = variant === 'neutral';
   return (
-    <View
-      aria-live="polite"
+    <StatusView
+      variant={variant}
       testID={testID}
-      className={mergeClassNames(
-        'min-h-11 flex-row items-center gap-3 px-4 py-2.5',
-        TINTS[variant].className,
-        className,
-      )}
+      className={mergeClassNames('min-h-11 flex-row items-center gap-3 px-4 py-2.5', className)}
     >
       {icon && <Icon name={icon} size={20} tone={tone} />}
       <View className="flex-1 gap-0.5">
@@ -59,7 +73,7 @@ export function Banner({
           {...action}
         />
       )}
-    </View>
+    </StatusView>
   );
 }
 
@@ -68,22 +82,16 @@ export function Notice({
   title,
   message,
   icon,
-  variant = 'accent',
   action,
   className,
-  testID,
   children,
+  ...statusProps
 }: PropsWithChildren<BannerProps>): ReactElement {
-  const titleTone = variant === 'danger' ? 'danger' : 'default';
+  const titleTone = statusProps.variant === 'danger' ? 'danger' : 'default';
   return (
-    <View
-      aria-live="polite"
-      testID={testID}
-      className={mergeClassNames(
-        'gap-2 rounded-xl px-4 py-3.5',
-        TINTS[variant].className,
-        className,
-      )}
+    <StatusView
+      className={mergeClassNames('gap-2 rounded-xl px-4 py-3.5', className)}
+      {...statusProps}
     >
       <View className="flex-row gap-2">
         {icon && <Icon name={icon} size={19} tone={titleTone} />}
@@ -94,6 +102,6 @@ export function Notice({
       {message !== undefined && <Text variant="secondary">{message}</Text>}
       {children}
       {action && <Button variant="link" size="small" className="-my-1.5 self-start" {...action} />}
-    </View>
+    </StatusView>
   );
 }

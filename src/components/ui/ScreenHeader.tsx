@@ -1,5 +1,5 @@
 import { DrawerActions, useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -37,9 +37,11 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation('ui');
   const navigation = useNavigation();
+  // The leading side takes the width of the trailing side, which keeps the title centered.
+  const [trailingWidth, setTrailingWidth] = useState(0);
   return (
     <View className="flex-row items-center gap-1 px-1.5" style={{ minHeight: HEADER_HEIGHT }}>
-      <View className="min-w-11">
+      <View className="min-w-11" style={{ width: trailingWidth }}>
         {leading === 'menu' && <MenuButton />}
         {(leading === 'back' || leading === 'close') && (
           <IconButton
@@ -57,7 +59,12 @@ export function ScreenHeader({
         )}
         {children}
       </View>
-      <View className="min-w-11 flex-row items-center justify-end">{trailing}</View>
+      <View
+        onLayout={(event) => setTrailingWidth(event.nativeEvent.layout.width)}
+        className="min-w-11 flex-row items-center justify-end"
+      >
+        {trailing}
+      </View>
     </View>
   );
 }

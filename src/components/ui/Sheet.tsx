@@ -27,6 +27,7 @@ import { Text } from './Text';
 
 /** The part of the backdrop that stays visible above the tallest sheet. */
 const MIN_BACKDROP_HEIGHT = 48;
+const HANDLE_HEIGHT = 24;
 
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
   const { t } = useTranslation('ui');
@@ -47,7 +48,11 @@ function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
 }
 
 function SheetHandle(): ReactElement {
-  return <View className="my-2.5 h-1 w-9 self-center rounded-full bg-border" />;
+  return (
+    <View className="items-center justify-center" style={{ height: HANDLE_HEIGHT }}>
+      <View className="h-1 w-9 rounded-full bg-border" />
+    </View>
+  );
 }
 
 interface OpenSheetProps extends PropsWithChildren {
@@ -74,9 +79,12 @@ function OpenSheet({
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
   const navigation = useContext(NavigationContext);
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const maxSheetHeight = height - insets.top - MIN_BACKDROP_HEIGHT;
+  const isScrollable = HANDLE_HEIGHT + contentHeight > maxSheetHeight;
 
   useHardwareBack(onClose);
   useRegisterOpenSheet();
@@ -109,7 +117,7 @@ function OpenSheet({
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
-      maxDynamicContentSize={height - insets.top - MIN_BACKDROP_HEIGHT}
+      maxDynamicContentSize={maxSheetHeight}
       onDismiss={handleDismiss}
       stackBehavior="push"
       style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
@@ -122,7 +130,9 @@ function OpenSheet({
         onAccessibilityEscape={onClose}
         className="flex-1"
       >
-        <BottomSheetScrollView>
+        <BottomSheetScrollView
+          onContentSizeChange={(_width, newHeight) => setContentHeight(newHeight)}
+        >
           <View className={mergeClassNames('gap-3 px-5 pb-4 pt-1.5', className)}>
             {title !== undefined && (
               <View className="gap-1">
@@ -143,7 +153,10 @@ function OpenSheet({
         {footer ? (
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            className="absolute bottom-0 w-full gap-2.5 bg-elevated px-5 pt-2"
+            className={mergeClassNames(
+              'absolute bottom-0 w-full gap-2.5 border-t bg-elevated px-5 pt-2.5',
+              isScrollable ? 'border-border' : 'border-transparent',
+            )}
             style={{ paddingBottom: insets.bottom + SCREEN_MARGIN }}
           >
             {footer}

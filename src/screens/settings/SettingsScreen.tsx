@@ -30,7 +30,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
   return (
     <Screen header={<ScreenHeader title={t('common:drawer.settings')} />}>
       <OfflineBanner />
-      <ScrollView contentContainerClassName="gap-6 px-4 pb-6 pt-2">
+      <ScrollView contentContainerClassName="gap-6 px-4 pb-6 pt-4">
         <ListGroup>
           <ListRow
             hasChevron
