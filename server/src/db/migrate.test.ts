@@ -1,20 +1,57 @@
 import { randomBytes } from 'node:crypto';
-import { expect, it } from 'vitest';
+import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import { expect, it, onTestFinished } from 'vitest';
 import {
   createDatabaseIfMissing,
   dropDatabase,
   getDevDatabaseUrl,
   replaceDatabaseName,
 } from '../../dev/database-admin.ts';
-import { migrateDatabase } from './migrate.ts';
+import { migrateDatabase, MIGRATIONS_DIRECTORY } from './migrate.ts';
 
-it('migrates an empty database from two connections at once', async ({ onTestFinished }) => {
+const FIRST_RELEASE_MIGRATION_COUNT = 3;
+
+async function createEmptyDatabase(): Promise<string> {
   const databaseUrl = replaceDatabaseName(
     getDevDatabaseUrl(),
     `foyer_test_${randomBytes(4).toString('hex')}`,
   );
   await createDatabaseIfMissing(databaseUrl);
   onTestFinished(() => dropDatabase(databaseUrl));
+  return databaseUrl;
+}
+
+/** Creates a database with the first release's schema and the rows of test/first-release.sql. */
+async function createFirstReleaseDatabase(): Promise<{ databaseUrl: string; client: pg.Client }> {
+  const databaseUrl = await createEmptyDatabase();
+  const client = new pg.Client({ connectionString: databaseUrl });
+  await client.connect();
+  onTestFinished(() => client.end());
+
+  const migrationsFolder = await mkdtemp(path.join(tmpdir(), 'foyer-migrations-'));
+  onTestFinished(() => rm(migrationsFolder, { recursive: true }));
+  await cp(MIGRATIONS_DIRECTORY, migrationsFolder, { recursive: true });
+  const journalPath = path.join(migrationsFolder, 'meta/_journal.json');
+  const { entries } = JSON.parse(await readFile(journalPath, 'utf8')) as { entries: unknown[] };
+  await writeFile(
+    journalPath,
+    JSON.stringify({ entries: entries.slice(0, FIRST_RELEASE_MIGRATION_COUNT) }),
+  );
+  await migrate(drizzle({ client }), { migrationsFolder });
+
+  await client.query(
+    await readFile(new URL('../../test/first-release.sql', import.meta.url), 'utf8'),
+  );
+  return { databaseUrl, client };
+}
+
+it('migrates an empty database from two connections at once', async () => {
+  const databaseUrl = await createEmptyDatabase();
 
   const results = await Promise.allSettled([
     migrateDatabase(databaseUrl),
@@ -22,4 +59,26 @@ it('migrates an empty database from two connections at once', async ({ onTestFin
   ]);
 
   expect(results).toMatchObject([{ status: 'fulfilled' }, { status: 'fulfilled' }]);
+});
+
+it('keeps the messages of the first release unchanged', async () => {
+  const { databaseUrl, client } = await createFirstReleaseDatabase();
+  const { rows: expectedRows } = await client.query('select * from messages order by sequence');
+
+  await migrateDatabase(databaseUrl);
+
+  const { rows } = await client.query('select * from messages order by sequence');
+  expect(rows).toMatchObject(expectedRows);
+});
+
+it('indexes the messages of the first release for search', async () => {
+  const { databaseUrl, client } = await createFirstReleaseDatabase();
+
+  await migrateDatabase(databaseUrl);
+
+  const { rows } = await client.query(
+    `select body from messages
+    where get_search_keys(business_id, search_text) @@ get_search_query(business_id, '予約')`,
+  );
+  expect(rows).toEqual([{ body: '明日の予約をお願いします' }]);
 });

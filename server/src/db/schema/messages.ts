@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -64,6 +64,16 @@ export const messagePurpose = pgEnum('message_purpose', [
   'follow_up',
 ]);
 export const sendFailureCode = pgEnum('send_failure_code', [...MESSENGER_ERROR_KINDS, 'expired']);
+
+/** A pending message is updated twice more, and each update would write its search keys again. */
+export function isSearchable({ status }: { status: SQLWrapper }): SQL {
+  return sql`${status} <> 'pending'`;
+}
+
+/** The expression of messages_search_index. migrations/0003_search_keys.sql defines the keys. */
+export function getSearchKeys(table: { businessId: SQLWrapper; searchText: SQLWrapper }): SQL {
+  return sql`get_search_keys(${table.businessId}, ${table.searchText})`;
+}
 
 export const messages = pgTable(
   'messages',
@@ -134,11 +144,11 @@ export const messages = pgTable(
     index('messages_staff_user_index')
       .on(table.staffUserId)
       .where(sql`${table.staffUserId} is not null`),
-    index('messages_search_index').using(
-      'gin',
-      table.businessId,
-      table.searchText.op('gin_trgm_ops'),
-    ),
+    // Every search reads the whole pending list, and one insert has to merge it.
+    index('messages_search_index')
+      .using('gin', getSearchKeys(table))
+      .with({ gin_pending_list_limit: 512 })
+      .where(isSearchable(table)),
   ],
 );
 

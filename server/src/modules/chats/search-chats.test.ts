@@ -1,15 +1,17 @@
 import { subDays } from 'date-fns';
+import { eq } from 'drizzle-orm';
 import { describe, expect } from 'vitest';
 import { insertCustomerMessage, listAllIds } from '../../../test/chat-list.ts';
 import { createChat, type TestChat } from '../../../test/chats.ts';
 import { it } from '../../../test/fixtures.ts';
 import { TEST_START_TIME, type TestServer } from '../../../test/test-server.ts';
 import { chats } from '../../db/schema/chats.ts';
+import { messages } from '../../db/schema/messages.ts';
 import { MAX_SCAN_BATCH_COUNT, SCAN_BATCH_SIZE } from './search-chats.ts';
 
 const OLD_CHAT = { lastMessageAt: subDays(TEST_START_TIME, 400) };
 
-/** Adds enough recent chats that only the trigram indexes can reach an older one. */
+/** Adds enough recent chats that only the search indexes can reach an older one. */
 async function fillRecentChats(
   { database }: TestServer,
   { businessId, customerId, channel }: TestChat,
@@ -139,6 +141,76 @@ describe('chat search', () => {
     await insertCustomerMessage(server, oldChat, '明日の予約をお願いします');
 
     expect(await listAllIds(owner, '/chats', { search: '予約' })).toEqual([oldChat.id]);
+  });
+
+  it.for([
+    ['Qz', 'qz'],
+    ['Is my stylist Xu', 'xu'],
+    ['Thank you 💅', '💅'],
+    ['请帮我取消', '消'],
+    ['Is SPA included?', 'spa'],
+    ['I left my umbrella', 'ft my umbr'],
+    ["It's for Mia & Co", "'s for mia & co"],
+    ['Code a:*|(b)!', ':*|(b)!'],
+    ['Great \\o/', '\\'],
+  ])(
+    'finds the message %s by "%s" beyond the recent chats',
+    async ([body, search], { server, owner, channel, chat }) => {
+      await fillRecentChats(server, chat);
+      const oldChat = await createChat(server, channel, { chat: OLD_CHAT });
+      await insertCustomerMessage(server, oldChat, body);
+
+      expect(await listAllIds(owner, '/chats', { search })).toEqual([oldChat.id]);
+    },
+  );
+
+  it('skips a message that has the parts of the term in another order', async ({
+    server,
+    owner,
+    channel,
+    chat,
+  }) => {
+    await fillRecentChats(server, chat);
+    const oldChat = await createChat(server, channel, { chat: OLD_CHAT });
+    await insertCustomerMessage(server, oldChat, 'nail art, mail and post');
+
+    expect(await listAllIds(owner, '/chats', { search: 'nail and' })).toEqual([]);
+  });
+
+  it('finds a message whose search keys would exceed the size of a tsvector', async ({
+    server,
+    owner,
+    channel,
+    chat,
+  }) => {
+    const ideographs = Array.from({ length: 60_000 }, (_, index) =>
+      String.fromCodePoint(0x20000 + (index % 40_000) + Math.floor(index / 40_000) * (index % 7)),
+    );
+    await fillRecentChats(server, chat);
+    const oldChat = await createChat(server, channel, { chat: OLD_CHAT });
+    await insertCustomerMessage(server, oldChat, `umbrella ${ideographs.join('')}`);
+
+    expect(await listAllIds(owner, '/chats', { search: 'umbrella' })).toEqual([oldChat.id]);
+  });
+
+  it('finds an outgoing message once it is sent', async ({ server, owner, channel, chat }) => {
+    await fillRecentChats(server, chat);
+    const oldChat = await createChat(server, channel, { chat: OLD_CHAT });
+    await server.database.insert(messages).values({
+      businessId: oldChat.businessId,
+      chatId: oldChat.id,
+      sender: 'staff',
+      status: 'pending',
+      body: 'We found your umbrella',
+      createdAt: OLD_CHAT.lastMessageAt,
+    });
+
+    await server.database
+      .update(messages)
+      .set({ status: 'sent' })
+      .where(eq(messages.chatId, oldChat.id));
+
+    expect(await listAllIds(owner, '/chats', { search: 'umbrella' })).toEqual([oldChat.id]);
   });
 
   it('finds a two-letter name beyond the recent chats', async ({

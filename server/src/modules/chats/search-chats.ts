@@ -11,7 +11,7 @@ import {
 import type { Database } from '../../db/database.ts';
 import { chats } from '../../db/schema/chats.ts';
 import { customers } from '../../db/schema/customers.ts';
-import { messages } from '../../db/schema/messages.ts';
+import { getSearchKeys, isSearchable, messages } from '../../db/schema/messages.ts';
 import { containsText, matchesCustomer } from '../customers/search-term.ts';
 import { isAtLeastAsRecentAs, isOlderThan, selectChatKeys, type Condition } from './chat-keys.ts';
 import type { ChatKey, ChatPosition } from './cursor.ts';
@@ -35,20 +35,21 @@ export interface ChatSearch {
 interface MatchConditions {
   /** Reads the rows of one chat at a time. Fast if many chats match. */
   byScan: Condition;
-  /** Collects every match of the business: from a trigram index, if the term has a trigram. */
+  /** Collects every match of the business from a search index. Fast if few chats match. */
   byIndex: Condition;
 }
 
-/** The concatenation keeps the planner from reading the trigram index once for every chat. */
+/** The concatenation keeps the planner from reading the column's index once for every chat. */
 function excludeFromIndex(column: SQLWrapper): SQL {
   return sql`(${column} || '')`;
 }
 
+function matchesMessage(term: string): Condition {
+  return and(isSearchable(messages), containsText(messages.searchText, term));
+}
+
 export function isOwnMatchingMessage(term: string): Condition {
-  return and(
-    eq(messages.chatId, chats.id),
-    containsText(excludeFromIndex(messages.searchText), term),
-  );
+  return and(eq(messages.chatId, chats.id), matchesMessage(term));
 }
 
 function createMatchConditions(
@@ -76,7 +77,13 @@ function createMatchConditions(
   const allMessages = database
     .select({ chatId: messages.chatId })
     .from(messages)
-    .where(and(eq(messages.businessId, businessId), containsText(messages.searchText, term)));
+    .where(
+      and(
+        sql`${getSearchKeys(messages)} @@ get_search_query(${businessId}, ${term})`,
+        eq(messages.businessId, businessId),
+        matchesMessage(term),
+      ),
+    );
 
   // Unlike EXISTS and IN, scalar and array subqueries cannot be rewritten into another plan.
   return {

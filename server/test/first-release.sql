@@ -1,0 +1,18 @@
+-- Rows in the schema of the first release, for the tests of later migrations.
+insert into businesses (name) values ('Juniper');
+
+insert into channels (business_id, kind, platform, external_account_id, account_name, status, supports_delete)
+select id, 'telegram_bot', 'telegram', '1', '@juniper_bot', 'connected', true from businesses;
+
+insert into customers (business_id, name) select id, 'Aiko' from businesses;
+
+insert into chats (business_id, channel_id, customer_id, external_chat_id, last_message_at)
+select channels.business_id, channels.id, customers.id, '2', now() from channels, customers;
+
+insert into messages (business_id, chat_id, sender, status, body, created_at)
+select business_id, id, sender::message_sender, status::message_status, body, now()
+from chats, (values
+  ('customer', 'delivered', '明日の予約をお願いします'),
+  ('ai', 'deleted', ''),
+  ('staff', 'pending', 'See you tomorrow!')
+) as thread (sender, status, body);
