@@ -13,7 +13,7 @@ import type { Database } from '../src/db/database.ts';
 import { createDependencies } from '../src/dependencies.ts';
 import { listenOnPort } from '../src/http/listen.ts';
 import type { PeriodicTask, Stoppable } from '../src/jobs/periodic-task.ts';
-import { createWorkerOptions } from '../src/jobs/worker.ts';
+import { createTaskList, createWorkerOptions } from '../src/jobs/worker.ts';
 import { createLogger } from '../src/logger.ts';
 import { jobs, periodicTasks } from '../src/modules/index.ts';
 import { createServer } from '../src/server.ts';
@@ -80,7 +80,10 @@ export async function startTestServer(databaseUrl: string): Promise<TestServer> 
   async function runPendingJobs(): Promise<void> {
     await backgroundTasks.waitUntilIdle();
     while (await hasDueJobs()) {
-      await runOnce(createWorkerOptions(dependencies, jobs));
+      await runOnce(
+        { ...createWorkerOptions(dependencies), pgPool: dependencies.pool },
+        createTaskList(dependencies, jobs),
+      );
       await backgroundTasks.waitUntilIdle();
     }
   }

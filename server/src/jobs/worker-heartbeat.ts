@@ -15,6 +15,14 @@ async function recordHeartbeat(database: Database, poolId: string): Promise<void
     .onConflictDoUpdate({ target: workerPools.id, set: { heartbeatAt: sql`now()` } });
 }
 
+/** A pool can lock a job and end before it has recorded a heartbeat. This starts its timeout. */
+async function registerLockOwners(database: Database): Promise<void> {
+  await database.execute(sql`
+    insert into ${workerPools} (id)
+    select distinct locked_by from graphile_worker.jobs where locked_by is not null
+    on conflict do nothing`);
+}
+
 async function unlockAbandonedJobs(database: Database): Promise<void> {
   await database.transaction(async (transaction) => {
     const deadPools = await transaction
@@ -37,6 +45,7 @@ export function startWorkerHeartbeat(
 ): Stoppable {
   return startRepeating(logger, 'worker-heartbeat', HEARTBEAT_INTERVAL_MS, async () => {
     await recordHeartbeat(database, poolId);
+    await registerLockOwners(database);
     await unlockAbandonedJobs(database);
   });
 }

@@ -1,10 +1,11 @@
 import { EventEmitter, once } from 'node:events';
 import {
   Logger as WorkerLogger,
-  run,
-  type RunnerOptions,
+  runTaskList,
   type Task,
+  type TaskList,
   type WorkerEvents,
+  type WorkerPoolOptions,
 } from 'graphile-worker';
 import type { Dependencies } from '../dependencies.ts';
 import type { Job } from './job.ts';
@@ -37,73 +38,83 @@ function createTask(dependencies: Dependencies, job: Job): Task {
   };
 }
 
-export function createWorkerOptions(dependencies: Dependencies, jobs: Job[]): RunnerOptions {
+export function createTaskList(dependencies: Dependencies, jobs: Job[]): TaskList {
+  return Object.fromEntries(jobs.map((job) => [job.name, createTask(dependencies, job)]));
+}
+
+export function createWorkerOptions({ logger }: Pick<Dependencies, 'logger'>): WorkerPoolOptions {
   return {
-    pgPool: dependencies.pool,
     noHandleSignals: true,
     logger: new WorkerLogger(() => (level, message) => {
-      dependencies.logger.debug({ workerLevel: level }, message);
+      logger.debug({ workerLevel: level }, message);
     }),
-    taskList: Object.fromEntries(jobs.map((job) => [job.name, createTask(dependencies, job)])),
-    parsedCronItems: [],
   };
 }
 
-/** Resolves on `control`'s next "end" event. The pool's running jobs then finish in the background. */
-async function runWorkerPool(
-  dependencies: Dependencies,
-  jobs: Job[],
-  control: EventEmitter,
-): Promise<void> {
-  const hasEnded = once(control, 'end');
-  const events: WorkerEvents = new EventEmitter();
-  let heartbeat: Stoppable | undefined;
-  events.once('pool:create', ({ workerPool }) => {
-    heartbeat = startWorkerHeartbeat(dependencies, workerPool.id);
-  });
-  events.once('worker:getJob:error', ({ error }) => {
-    dependencies.logger.warn({ err: error }, 'worker pool failed');
-    control.emit('end');
-  });
+interface RunningWorkerPool extends Stoppable {
+  /** Resolves when a query that locks a job or stores its result fails. */
+  failure: Promise<unknown>;
+}
 
-  const runner = await run({
-    ...createWorkerOptions(dependencies, jobs),
-    concurrency: CONCURRENCY,
-    events,
-  });
-  await hasEnded;
-  dependencies.backgroundTasks.start('stop-worker-pool', async () => {
-    try {
-      await runner.stop();
-    } finally {
-      await heartbeat?.stop();
-    }
-  });
+function startWorkerPool(dependencies: Dependencies, jobs: Job[]): RunningWorkerPool {
+  const events: WorkerEvents = new EventEmitter();
+  const logFailure = ({ error }: { error: unknown }): void => {
+    dependencies.logger.warn({ err: error }, 'worker pool failed');
+  };
+  events.once('worker:getJob:error', logFailure).once('pool:fatalError', logFailure);
+  const lockFailure = once(events, 'worker:getJob:error');
+  const resultFailure = once(events, 'pool:fatalError');
+  const lastJobEnd = once(events, 'pool:gracefulShutdown:complete');
+  const workerPool = runTaskList(
+    {
+      ...createWorkerOptions(dependencies),
+      concurrency: CONCURRENCY,
+      events,
+      // Without batching, a failure to store a result is an unhandled rejection, not an event.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    },
+    createTaskList(dependencies, jobs),
+    dependencies.pool,
+  );
+  const heartbeat = startWorkerHeartbeat(dependencies, workerPool.id);
+
+  return {
+    failure: Promise.race([lockFailure, resultFailure]),
+    async stop() {
+      try {
+        // After a resultFailure, graphile-worker 0.17 miscounts its batches, and gracefulShutdown
+        // may never resolve.
+        await Promise.race([
+          workerPool.gracefulShutdown(),
+          Promise.all([resultFailure, lastJobEnd]),
+        ]);
+      } finally {
+        await heartbeat.stop();
+      }
+    },
+  };
 }
 
 /**
- * A pool that loses a connection may hold locks that it does not know of. It is replaced, so that
- * its heartbeat ends and those jobs are unlocked.
+ * A pool whose query fails may hold the lock of a job that it is not running. It is replaced, so
+ * that its heartbeat ends and that job is unlocked. Its running jobs finish in the background.
  */
 export function startWorker(dependencies: Dependencies, jobs: Job[]): Stoppable {
-  const { logger } = dependencies;
-  const control = new EventEmitter();
-  // graphile-worker does not await the query that records a job's result, so its failure arrives
-  // here, and would otherwise end the process.
-  const handleRejection = (error: unknown): void => {
-    logger.error({ err: error }, 'unhandled rejection');
-    control.emit('end');
-  };
-  process.on('unhandledRejection', handleRejection);
+  const { pool, logger, backgroundTasks } = dependencies;
+  const stopController = new AbortController();
+  const stopRequest = once(stopController.signal, 'abort');
 
-  const loop = startRepeating(logger, 'worker-pool', RESTART_DELAY_MS, () =>
-    runWorkerPool(dependencies, jobs, control),
-  );
+  const loop = startRepeating(logger, 'worker-pool', RESTART_DELAY_MS, async () => {
+    // While the database is down, this fails once instead of once per worker.
+    await pool.query('select');
+    const workerPool = startWorkerPool(dependencies, jobs);
+    await Promise.race([workerPool.failure, stopRequest]);
+    backgroundTasks.start('stop-worker-pool', () => workerPool.stop());
+  });
   return {
-    async stop() {
-      control.emit('end');
-      await loop.stop();
-      process.off('unhandledRejection', handleRejection);
+    stop() {
+      stopController.abort();
+      return loop.stop();
     },
   };
 }
