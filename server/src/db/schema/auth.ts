@@ -31,6 +31,8 @@ export const sessions = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     tokenHash: text().notNull().unique('sessions_token_hash_unique'),
     createdAt: createTimestampColumn().notNull().defaultNow(),
+    /** Updated at most once a day. */
+    lastUsedAt: createTimestampColumn().notNull().defaultNow(),
   },
   (table) => [index('sessions_user_index').on(table.userId)],
 );

@@ -38,6 +38,8 @@ export const channels = pgTable(
     kind: channelKind().notNull(),
     platform: text({ enum: PLATFORMS }).notNull(),
     externalAccountId: text().notNull(),
+    /** Instagram only: the account's id in Meta's deauthorization and data deletion callbacks. */
+    appScopedUserId: text(),
     /** How customers know the account: "@username" or a phone number. */
     accountName: text().notNull(),
     /** The link that opens a chat with the account. */
