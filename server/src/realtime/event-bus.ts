@@ -67,27 +67,25 @@ export function createEventPublisher(
   const queuedEvents: BusEvent[] = [];
   let isFlushing = false;
 
-  async function flushEvents(): Promise<void> {
-    try {
-      while (queuedEvents.length > 0) {
-        const payload = JSON.stringify(queuedEvents.splice(0, MAX_BATCH_SIZE));
-        await pRetry(() => getNotifyQuery(database).execute({ payload }), {
-          retries: 4,
-          minTimeout: 50,
-        });
-        if (queuedEvents.length < MAX_BATCH_SIZE) await sleep(BATCH_INTERVAL_MS);
-      }
-    } finally {
-      isFlushing = false;
-    }
+  async function flushBatch(): Promise<void> {
+    const payload = JSON.stringify(queuedEvents.splice(0, MAX_BATCH_SIZE));
+    await pRetry(() => getNotifyQuery(database).execute({ payload }), {
+      retries: 4,
+      minTimeout: 50,
+    });
+    if (queuedEvents.length < MAX_BATCH_SIZE) await sleep(BATCH_INTERVAL_MS);
+  }
+
+  /** Each batch is a task of its own, so that one that fails does not hold back the next. */
+  function startFlush(): void {
+    isFlushing = queuedEvents.length > 0;
+    if (isFlushing) backgroundTasks.start('publish-events', () => flushBatch().finally(startFlush));
   }
 
   return {
     publish(event) {
       queuedEvents.push(event);
-      if (isFlushing) return;
-      isFlushing = true;
-      backgroundTasks.start('publish-events', flushEvents);
+      if (!isFlushing) startFlush();
     },
   };
 }

@@ -46,7 +46,12 @@ export async function startEventListener(
     });
     newClient.on('notification', dispatchNotification);
     await newClient.connect();
-    await newClient.query(`listen ${EVENT_CHANNEL}`);
+    try {
+      await newClient.query(`listen ${EVENT_CHANNEL}`);
+    } catch (error) {
+      await newClient.end();
+      throw error;
+    }
     return newClient;
   }
 

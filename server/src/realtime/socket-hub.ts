@@ -9,13 +9,13 @@ export const SESSION_ENDED_CLOSE_CODE = 4401;
 /** Returns the frame to send for an event, or undefined if its row no longer exists. */
 export type LoadFrame = (event: ChangeEvent) => Promise<object | undefined>;
 
-export interface SocketClient {
+interface SocketClient {
   socket: WebSocket;
   session: Session;
 }
 
 /** This process's open sockets, grouped by business. */
-export interface SocketHub {
+interface SocketHub {
   addClient(client: SocketClient): void;
   listClients(): SocketClient[];
   dispatchEvent(event: BusEvent): void;

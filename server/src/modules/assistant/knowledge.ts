@@ -1,4 +1,4 @@
-import { and, eq, exists, ne, sql } from 'drizzle-orm';
+import { and, eq, exists, ne, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
 import { definePreparedQuery, getOnlyRow } from '../../db/queries.ts';
 import {
@@ -20,7 +20,13 @@ export interface AssistantKnowledge {
   hasBookingProvider: boolean;
 }
 
-const getKnowledgeQuery = definePreparedQuery((database) => {
+/** The columns of AssistantKnowledge, for a query that joins businesses and assistant_configs. */
+export function selectKnowledge(database: Database): {
+  business: typeof businesses;
+  config: typeof assistantConfigs;
+  faqs: SQL<KnowledgeFaq[]>;
+  hasBookingProvider: SQL<boolean>;
+} {
   // The fixed order keeps the prompt identical between calls, for the model's prefix cache.
   const faqList = sql<KnowledgeFaq[]>`(
     select coalesce(json_agg(
@@ -39,19 +45,22 @@ const getKnowledgeQuery = definePreparedQuery((database) => {
         ne(integrations.status, 'disconnected'),
       ),
     );
+  return {
+    business: businesses,
+    config: assistantConfigs,
+    faqs: faqList,
+    hasBookingProvider: exists(bookingProvider).mapWith(Boolean),
+  };
+}
 
-  return database
-    .select({
-      business: businesses,
-      config: assistantConfigs,
-      faqs: faqList,
-      hasBookingProvider: exists(bookingProvider).mapWith(Boolean),
-    })
+const getKnowledgeQuery = definePreparedQuery((database) =>
+  database
+    .select(selectKnowledge(database))
     .from(businesses)
     .innerJoin(assistantConfigs, eq(assistantConfigs.businessId, businesses.id))
     .where(eq(businesses.id, sql.placeholder('businessId')))
-    .prepare('load_assistant_knowledge');
-});
+    .prepare('load_assistant_knowledge'),
+);
 
 export async function loadAssistantKnowledge(
   database: Database,

@@ -17,7 +17,6 @@ const getMatchesQuery = definePreparedQuery((database) => {
   return database
     .select({
       id: customers.id,
-      businessId: customers.businessId,
       name: customers.name,
       hasChat: hasChat.mapWith(Boolean),
     })
@@ -46,41 +45,45 @@ const getMatchesQuery = definePreparedQuery((database) => {
 async function findOnlyMatch(
   database: Database,
   customerId: string,
-): Promise<Pick<Customer, 'id' | 'businessId' | 'name'> | undefined> {
+): Promise<Pick<Customer, 'id' | 'name'> | undefined> {
   const [match, otherMatch] = await getMatchesQuery(database).execute({ customerId });
   return otherMatch || match?.hasChat ? undefined : match;
 }
 
 /**
- * Links a chat customer to the one existing customer who has her platform-verified phone. The chat
- * customer keeps her id and takes the name under which the business knows her.
+ * Merges into a chat customer the one existing customer who has her platform-verified phone. She
+ * keeps her id and takes the name under which the business knows her. If this returns true, call
+ * announceCustomerLink after the commit.
  */
 export async function linkCustomerByPhone(
-  dependencies: Pick<Dependencies, 'database' | 'clock' | 'events' | 'messengers'>,
+  database: Database,
   customerId: string,
-): Promise<void> {
-  const { database, clock, events } = dependencies;
+  now: Date,
+): Promise<boolean> {
   const match = await findOnlyMatch(database, customerId);
-  if (!match) return;
+  if (!match) return false;
 
-  await database.transaction(async (transaction) => {
+  return database.transaction(async (transaction) => {
     const lockedRows = await transaction
       .select({ id: customers.id })
       .from(customers)
       .where(eq(customers.id, match.id))
       .for('update');
     // A concurrent call has merged and deleted the match.
-    if (lockedRows.length === 0) return;
+    if (lockedRows.length === 0) return false;
     await transaction
       .update(customers)
       .set({ name: match.name })
       .where(eq(customers.id, customerId));
-    await mergeCustomers(transaction, {
-      targetId: customerId,
-      sourceId: match.id,
-      now: clock.now(),
-    });
+    await mergeCustomers(transaction, { targetId: customerId, sourceId: match.id, now });
+    return true;
   });
-  events.publish({ type: 'resource.changed', businessId: match.businessId, resource: 'customers' });
-  await publishCustomerVisits(dependencies, { businessId: match.businessId, customerId });
+}
+
+export async function announceCustomerLink(
+  dependencies: Pick<Dependencies, 'database' | 'events' | 'messengers'>,
+  { businessId, customerId }: { businessId: string; customerId: string },
+): Promise<void> {
+  dependencies.events.publish({ type: 'resource.changed', businessId, resource: 'customers' });
+  await publishCustomerVisits(dependencies, { businessId, customerId });
 }

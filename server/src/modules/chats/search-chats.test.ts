@@ -143,7 +143,7 @@ describe('chat search', () => {
     expect(await listAllIds(owner, '/chats', { search: '予約' })).toEqual([oldChat.id]);
   });
 
-  it.for([
+  it.for<[string, string]>([
     ['Qz', 'qz'],
     ['Is my stylist Xu', 'xu'],
     ['Thank you 💅', '💅'],

@@ -22,7 +22,7 @@ export const MAX_SCAN_BATCH_COUNT = 10;
 /** Below this many matches per batch, the index fills a page sooner than further batches. */
 const MIN_BATCH_MATCH_COUNT = 3;
 
-export interface ChatSearch {
+interface ChatSearch {
   businessId: string;
   /** Folded and not empty. */
   term: string;

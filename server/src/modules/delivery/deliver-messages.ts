@@ -86,29 +86,40 @@ async function handleSendError(
   await reportChannelError(dependencies, message.channel.id, error);
 }
 
-async function deliverMessages(dependencies: DeliveryDependencies, chatId: string): Promise<void> {
-  const { database, events } = dependencies;
-  for (;;) {
-    const message = await claimNextMessage(database, chatId);
-    if (!message) return;
-    try {
-      const { hasMorePending } = await markMessageSent(
-        database,
-        message.id,
-        await sendMessage(dependencies, message),
-      );
-      publishMessageEvent(events, 'message.updated', message);
-      if (!hasMorePending) return;
-    } catch (error) {
-      if (!(error instanceof MessengerError)) throw error;
-      await handleSendError(dependencies, message, error);
-    }
+/** Returns true if the chat may have another message to send. */
+async function deliverMessage(
+  dependencies: DeliveryDependencies,
+  message: ClaimedMessage,
+): Promise<boolean> {
+  try {
+    const sentMessage = await sendMessage(dependencies, message);
+    const { hasMorePending } = await markMessageSent(
+      dependencies.database,
+      message.id,
+      sentMessage,
+    );
+    publishMessageEvent(dependencies.events, 'message.updated', message);
+    return hasMorePending;
+  } catch (error) {
+    if (!(error instanceof MessengerError)) throw error;
+    await handleSendError(dependencies, message, error);
+    return true;
   }
 }
 
-/** Sends the chat's pending messages in order. Every outgoing message leaves through here. */
-export function startDelivery(dependencies: DeliveryDependencies, chatId: string): void {
-  dependencies.backgroundTasks.start('deliver-messages', () =>
-    deliverMessages(dependencies, chatId),
-  );
+/**
+ * Sends the chat's pending messages in order, starting with claimedMessage if the caller has
+ * claimed one. Every outgoing message leaves through here.
+ */
+export function startDelivery(
+  dependencies: DeliveryDependencies,
+  chatId: string,
+  claimedMessage?: ClaimedMessage,
+): void {
+  dependencies.backgroundTasks.start('deliver-messages', async () => {
+    let message = claimedMessage ?? (await claimNextMessage(dependencies.database, chatId));
+    while (message && (await deliverMessage(dependencies, message))) {
+      message = await claimNextMessage(dependencies.database, chatId);
+    }
+  });
 }

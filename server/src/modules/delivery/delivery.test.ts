@@ -59,6 +59,21 @@ it('keeps later messages behind one that waits for a retry', async ({
   expect(chat.getSentTexts()).toEqual(['First', 'Second']);
 });
 
+it('keeps an AI reply behind a message that waits for a retry', async ({
+  server,
+  staff,
+  channel,
+  chat,
+}) => {
+  server.fakes.messengers.failNextSend(channel, 'rate_limited');
+  await postStaffMessage(staff, chat, { body: 'First' });
+  await chat.postCustomerMessage('Are you open today?');
+
+  await runRetries(server, chat);
+
+  expect(chat.getSentTexts()).toEqual(['First', expect.any(String)]);
+});
+
 it('fails a message after its sixth rate-limited attempt', async ({ server, channel, chat }) => {
   server.fakes.messengers.failNextSend(channel, 'rate_limited');
   await insertPendingMessage(server, chat, { sendAttemptCount: 5 });

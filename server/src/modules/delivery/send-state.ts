@@ -19,11 +19,27 @@ export interface ClaimedMessage
   ciphertext: string | null;
 }
 
+/** The columns of a ClaimedMessage that come from its chat, channel and secret. */
+export const recipientColumns = {
+  externalChatId: chats.externalChatId,
+  channel: { id: channels.id, kind: channels.kind, externalAccountId: channels.externalAccountId },
+  ciphertext: secrets.ciphertext,
+};
+
 const otherMessages = alias(messages, 'other_messages');
 
 /** A literal, because a prepared statement's generic plan cannot match a parameter to a partial index. */
 function isPending(table: { status: PgColumn }): SQL {
   return sql`${table.status} = 'pending'`;
+}
+
+export function hasPendingMessage(database: Database, chatId: PgColumn, condition?: SQL): SQL {
+  return exists(
+    database
+      .select({ id: otherMessages.id })
+      .from(otherMessages)
+      .where(and(eq(otherMessages.chatId, chatId), isPending(otherMessages), condition)),
+  );
 }
 
 export const isReadyToSend = and(
@@ -56,13 +72,7 @@ const getClaimQuery = definePreparedQuery((database) => {
       fileId: messages.fileId,
       template: messages.template,
       sendAttemptCount: messages.sendAttemptCount,
-      externalChatId: chats.externalChatId,
-      channel: {
-        id: channels.id,
-        kind: channels.kind,
-        externalAccountId: channels.externalAccountId,
-      },
-      ciphertext: secrets.ciphertext,
+      ...recipientColumns,
     })
     .prepare('claim_next_message');
 });
@@ -79,16 +89,11 @@ export async function claimNextMessage(
 const getMarkSentQuery = definePreparedQuery((database) => {
   // A status webhook can arrive before the send returns; its result must not be overwritten.
   const isUnresolved = or(isPending(messages), eq(messages.failureCode, 'unknown_outcome'));
-  const otherPendingMessages = database
-    .select({ id: otherMessages.id })
-    .from(otherMessages)
-    .where(
-      and(
-        eq(otherMessages.chatId, messages.chatId),
-        isPending(otherMessages),
-        ne(otherMessages.id, messages.id),
-      ),
-    );
+  const hasMorePending = hasPendingMessage(
+    database,
+    messages.chatId,
+    ne(otherMessages.id, messages.id),
+  );
   return database
     .update(messages)
     .set({
@@ -99,7 +104,7 @@ const getMarkSentQuery = definePreparedQuery((database) => {
       externalPartIds: sql`${sql.placeholder('externalPartIds')}`,
     })
     .where(eq(messages.id, sql.placeholder('messageId')))
-    .returning({ hasMorePending: exists(otherPendingMessages).mapWith(Boolean) })
+    .returning({ hasMorePending: hasMorePending.mapWith(Boolean) })
     .prepare('mark_message_sent');
 });
 
@@ -120,7 +125,7 @@ export async function scheduleRetry(
   await database
     .update(messages)
     .set({ sendStartedAt: null, retryAt: addToDatabaseTime(delayMs) })
-    .where(eq(messages.id, messageId));
+    .where(and(eq(messages.id, messageId), isPending(messages)));
 }
 
 export async function failPendingMessages(

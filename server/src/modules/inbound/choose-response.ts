@@ -1,7 +1,7 @@
 import type { InboundMessage } from '../../adapters/messengers/messenger.ts';
 import type { Channel } from '../../db/schema/channels.ts';
 import { isStopKeyword } from '../follow-ups/stop-keywords.ts';
-import { isAiAssigned, type AiState } from '../replies/eligibility.ts';
+import { getAiEligibility, type AiState } from '../replies/eligibility.ts';
 
 export type InboundResponse =
   | { type: 'ai_reply' }
@@ -9,10 +9,6 @@ export type InboundResponse =
   | { type: 'notify_staff' }
   | { type: 'opt_out' }
   | { type: 'none' };
-
-export function isOptOut({ kind, text }: Pick<InboundMessage, 'kind' | 'text'>): boolean {
-  return kind === 'text' && isStopKeyword(text);
-}
 
 /** Decides who answers a customer's message. */
 export function chooseResponse(
@@ -22,9 +18,11 @@ export function chooseResponse(
   now: Date,
 ): InboundResponse {
   if (kind === 'sticker' || kind === 'story_mention') return { type: 'none' };
-  if (isOptOut({ kind, text })) return { type: 'opt_out' };
-  if (!isAiAssigned(aiState, now)) return { type: 'notify_staff' };
-  if (channelStatus !== 'connected') return { type: 'handoff', reason: 'channel_error' };
+  if (kind === 'text' && isStopKeyword(text)) return { type: 'opt_out' };
+
+  const eligibility = getAiEligibility(aiState, channelStatus, now);
+  if (eligibility === 'unassigned') return { type: 'notify_staff' };
+  if (eligibility === 'channel_error') return { type: 'handoff', reason: eligibility };
   if (kind === 'voice' || kind === 'unsupported' || text.trim() === '') {
     return { type: 'handoff', reason: 'attachment' };
   }

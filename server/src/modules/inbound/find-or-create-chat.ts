@@ -21,16 +21,20 @@ export interface InboundChat
   isPhoneVerified: boolean;
 }
 
+const chatColumns = {
+  id: chats.id,
+  businessId: chats.businessId,
+  customerId: chats.customerId,
+  handle: chats.handle,
+  aiPausedUntil: chats.aiPausedUntil,
+  needsHuman: chats.needsHuman,
+  isHidden: chats.isHidden,
+};
+
 const getFindChatQuery = definePreparedQuery((database) =>
   database
     .select({
-      id: chats.id,
-      businessId: chats.businessId,
-      customerId: chats.customerId,
-      handle: chats.handle,
-      aiPausedUntil: chats.aiPausedUntil,
-      needsHuman: chats.needsHuman,
-      isHidden: chats.isHidden,
+      ...chatColumns,
       isAssistantEnabled: assistantConfigs.isEnabled,
       isPhoneVerified: customers.isPhoneVerified,
     })
@@ -92,6 +96,10 @@ const getCreateChatQuery = definePreparedQuery((database) => {
       })
       .returning({ id: customers.id }),
   );
+  const isAssistantEnabled = database
+    .select({ isEnabled: assistantConfigs.isEnabled })
+    .from(assistantConfigs)
+    .where(eq(assistantConfigs.businessId, placeholder('businessId')));
   return database
     .with(customer)
     .insert(chats)
@@ -104,7 +112,11 @@ const getCreateChatQuery = definePreparedQuery((database) => {
       lastMessageAt: placeholder('now'),
       isProfilePending: true,
     })
-    .returning({ commitAsynchronously })
+    .returning({
+      ...chatColumns,
+      isAssistantEnabled: sql<boolean>`${isAssistantEnabled}`,
+      commitAsynchronously,
+    })
     .prepare('create_chat');
 });
 
@@ -113,8 +125,8 @@ async function createChat(
   { id: channelId, businessId }: ChannelReference,
   { sender, externalChatId, isStartCommand }: InboundMessage,
   now: Date,
-): Promise<void> {
-  await getCreateChatQuery(database).execute({
+): Promise<InboundChat> {
+  const rows = await getCreateChatQuery(database).execute({
     ...sender,
     name: sender.name ?? sender.handle ?? sender.phone ?? externalChatId,
     // A start command has no words to detect a language from, so the messenger's setting is used.
@@ -124,6 +136,7 @@ async function createChat(
     externalChatId,
     now,
   });
+  return { ...getOnlyRow(rows), isPhoneVerified: false };
 }
 
 export async function findOrCreateChat(
@@ -137,7 +150,7 @@ export async function findOrCreateChat(
 
   try {
     if (!(await rekeyChatByPhone(database, channel, message))) {
-      await createChat(database, channel, message, clock.now());
+      return await createChat(database, channel, message, clock.now());
     }
   } catch (error) {
     // A concurrent webhook for the same customer created the chat first.

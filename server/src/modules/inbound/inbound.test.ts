@@ -48,6 +48,19 @@ describe('receiving a message', () => {
     expect(chat.getSentTexts()).toEqual([getOptOutNotice('en')]);
   });
 
+  it('ignores a repeated stop keyword after staff switched follow-ups on again', async ({
+    owner,
+    chat,
+  }) => {
+    const delivery = await chat.postCustomerMessage('STOP');
+    await owner.api.patch(`/customers/${chat.customerId}`).send({ areFollowUpsEnabled: true });
+
+    await delivery.redeliver();
+
+    const { body } = await owner.api.get(`/customers/${chat.customerId}`);
+    expect(body).toMatchObject({ areFollowUpsEnabled: true });
+  });
+
   it('answers a message that arrives while a handoff is being ended', async ({
     server,
     channel,

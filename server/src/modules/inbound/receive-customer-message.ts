@@ -1,12 +1,7 @@
-import { eq } from 'drizzle-orm';
 import type { InboundMessage } from '../../adapters/messengers/messenger.ts';
 import type { Database, Transaction } from '../../db/database.ts';
 import type { Channel } from '../../db/schema/channels.ts';
-import { chats } from '../../db/schema/chats.ts';
-import { customers } from '../../db/schema/customers.ts';
 import { enqueueJob } from '../../jobs/job.ts';
-import { linkCustomerByPhone } from '../booking/link-customers.ts';
-import { enqueueCrmSync } from '../crm/enqueue-crm-sync.ts';
 import { lockChat } from '../delivery/chat-state.ts';
 import { publishMessageEvent, type MessageReference } from '../delivery/message-events.ts';
 import { loadNoticeContext } from '../delivery/notice-context.ts';
@@ -16,49 +11,23 @@ import { getOptOutNotice } from '../follow-ups/opt-out-notice.ts';
 import { setFollowUpsEnabled } from '../follow-ups/opt-out.ts';
 import { announceHandoff, recordHandoff, type Handoff } from '../handoffs/hand-off-chat.ts';
 import { notifyMembers } from '../notifications/notify-members.ts';
-import type { ReplyDependencies } from '../replies/draft-reply.ts';
-import { startReply } from '../replies/reply-to-chat.ts';
-import { chooseResponse, isOptOut, type InboundResponse } from './choose-response.ts';
+import { startReply, type ReplyDependencies } from '../replies/reply-to-chat.ts';
+import { chooseResponse, type InboundResponse } from './choose-response.ts';
 import { findOrCreateChat, getInboundChat, type InboundChat } from './find-or-create-chat.ts';
 import { storeCustomerMessage } from './store-customer-message.ts';
+import { updateSender } from './update-sender.ts';
 
 type InboundChannel = Pick<Channel, 'id' | 'businessId' | 'status'>;
 
 interface ResponseEffects {
   handoff?: Handoff;
-  notice?: MessageReference;
+  optOutNotice?: MessageReference;
 }
 
 interface CommitResult extends ResponseEffects {
   /** Undefined for a repeated delivery. */
   storedMessage: MessageReference | undefined;
   isForAi: boolean;
-}
-
-/** Idempotent, because it runs before a repeated delivery is recognized. */
-async function updateCustomer(
-  dependencies: ReplyDependencies,
-  chat: InboundChat,
-  message: InboundMessage,
-): Promise<void> {
-  const { database, clock, events } = dependencies;
-  const { businessId, customerId } = chat;
-  const { sender } = message;
-  if (sender.handle !== null && sender.handle !== chat.handle) {
-    await database.update(chats).set({ handle: sender.handle }).where(eq(chats.id, chat.id));
-  }
-  if (sender.phone !== null && !chat.isPhoneVerified) {
-    await database
-      .update(customers)
-      .set({ phone: sender.phone, isPhoneVerified: true })
-      .where(eq(customers.id, customerId));
-    await linkCustomerByPhone(dependencies, customerId);
-    await enqueueCrmSync(database, chat);
-  }
-  if (isOptOut(message)) {
-    await setFollowUpsEnabled(database, { customerId, isEnabled: false, now: clock.now() });
-    events.publish({ type: 'resource.changed', businessId, resource: 'customers' });
-  }
 }
 
 async function recordResponse(
@@ -76,10 +45,11 @@ async function recordResponse(
       await notifyMembers(transaction, { businessId, event: 'unanswered_message', chatId });
       return {};
     case 'opt_out': {
+      await setFollowUpsEnabled(transaction, { customerId, isEnabled: false, now });
       const { language } = await loadNoticeContext(transaction, customerId);
       const body = getOptOutNotice(language);
       return {
-        notice: await queueMessage(transaction, {
+        optOutNotice: await queueMessage(transaction, {
           businessId,
           chatId,
           sender: 'system',
@@ -149,8 +119,8 @@ export async function receiveCustomerMessage(
   const chat = await findOrCreateChat(dependencies, channel, message);
   if (chat.isHidden) return;
 
-  await updateCustomer(dependencies, chat, message);
-  const { storedMessage, isForAi, handoff, notice } = await commitMessage(
+  await updateSender(dependencies, chat, message.sender);
+  const { storedMessage, isForAi, handoff, optOutNotice } = await commitMessage(
     dependencies,
     channel,
     chat,
@@ -160,6 +130,13 @@ export async function receiveCustomerMessage(
 
   publishMessageEvent(dependencies.events, 'message.created', storedMessage);
   if (handoff) announceHandoff(dependencies, handoff);
-  if (notice) announceQueuedMessage(dependencies, notice);
+  if (optOutNotice) {
+    announceQueuedMessage(dependencies, optOutNotice);
+    dependencies.events.publish({
+      type: 'resource.changed',
+      businessId: chat.businessId,
+      resource: 'customers',
+    });
+  }
   if (isForAi) startReply(dependencies, chat);
 }

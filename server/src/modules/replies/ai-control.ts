@@ -1,15 +1,14 @@
 import { and, desc, eq, gt, inArray, ne } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
-import { addToDatabaseTime } from '../../db/queries.ts';
+import { addToDatabaseTime, getOnlyRow } from '../../db/queries.ts';
 import { assistantConfigs } from '../../db/schema/assistant.ts';
 import { channels } from '../../db/schema/channels.ts';
 import { chats, type Chat } from '../../db/schema/chats.ts';
 import { messages } from '../../db/schema/messages.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { NO_HANDOFF, NO_REPLY_OWED } from '../delivery/chat-state.ts';
-import type { ReplyDependencies } from './draft-reply.ts';
-import { canAiReply } from './eligibility.ts';
-import { startReply } from './reply-to-chat.ts';
+import { getAiEligibility } from './eligibility.ts';
+import { startReply, type ReplyDependencies } from './reply-to-chat.ts';
 
 type ChatReference = Pick<Chat, 'id' | 'businessId'>;
 
@@ -52,7 +51,7 @@ async function findAnsweredSequence(database: Database, chat: Chat): Promise<num
   return Math.min(chat.answeredSequence, lastReply?.sequence ?? 0);
 }
 
-/** Ends a handoff and any pause. An unanswered message gets a reply, with a new deadline. */
+/** Ends the chat's handoff, if it has one, and a pause with it. An unanswered message gets a reply. */
 export async function handBackToAi(
   dependencies: ReplyDependencies,
   { id, businessId }: ChatReference,
@@ -66,12 +65,15 @@ export async function handBackToAi(
       .returning();
     if (!chat) return;
 
-    const [source] = await transaction
-      .select({ channelStatus: channels.status, isAssistantEnabled: assistantConfigs.isEnabled })
-      .from(channels)
-      .innerJoin(assistantConfigs, eq(assistantConfigs.businessId, channels.businessId))
-      .where(eq(channels.id, chat.channelId));
-    if (!source || !canAiReply({ ...chat, ...source }, source.channelStatus, clock.now())) return;
+    const source = getOnlyRow(
+      await transaction
+        .select({ channelStatus: channels.status, isAssistantEnabled: assistantConfigs.isEnabled })
+        .from(channels)
+        .innerJoin(assistantConfigs, eq(assistantConfigs.businessId, channels.businessId))
+        .where(eq(channels.id, chat.channelId)),
+    );
+    const eligibility = getAiEligibility({ ...chat, ...source }, source.channelStatus, clock.now());
+    if (eligibility !== 'eligible') return;
 
     const answeredSequence = await findAnsweredSequence(transaction, chat);
     const unansweredCount = await transaction.$count(

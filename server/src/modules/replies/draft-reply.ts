@@ -1,21 +1,28 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import { commitAsynchronously, definePreparedQuery } from '../../db/queries.ts';
 import { customers } from '../../db/schema/customers.ts';
-import type { Dependencies } from '../../dependencies.ts';
-import type { AssistantKnowledge } from '../assistant/knowledge.ts';
 import { generateReply, type GeneratedReply } from '../assistant/reply/generate-reply.ts';
 import type { StoredHistoryMessage } from '../assistant/reply/history.ts';
 import type { Lease } from './lease.ts';
-import { startTypingIndicator } from './typing.ts';
+import { startTypingIndicator, type TypingDependencies } from './typing.ts';
 
-export type ReplyDependencies = Omit<Dependencies, 'pool' | 'pushGateway' | 'mailer' | 'crm'>;
+export type DraftDependencies = Parameters<typeof generateReply>[0] & TypingDependencies;
 
-export type Draft = GeneratedReply & { hasTimeToRedraft: boolean };
+type Draft = GeneratedReply & { hasTimeToRedraft: boolean };
+
+const getSaveLanguageQuery = definePreparedQuery((database) =>
+  database
+    .update(customers)
+    .set({ language: sql`${sql.placeholder('language')}` })
+    .where(eq(customers.id, sql.placeholder('customerId')))
+    .returning({ commitAsynchronously })
+    .prepare('save_customer_language'),
+);
 
 /** Asks the assistant for a reply within the time that the chat's deadline leaves. */
 export async function draftReply(
-  dependencies: ReplyDependencies,
-  { chat, customer, remainingMs }: Lease,
-  knowledge: AssistantKnowledge,
+  dependencies: DraftDependencies,
+  { chat, customer, knowledge, remainingMs }: Lease,
   history: StoredHistoryMessage[],
 ): Promise<Draft> {
   const startTime = performance.now();
@@ -44,11 +51,11 @@ export async function draftReply(
       isFirstReply: chat.answeredSequence === 0,
       signal: timeoutController.signal,
     });
-    if (reply.detectedLanguage !== null && reply.detectedLanguage !== customer.language) {
-      await dependencies.database
-        .update(customers)
-        .set({ language: reply.detectedLanguage })
-        .where(eq(customers.id, customer.id));
+    if (reply.detectedLanguage !== null) {
+      await getSaveLanguageQuery(dependencies.database).execute({
+        customerId: customer.id,
+        language: reply.detectedLanguage,
+      });
     }
     const elapsedMs = performance.now() - startTime;
     return { ...reply, hasTimeToRedraft: timeoutMs - elapsedMs > elapsedMs + redraftMarginMs };

@@ -5,12 +5,17 @@ export interface AiState extends Pick<Chat, 'aiPausedUntil' | 'needsHuman' | 'is
   isAssistantEnabled: boolean;
 }
 
-/** True if the business leaves this chat to the AI, whether or not its channel works. */
-export function isAiAssigned(state: AiState, now: Date): boolean {
-  const isPaused = state.aiPausedUntil !== null && state.aiPausedUntil > now;
-  return state.isAssistantEnabled && !isPaused && !state.needsHuman && !state.isHidden;
-}
+/** `unassigned`: the business has taken the chat from the AI, whether or not its channel works. */
+type AiEligibility = 'eligible' | 'unassigned' | 'channel_error';
 
-export function canAiReply(state: AiState, channelStatus: Channel['status'], now: Date): boolean {
-  return channelStatus === 'connected' && isAiAssigned(state, now);
+export function getAiEligibility(
+  state: AiState,
+  channelStatus: Channel['status'],
+  now: Date,
+): AiEligibility {
+  const isPaused = state.aiPausedUntil !== null && state.aiPausedUntil > now;
+  if (!state.isAssistantEnabled || isPaused || state.needsHuman || state.isHidden) {
+    return 'unassigned';
+  }
+  return channelStatus === 'connected' ? 'eligible' : 'channel_error';
 }

@@ -1,10 +1,13 @@
 import { and, eq, gt, isNull, lt, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
 import { addToDatabaseTime, commitAsynchronously, definePreparedQuery } from '../../db/queries.ts';
+import { assistantConfigs } from '../../db/schema/assistant.ts';
+import { businesses } from '../../db/schema/businesses.ts';
 import { channels, type Channel } from '../../db/schema/channels.ts';
 import { chats, type Chat } from '../../db/schema/chats.ts';
 import { customers, type Customer } from '../../db/schema/customers.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { selectKnowledge, type AssistantKnowledge } from '../assistant/knowledge.ts';
 
 /** The exclusive right to answer one chat, with the chat's state when it was claimed. */
 export interface Lease {
@@ -23,6 +26,7 @@ export interface Lease {
   >;
   customer: Pick<Customer, 'id' | 'name' | 'phone' | 'language'>;
   channelStatus: Channel['status'];
+  knowledge: AssistantKnowledge;
   /** The time that was left until the chat's reply deadline. */
   remainingMs: number;
 }
@@ -49,6 +53,8 @@ const getClaimQuery = definePreparedQuery((database) =>
     })
     .from(customers)
     .innerJoin(channels, eq(channels.businessId, customers.businessId))
+    .innerJoin(businesses, eq(businesses.id, customers.businessId))
+    .innerJoin(assistantConfigs, eq(assistantConfigs.businessId, customers.businessId))
     .where(
       and(
         eq(chats.id, sql.placeholder('chatId')),
@@ -78,6 +84,7 @@ const getClaimQuery = definePreparedQuery((database) =>
       },
       channelStatus: channels.status,
       remainingMs: sql<number>`(extract(epoch from ${chats.replyDeadline} - now()) * 1000)::integer`,
+      ...selectKnowledge(database),
       commitAsynchronously,
     })
     .prepare('claim_reply_lease'),
@@ -89,8 +96,10 @@ export async function claimLease(
   chatId: string,
   leaseMs: number,
 ): Promise<Lease | undefined> {
-  const [lease] = await getClaimQuery(database).execute({ chatId, leaseMs });
-  return lease;
+  const [row] = await getClaimQuery(database).execute({ chatId, leaseMs });
+  if (!row) return undefined;
+  const { token, chat, customer, channelStatus, remainingMs, ...knowledge } = row;
+  return { token, chat, customer, channelStatus, remainingMs, knowledge };
 }
 
 export async function releaseLease(database: Database, { chat, token }: Lease): Promise<void> {

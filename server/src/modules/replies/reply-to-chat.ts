@@ -1,20 +1,26 @@
 import { and } from 'drizzle-orm';
 import { chats, type Chat, type HandoffReason } from '../../db/schema/chats.ts';
+import type { Dependencies } from '../../dependencies.ts';
 import type { ReplyLanguage } from '../../i18n/languages.ts';
 import { recordFaqUses } from '../assistant/faqs/faq-usage.ts';
-import { loadAssistantKnowledge } from '../assistant/knowledge.ts';
 import { loadHistory } from '../assistant/reply/history.ts';
 import { performBookingAction } from '../booking/ai/perform-booking-action.ts';
+import type { BookingDependencies } from '../booking/booking-connection.ts';
 import { NO_REPLY_OWED } from '../delivery/chat-state.ts';
-import { announceQueuedMessage } from '../delivery/queue-message.ts';
+import { startDelivery } from '../delivery/deliver-messages.ts';
+import { publishMessageEvent } from '../delivery/message-events.ts';
 import { restartNoReplyJobs } from '../follow-ups/no-reply-jobs.ts';
 import { handOffChat } from '../handoffs/hand-off-chat.ts';
 import { notifyMembers } from '../notifications/notify-members.ts';
-import { draftReply, type ReplyDependencies } from './draft-reply.ts';
-import { isAiAssigned } from './eligibility.ts';
+import { draftReply, type DraftDependencies } from './draft-reply.ts';
+import { getAiEligibility } from './eligibility.ts';
 import { claimLease, isLeaseHeld, releaseLease, startLeaseRenewal, type Lease } from './lease.ts';
 import { isReplyLimitReached } from './reply-limit.ts';
 import { hasNoNewerMessage, isDraftCurrent, storeReply, type Reply } from './store-reply.ts';
+
+export type ReplyDependencies = DraftDependencies &
+  BookingDependencies &
+  Pick<Dependencies, 'replyQueue'>;
 
 /** `repeat` means that the chat may still be owed a reply. */
 type TurnResult = 'done' | 'repeat';
@@ -67,41 +73,39 @@ async function sendReply(
   const storedReply = await storeReply(dependencies, lease, reply);
   if (!storedReply) return discardDraft(dependencies, lease);
 
-  const { id: chatId, businessId } = lease.chat;
-  announceQueuedMessage(dependencies, { id: storedReply.id, chatId, businessId });
-  dependencies.metrics.replySeconds.observe(storedReply.replyDurationMs / 1000);
-  await recordFaqUses(dependencies, reply.sources);
-  if (storedReply.isAnotherReplyOwed) return 'repeat';
-  if (storedReply.hasNoReplyRule) {
+  const { message, isClaimed, replyDurationMs, isAnotherReplyOwed, hasNoReplyRule } = storedReply;
+  startDelivery(dependencies, message.chatId, isClaimed ? message : undefined);
+  publishMessageEvent(dependencies.events, 'message.created', message);
+  dependencies.metrics.replySeconds.observe(replyDurationMs / 1000);
+  if (hasNoReplyRule && !isAnotherReplyOwed) {
     await restartNoReplyJobs(dependencies.database, {
-      businessId,
-      chatId,
+      businessId: message.businessId,
+      chatId: message.chatId,
       now: dependencies.clock.now(),
     });
   }
-  return 'done';
+  await recordFaqUses(dependencies, reply.sources);
+  return isAnotherReplyOwed ? 'repeat' : 'done';
 }
 
 async function runTurn(dependencies: ReplyDependencies, lease: Lease): Promise<TurnResult> {
   const { database } = dependencies;
-  const { chat } = lease;
+  const { chat, knowledge } = lease;
   const now = dependencies.clock.now();
-  const [knowledge, history] = await Promise.all([
-    loadAssistantKnowledge(database, chat.businessId),
-    loadHistory(database, chat),
-  ]);
+  // The claim's snapshot can miss a message that it waited for, so the history is read after it.
+  const history = await loadHistory(database, chat);
 
   const answeredSequence = history.findLast(({ isUnanswered }) => isUnanswered)?.sequence;
   if (answeredSequence === undefined) return skipTurn(dependencies, lease, false);
-  if (!isAiAssigned({ ...chat, isAssistantEnabled: knowledge.config.isEnabled }, now)) {
-    return skipTurn(dependencies, lease, !chat.isHidden);
-  }
-  if (lease.channelStatus !== 'connected') return handOffTurn(dependencies, lease, 'channel_error');
+  const aiState = { ...chat, isAssistantEnabled: knowledge.config.isEnabled };
+  const eligibility = getAiEligibility(aiState, lease.channelStatus, now);
+  if (eligibility === 'unassigned') return skipTurn(dependencies, lease, !chat.isHidden);
+  if (eligibility === 'channel_error') return handOffTurn(dependencies, lease, eligibility);
   if (await isReplyLimitReached(database, chat.id, history, now)) {
     return handOffTurn(dependencies, lease, 'reply_limit');
   }
 
-  const draft = await draftReply(dependencies, lease, knowledge, history);
+  const draft = await draftReply(dependencies, lease, history);
   if (draft.type === 'handoff') {
     return handOffTurn(dependencies, lease, draft.reason, draft.language);
   }

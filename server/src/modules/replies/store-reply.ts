@@ -2,10 +2,16 @@ import { and, eq, exists, gt, isNull, not, or, sql, type Placeholder, type SQL }
 import type { Database } from '../../db/database.ts';
 import { definePreparedQuery } from '../../db/queries.ts';
 import { assistantConfigs } from '../../db/schema/assistant.ts';
+import { channels, secrets } from '../../db/schema/channels.ts';
 import { chats } from '../../db/schema/chats.ts';
 import { followUpRules } from '../../db/schema/follow-ups.ts';
 import { messages, type MessageSources } from '../../db/schema/messages.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import {
+  hasPendingMessage,
+  recipientColumns,
+  type ClaimedMessage,
+} from '../delivery/send-state.ts';
 import { isLeaseHeld, type Lease } from './lease.ts';
 
 export interface Reply {
@@ -18,8 +24,10 @@ export interface Reply {
   ignoresNewerMessages: boolean;
 }
 
-export interface StoredReply {
-  id: string;
+interface StoredReply {
+  message: ClaimedMessage;
+  /** False if the reply has to wait behind an earlier pending message. */
+  isClaimed: boolean;
   replyDurationMs: number;
   /** The customer wrote again while this reply was drafted. */
   isAnotherReplyOwed: boolean;
@@ -59,7 +67,12 @@ const getStoreReplyQuery = definePreparedQuery((database) => {
   const { placeholder } = sql;
   const lockedChat = database.$with('locked_chat').as(
     database
-      .select({ id: chats.id, businessId: chats.businessId, replyDeadline: chats.replyDeadline })
+      .select({
+        id: chats.id,
+        businessId: chats.businessId,
+        replyDeadline: chats.replyDeadline,
+        isClaimed: not(hasPendingMessage(database, chats.id)).as('is_claimed'),
+      })
       .from(chats)
       .where(
         and(
@@ -73,14 +86,18 @@ const getStoreReplyQuery = definePreparedQuery((database) => {
   const reply = database.$with('reply', {
     id: messages.id,
     chatId: messages.chatId,
+    businessId: messages.businessId,
+    sendAttemptCount: messages.sendAttemptCount,
     replyDurationMs: messages.replyDurationMs,
   }).as(sql`
-    insert into ${messages} (business_id, chat_id, sender, status, body, sources, visit_id, created_at, send_deadline, reply_duration_ms)
+    insert into ${messages} (business_id, chat_id, sender, status, body, sources, visit_id, created_at,
+      send_started_at, send_attempt_count, send_deadline, reply_duration_ms)
     select business_id, id, 'ai', 'pending', ${placeholder('text')}, ${placeholder('sources')},
-      ${placeholder('visitId')}, ${placeholder('now')}, reply_deadline,
+      ${placeholder('visitId')}, ${placeholder('now')},
+      case when is_claimed then now() end, is_claimed::integer, reply_deadline,
       ${placeholder('replyDeadlineMs')} - extract(epoch from reply_deadline - now()) * 1000
     from ${lockedChat}
-    returning id, chat_id, reply_duration_ms`);
+    returning id, chat_id, business_id, send_attempt_count, reply_duration_ms`);
   const noReplyRules = database
     .select({ id: followUpRules.id })
     .from(followUpRules)
@@ -98,9 +115,13 @@ const getStoreReplyQuery = definePreparedQuery((database) => {
       lastMessageAt: sql`${placeholder('now')}`,
     })
     .from(reply)
-    .where(eq(chats.id, reply.chatId))
+    .innerJoin(channels, eq(channels.businessId, reply.businessId))
+    .leftJoin(secrets, eq(secrets.id, channels.secretId))
+    .where(and(eq(chats.id, reply.chatId), eq(channels.id, chats.channelId)))
     .returning({
       id: reply.id,
+      sendAttemptCount: reply.sendAttemptCount,
+      ...recipientColumns,
       replyDurationMs: sql<number>`${reply.replyDurationMs}`,
       isAnotherReplyOwed: sql<boolean>`${chats.replyDeadline} is not null`,
       hasNoReplyRule: exists(noReplyRules).mapWith(Boolean),
@@ -109,20 +130,38 @@ const getStoreReplyQuery = definePreparedQuery((database) => {
 });
 
 /**
- * In one statement: checks eligibility again, stores the reply as pending, moves the deadline
- * from the chat to the reply and releases the lease. Returns undefined if the draft is discarded.
+ * In one statement: checks eligibility again, stores the reply as pending, claims it for sending,
+ * moves the deadline from the chat to the reply and releases the lease. Returns undefined if the
+ * draft is discarded.
  */
 export async function storeReply(
   { database, clock, settings }: Pick<Dependencies, 'database' | 'clock' | 'settings'>,
   { chat, token }: Lease,
   reply: Reply,
 ): Promise<StoredReply | undefined> {
-  const [storedReply] = await getStoreReplyQuery(database).execute({
+  const [row] = await getStoreReplyQuery(database).execute({
     ...reply,
     chatId: chat.id,
     token,
     now: clock.now(),
     replyDeadlineMs: settings.timing.replyDeadlineMs,
   });
-  return storedReply;
+  if (!row) return undefined;
+
+  const { replyDurationMs, isAnotherReplyOwed, hasNoReplyRule, ...sendValues } = row;
+  return {
+    message: {
+      chatId: chat.id,
+      businessId: chat.businessId,
+      sender: 'ai',
+      body: reply.text,
+      fileId: null,
+      template: null,
+      ...sendValues,
+    },
+    isClaimed: row.sendAttemptCount > 0,
+    replyDurationMs,
+    isAnotherReplyOwed,
+    hasNoReplyRule,
+  };
 }

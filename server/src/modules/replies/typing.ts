@@ -4,7 +4,7 @@ import { findActiveChannel } from '../channels/connections.ts';
 // Telegram hides the indicator after 5 s.
 const TYPING_INTERVAL_MS = 4_500;
 
-type TypingDependencies = Pick<
+export type TypingDependencies = Pick<
   Dependencies,
   'database' | 'cipher' | 'messengers' | 'settings' | 'logger' | 'backgroundTasks'
 >;

@@ -12,7 +12,7 @@ import {
   findBookingConnection,
   type BookingDependencies,
 } from '../booking-connection.ts';
-import { linkCustomerByPhone } from '../link-customers.ts';
+import { announceCustomerLink, linkCustomerByPhone } from '../link-customers.ts';
 import { listTimezones, saveCatalog } from './sync-catalog.ts';
 import { listLinkableCustomerIds, loadBookingClients, saveClients } from './sync-clients.ts';
 import { listKnownVisits, syncVisits } from './sync-visits.ts';
@@ -32,7 +32,11 @@ async function linkAndPublishClients(
     businessId,
     changedClients,
   );
-  for (const customerId of customerIds) await linkCustomerByPhone(dependencies, customerId);
+  for (const customerId of customerIds) {
+    if (await linkCustomerByPhone(dependencies.database, customerId, dependencies.clock.now())) {
+      await announceCustomerLink(dependencies, { businessId, customerId });
+    }
+  }
   for (const resource of ['customers', 'chats', 'visits'] as const) {
     dependencies.events.publish({ type: 'resource.changed', businessId, resource });
   }
