@@ -16,3 +16,10 @@ from chats, (values
   ('ai', 'deleted', ''),
   ('staff', 'pending', 'See you tomorrow!')
 ) as thread (sender, status, body);
+
+insert into users (business_id, role, email, password_hash, name)
+select id, 'owner', 'nora@example.com', '', 'Nora' from businesses;
+
+-- The hash of the token "first-release-token".
+insert into sessions (user_id, token_hash, created_at)
+select id, 'HmpUgbBZ1o6_5jVegtSN0KwObxA20yxJejWE_o1-Nzg', now() - interval '1 year' from users;

@@ -12,6 +12,7 @@ import {
   getDevDatabaseUrl,
   replaceDatabaseName,
 } from '../../dev/database-admin.ts';
+import { findSession } from '../modules/auth/sessions.ts';
 import { migrateDatabase, MIGRATIONS_DIRECTORY } from './migrate.ts';
 
 const FIRST_RELEASE_MIGRATION_COUNT = 3;
@@ -81,4 +82,15 @@ it('indexes the messages of the first release for search', async () => {
     where get_search_keys(business_id, search_text) @@ get_search_query(business_id, '予約')`,
   );
   expect(rows).toEqual([{ body: '明日の予約をお願いします' }]);
+});
+
+it('keeps a year-old session of the first release valid', async () => {
+  const { databaseUrl, client } = await createFirstReleaseDatabase();
+
+  await migrateDatabase(databaseUrl);
+
+  const database = drizzle({ client, casing: 'snake_case' });
+  expect(await findSession(database, 'Bearer first-release-token')).toMatchObject({
+    userName: 'Nora',
+  });
 });

@@ -1,11 +1,20 @@
-import { and, eq, inArray, ne, sql } from 'drizzle-orm';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { and, eq, inArray, lt, ne, not, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
-import { definePreparedQuery } from '../../db/queries.ts';
+import { addToDatabaseTime, definePreparedQuery } from '../../db/queries.ts';
 import { sessions, users } from '../../db/schema/auth.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Session } from '../../http/session.ts';
+import type { PeriodicTask } from '../../jobs/periodic-task.ts';
 import type { NewSession } from './schemas.ts';
 import { generateToken, hashToken } from './tokens.ts';
+
+const IDLE_TIMEOUT_MS = 90 * millisecondsInDay;
+/** Spares all other requests a write. */
+const RENEWAL_INTERVAL_MS = millisecondsInDay;
+
+const isExpired = lt(sessions.lastUsedAt, addToDatabaseTime(-IDLE_TIMEOUT_MS));
+const isRenewalDue = lt(sessions.lastUsedAt, addToDatabaseTime(-RENEWAL_INTERVAL_MS));
 
 export async function createSession(database: Database, userId: string): Promise<NewSession> {
   const token = generateToken();
@@ -21,20 +30,31 @@ const getSessionQuery = definePreparedQuery((database) =>
       userName: users.name,
       businessId: users.businessId,
       role: users.role,
+      shouldRenew: sql<boolean>`${isRenewalDue}`,
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), not(isExpired)))
     .prepare('find_session'),
 );
 
+/** Finding a session counts as using it, which postpones its expiry. */
 export async function findSession(
   database: Database,
   authorizationHeader: string | undefined,
 ): Promise<Session | undefined> {
   const token = authorizationHeader?.match(/^Bearer (\S+)$/i)?.[1];
   if (!token) return undefined;
-  const [session] = await getSessionQuery(database).execute({ tokenHash: hashToken(token) });
+  const [row] = await getSessionQuery(database).execute({ tokenHash: hashToken(token) });
+  if (!row) return undefined;
+
+  const { shouldRenew, ...session } = row;
+  if (shouldRenew) {
+    await database
+      .update(sessions)
+      .set({ lastUsedAt: sql`now()` })
+      .where(eq(sessions.id, session.id));
+  }
   return session;
 }
 
@@ -85,3 +105,22 @@ export async function endSessions(
   const sessionIds = await deleteSessions(dependencies.database, filter);
   publishEndedSessions(dependencies, filter.businessId, sessionIds);
 }
+
+export const deleteExpiredSessionsTask: PeriodicTask = {
+  name: 'delete-expired-sessions',
+  intervalMs: millisecondsInHour,
+  async run(dependencies) {
+    const { database } = dependencies;
+    const businessId = database
+      .select({ businessId: users.businessId })
+      .from(users)
+      .where(eq(users.id, sessions.userId));
+    const deletedSessions = await database
+      .delete(sessions)
+      .where(isExpired)
+      .returning({ id: sessions.id, businessId: sql<string>`${businessId}` });
+    for (const session of deletedSessions) {
+      publishEndedSessions(dependencies, session.businessId, [session.id]);
+    }
+  },
+};
