@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHmac, randomUUID } from 'node:crypto';
 import { Router, type Request } from 'express';
 import { z } from 'zod';
 import {
@@ -43,6 +43,20 @@ const sendSchema = z.object({
 
 export function createFakeLoginCode(accountId: string): string {
   return `code-${accountId}`;
+}
+
+export function getFakeAppScopedUserId(accountId: string): string {
+  return `26${accountId}`;
+}
+
+/** The `signed_request` field of Meta's deauthorization and data deletion callbacks. */
+export function createFakeSignedRequest(
+  userId: string,
+  appSecret = FAKE_INSTAGRAM_APP.secret,
+): string {
+  const fields = { algorithm: 'HMAC-SHA256', issued_at: 1_799_928_000, user_id: userId };
+  const payload = Buffer.from(JSON.stringify(fields)).toString('base64url');
+  return `${createHmac('sha256', appSecret).update(payload).digest('base64url')}.${payload}`;
 }
 
 function createToken(accountId: string): string {
@@ -111,7 +125,11 @@ export function createFakeInstagramApi(store: FakeStore, format: FakeWebhookForm
   });
   router.get('/:version/me', (request, response) => {
     const account = getAccount(request);
-    response.json({ user_id: account.id, username: account.name || 'my.salon' });
+    response.json({
+      id: getFakeAppScopedUserId(account.id),
+      user_id: account.id,
+      username: account.name || 'my.salon',
+    });
   });
   router.get('/:version/:customerId', (request, response) => {
     const customer = getAccount(request).customers.find(

@@ -11,6 +11,8 @@ import type {
 /** The platform account that a set of credentials belongs to. */
 export interface ChannelAccount {
   externalAccountId: string;
+  /** The id by which Meta's callbacks name an Instagram account. */
+  appScopedUserId?: string;
   accountName: string;
   shareUrl: string | null;
   credentials: ChannelCredentials;
@@ -43,6 +45,7 @@ export interface ChannelState {
   /** Set when `status` is `error`. */
   errorCode?: ChannelErrorCode;
   credentials?: ChannelCredentials;
+  appScopedUserId?: string;
   supportsDelete?: boolean;
   accountName?: string;
   shareUrl?: string | null;

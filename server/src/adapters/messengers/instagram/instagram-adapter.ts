@@ -12,11 +12,13 @@ import {
   type GraphRequest,
 } from '../meta/graph-api.ts';
 import { downloadMetaMedia } from '../meta/media-download.ts';
+import { readSignedUserId } from '../meta/signed-request.ts';
 import { optionalNameSchema, toLenientSchema } from '../payload.ts';
 import { createUploadRequest } from '../platform-request.ts';
 import { classifyInstagramError } from './instagram-errors.ts';
 import {
   createInstagramLogin,
+  fetchAccount,
   fetchLongLivedToken,
   type InstagramLogin,
   type InstagramLoginSettings,
@@ -61,6 +63,8 @@ export interface InstagramAdapter extends ChannelAdapter {
   verifyHandshake(verifyToken: unknown): boolean;
   verifyAppWebhook(request: WebhookRequest): boolean;
   readAccountIds(payload: unknown): string[];
+  /** Returns undefined unless Meta signed this deauthorization or data deletion request. */
+  readSignedUserId(signedRequest: string): string | undefined;
 }
 
 function getAttachmentType({ mimeType }: OutboundFile): string {
@@ -160,12 +164,15 @@ export function createInstagramAdapter(settings: InstagramSettings): InstagramAd
       ) {
         return { status: 'connected' };
       }
-      const query = {
-        grant_type: 'ig_refresh_token',
-        access_token: getCredential(connection, 'accessToken'),
-      };
+      const accessToken = getCredential(connection, 'accessToken');
+      // The username can change, and a channel from the first release has no appScopedUserId.
+      const { appScopedUserId, accountName, shareUrl } = await fetchAccount(callGraph, accessToken);
+      const query = { grant_type: 'ig_refresh_token', access_token: accessToken };
       return {
         status: 'connected',
+        appScopedUserId,
+        accountName,
+        shareUrl,
         credentials: await fetchLongLivedToken(apiUrl, 'refresh_access_token', query, now),
       };
     },
@@ -175,6 +182,7 @@ export function createInstagramAdapter(settings: InstagramSettings): InstagramAd
     verifyAppWebhook,
     verifyWebhook: (_connection, request) => verifyAppWebhook(request),
     readAccountIds: readInstagramAccountIds,
+    readSignedUserId: (signedRequest) => readSignedUserId(signedRequest, settings.signingSecrets),
     readWebhook: (connection, payload, now) =>
       Promise.resolve(readInstagramWebhook(connection.externalAccountId, payload, now)),
 

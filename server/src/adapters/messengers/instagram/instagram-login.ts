@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { CredentialsError, type ChannelAccount } from '../channel-adapter.ts';
 import { checkCredential } from '../credentials.ts';
 import type { ChannelCredentials } from '../messenger.ts';
-import { createGraphClient } from '../meta/graph-api.ts';
-import { idSchema } from '../payload.ts';
+import { createGraphClient, type CallGraph } from '../meta/graph-api.ts';
+import { idSchema, optionalIdSchema } from '../payload.ts';
 import { classifyInstagramError } from './instagram-errors.ts';
 
 const MESSAGING_SCOPE = 'instagram_business_manage_messages';
@@ -17,7 +17,7 @@ const codeExchangeSchema = z.union([
   tokenSchema,
   z.object({ data: z.tuple([tokenSchema]) }).transform(({ data }) => data[0]),
 ]);
-const accountSchema = z.object({ user_id: idSchema, username: z.string() });
+const accountSchema = z.object({ id: optionalIdSchema, user_id: idSchema, username: z.string() });
 
 export interface InstagramLoginSettings {
   appId: string;
@@ -49,6 +49,23 @@ export async function fetchLongLivedToken(
     tokenSchema,
   );
   return { accessToken: token.access_token, tokenIssuedAt: now.toISOString() };
+}
+
+export async function fetchAccount(
+  callGraph: CallGraph,
+  accessToken: string,
+): Promise<Omit<ChannelAccount, 'credentials'>> {
+  const account = await callGraph(
+    'me',
+    { accessToken, query: { fields: 'id,user_id,username' } },
+    accountSchema,
+  );
+  return {
+    externalAccountId: account.user_id,
+    appScopedUserId: account.id,
+    accountName: `@${account.username}`,
+    shareUrl: `https://ig.me/m/${account.username}`,
+  };
 }
 
 export function createInstagramLogin(
@@ -101,17 +118,7 @@ export function createInstagramLogin(
         access_token: await exchangeCode(code),
       };
       const credentials = await fetchLongLivedToken(apiUrl, 'access_token', query, now);
-      const account = await callGraph(
-        'me',
-        { accessToken: credentials.accessToken, query: { fields: 'user_id,username' } },
-        accountSchema,
-      );
-      return {
-        externalAccountId: account.user_id,
-        accountName: `@${account.username}`,
-        shareUrl: `https://ig.me/m/${account.username}`,
-        credentials,
-      };
+      return { ...(await fetchAccount(callGraph, credentials.accessToken)), credentials };
     },
   };
 }
