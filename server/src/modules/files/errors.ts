@@ -3,7 +3,7 @@ import { ApiError, createFieldError } from '../../http/api-error.ts';
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 export function createFileTooLargeError(maxSizeBytes: number): ApiError {
-  const limit = `${Math.round(maxSizeBytes / BYTES_PER_MEGABYTE)} MB`;
+  const limit = `${Math.round(maxSizeBytes / BYTES_PER_MEGABYTE)}\u00A0MB`;
   return new ApiError(413, 'file_too_large', {
     en: `This file is too large. You can send up to ${limit}.`,
     es: `Este archivo es demasiado grande. Puedes enviar hasta ${limit}.`,

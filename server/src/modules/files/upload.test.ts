@@ -76,7 +76,7 @@ describe('POST /files', () => {
       const response = await postFile(staff, padFile(SAMPLE_FILES.document, sizeBytes)).expect(413);
 
       expect(response.body).toMatchObject({
-        message: 'This file is too large. You can send up to 16 MB.',
+        message: 'This file is too large. You can send up to 16\u00A0MB.',
       });
     },
   );

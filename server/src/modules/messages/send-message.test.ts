@@ -92,7 +92,7 @@ describe('POST /chats/:id/messages', () => {
       .expect(413);
 
     expect(response.body).toMatchObject({
-      message: 'This file is too large. You can send up to 8 MB.',
+      message: 'This file is too large. You can send up to 8\u00A0MB.',
     });
   });
 
