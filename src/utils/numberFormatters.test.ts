@@ -14,10 +14,10 @@ describe('formatMoney', () => {
 
 describe('formatFileSize', () => {
   it.each([
-    [1, '1 KB'],
-    [240 * 1024, '240 KB'],
-    [16 * 1024 * 1024, '16 MB'],
-    [16 * 1024 * 1024 + 1, '16.1 MB'],
+    [1, '1\u00A0KB'],
+    [240 * 1024, '240\u00A0KB'],
+    [16 * 1024 * 1024, '16\u00A0MB'],
+    [16 * 1024 * 1024 + 1, '16.1\u00A0MB'],
   ])('formats %d bytes as %s', (sizeBytes, expected) => {
     expect(createNumberFormatters('en').formatFileSize(sizeBytes)).toBe(expected);
   });

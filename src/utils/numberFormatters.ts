@@ -24,10 +24,10 @@ export function createNumberFormatters(locale: string): NumberFormatters {
 
   function formatFileSize(sizeBytes: number): string {
     if (sizeBytes < BYTES_PER_MEGABYTE) {
-      return `${formatNumber(Math.ceil(sizeBytes / BYTES_PER_KILOBYTE))} KB`;
+      return `${formatNumber(Math.ceil(sizeBytes / BYTES_PER_KILOBYTE))}\u00A0KB`;
     }
     // Rounding up keeps a file just over a limit from being shown as equal to the limit.
-    return `${formatNumber(Math.ceil((sizeBytes / BYTES_PER_MEGABYTE) * 10) / 10, 1)} MB`;
+    return `${formatNumber(Math.ceil((sizeBytes / BYTES_PER_MEGABYTE) * 10) / 10, 1)}\u00A0MB`;
   }
 
   return { formatNumber, formatMoney, formatFileSize };
