@@ -9,7 +9,9 @@ interface Preferences {
   language: 'system' | InterfaceLanguage;
   /** Selects the first screen without a session: Sign in when true, Sign up when false. */
   hasSignedInBefore: boolean;
-  isStatisticsExpanded: boolean;
+  hasRequestedPushPermission: boolean;
+  /** Null until the user opens or closes the statistics card. */
+  isStatisticsExpanded: boolean | null;
 }
 
 /** Settings of this phone. They outlive a session. */
@@ -19,7 +21,8 @@ export const usePreferencesStore = create<Preferences>()(
       appearance: 'system',
       language: 'system',
       hasSignedInBefore: false,
-      isStatisticsExpanded: true,
+      hasRequestedPushPermission: false,
+      isStatisticsExpanded: null,
     }),
     {
       name: 'foyer.preferences',
