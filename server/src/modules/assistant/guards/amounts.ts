@@ -1,4 +1,4 @@
-import { findUnitSymbol } from './units.ts';
+import { findUnitSymbol, joinPercentWords } from './units.ts';
 
 /** A number in a text, with what its neighbouring words say about it. */
 export interface Amount {
@@ -77,7 +77,7 @@ export function findAmounts(text: string): Amount[] {
   if (!DIGIT_PATTERN.test(text)) return [];
 
   // The line break makes the end of the text the end of a clause.
-  const searchText = `${normalizeDigits(text).replace(TIME_OF_DAY_PATTERN, '\n')}\n`;
+  const searchText = `${normalizeDigits(joinPercentWords(text)).replace(TIME_OF_DAY_PATTERN, '\n')}\n`;
   return [...searchText.matchAll(AMOUNT_PATTERN)].flatMap(({ groups = {} }) => {
     const { prefix = '', start, end, suffix = '' } = groups;
     const unitSymbol = findUnitSymbol(prefix) ?? findUnitSymbol(suffix);

@@ -1,5 +1,5 @@
 import type { ReplyLanguage } from '../../../i18n/languages.ts';
-import { findUnitSymbol } from './units.ts';
+import { findUnitSymbol, joinPercentWords } from './units.ts';
 
 /** The words that can end a spelled-out number, such as "five" in "forty-five". */
 const FINAL_WORD_PATTERNS: Record<ReplyLanguage, string> = {
@@ -35,7 +35,8 @@ const NUMBER_WORD_PATTERN = new RegExp(
 
 /** Returns the last two words of each amount such as "forty dollars", in lower case. */
 export function findSpelledOutAmounts(text: string): string[] {
-  return [...text.toLowerCase().matchAll(NUMBER_WORD_PATTERN)].flatMap(({ groups = {} }) => {
+  const searchText = joinPercentWords(text).toLowerCase();
+  return [...searchText.matchAll(NUMBER_WORD_PATTERN)].flatMap(({ groups = {} }) => {
     const { number = '', nextWord = '' } = groups;
     return findUnitSymbol(nextWord) ? `${number} ${nextWord}` : [];
   });

@@ -46,3 +46,8 @@ export function findUnitSymbol(token: string): string | undefined {
     NAME_PATTERN_BY_SYMBOL.find(([, pattern]) => pattern.test(token))?.[0]
   );
 }
+
+/** Rewrites "per cent" and its two-word translations as one word that findUnitSymbol knows. */
+export function joinPercentWords(text: string): string {
+  return text.replace(/\b(?:per cento?|por ci?ento|pour cent)\b/gi, 'percent');
+}

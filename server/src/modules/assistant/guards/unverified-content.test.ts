@@ -32,6 +32,11 @@ describe('prices and percentages', () => {
     ['Tuesday: 9-18. Wednesday: 09:00-18:00.', ''],
     ['Two stylists take payment in euros.', ''],
     ['Temos 2 livres.', ''],
+    ['That’s 45.', 'Haircut: $45'],
+    ['It’s 40 minutes.', ''],
+    ['So that’s 12, then.', ''],
+    ['That’s 4155550100, right?', ''],
+    ['Un 10 por ciento menos.', 'Students: 10% off'],
   ])('accepts "%s" given "%s"', ([reply, source]) => {
     expect(findUnverifiedContent(reply, [source])).toEqual([]);
   });
@@ -62,8 +67,47 @@ describe('prices and percentages', () => {
     ['Take twenty percent off.', '', 'twenty percent'],
     ['Son cuarenta y cinco euros.', '', 'cinco euros'],
     ['Das macht fünfundvierzig Euro.', '', 'fünfundvierzig euro'],
+    ['That’s 40.', 'Haircut: $45', '40'],
+    ['Das macht 39,50.', 'Haircut: $45', '39.5'],
+    ['Cobramos 25 por la barba.', 'Haircut: $45', '25'],
+    ['Take 20 per cent off.', 'Fringe trim: $20', '20%'],
+    ['Faço dez por cento.', '', 'dez percent'],
     ['Это пятьсот рублей.', '', 'пятьсот рублей'],
     ['السعر أربعون دولار', '', 'أربعون دولار'],
+  ])('rejects "%s" given "%s"', ([reply, source, unverified]) => {
+    expect(findUnverifiedContent(reply, [source])).toEqual([unverified]);
+  });
+});
+
+describe('offers', () => {
+  it.for<Case>([
+    ['We have a free slot at 3.', ''],
+    ['Feel free to write again.', ''],
+    ['Nora is free for a haircut.', ''],
+    ['I can look for free times.', ''],
+    ['We have a free consultation slot.', ''],
+    ['Ask for our ammonia-free treatment.', ''],
+    ['The treatment is free of parabens.', ''],
+    ['Sorry, we can’t do it for free.', ''],
+    ['Die Beratung ist nicht kostenlos.', ''],
+    ['La consultation n’est pas gratuite.', ''],
+    ['Parking is free.', 'Free parking behind the building.'],
+    ['Parking is free.', 'Парковка бесплатная.'],
+    ['The consultation is free.', 'price 0 USD'],
+    ['Children pay half price.', 'Kinder: 50 % Rabatt'],
+  ])('accepts "%s" given "%s"', ([reply, source]) => {
+    expect(findUnverifiedContent(reply, [source])).toEqual([]);
+  });
+
+  it.for<[...Case, unverified: string]>([
+    ['The consultation is free.', 'Feel free to ask for a free slot.', 'consultation is free'],
+    ['Don’t worry, we do it for free.', 'Haircut: $45', 'for free'],
+    ['There is no charge.', 'Haircut: $45', 'no charge'],
+    ['Die Beratung ist kostenlos.', 'Farbe: 90,00 €', 'kostenlos'],
+    ['A avaliação é grátis.', '', 'gratis'],
+    ['Children pay half price.', 'Haircut: $50', 'half price'],
+    ['Children pay half price.', 'Free parking.', 'half price'],
+    ['Hoy hay 2x1.', '', '2x1'],
   ])('rejects "%s" given "%s"', ([reply, source, unverified]) => {
     expect(findUnverifiedContent(reply, [source])).toEqual([unverified]);
   });

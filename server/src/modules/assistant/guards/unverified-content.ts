@@ -1,6 +1,8 @@
 import { find as findLinkTokens } from 'linkifyjs';
 import { findAmounts, type Amount } from './amounts.ts';
+import { findBarePrices } from './bare-prices.ts';
 import { findSpelledOutAmounts } from './number-words.ts';
+import { findUnverifiedOffers } from './offers.ts';
 
 /** Every link matches this and most replies do not, which saves running the tokenizer. */
 const LINK_CANDIDATE_PATTERN = /\.\S|:[^\s\d]|@/;
@@ -30,7 +32,10 @@ function formatAmount({ value, unitSymbol = '' }: Amount): string {
 }
 
 function findUnverifiedAmounts(reply: string, sourceTexts: string[]): string[] {
-  const amounts = findAmounts(reply).filter(({ isPrice }) => isPrice);
+  const amounts = [
+    ...findAmounts(reply).filter(({ isPrice }) => isPrice),
+    ...findBarePrices(reply),
+  ];
   if (amounts.length === 0) return [];
 
   const knownAmounts = sourceTexts.flatMap(findAmounts);
@@ -51,11 +56,12 @@ function findUnverifiedMatches(
   return matches.filter((match) => !knownMatches.has(match));
 }
 
-/** Returns the prices, percentages and links of reply that occur in none of sourceTexts. */
+/** Returns the prices, percentages, offers and links of reply that occur in none of sourceTexts. */
 export function findUnverifiedContent(reply: string, sourceTexts: string[]): string[] {
   return [
     ...findUnverifiedAmounts(reply, sourceTexts),
     ...findUnverifiedMatches(reply, sourceTexts, findSpelledOutAmounts),
+    ...findUnverifiedOffers(reply, sourceTexts),
     ...findUnverifiedMatches(reply, sourceTexts, findLinks),
   ];
 }

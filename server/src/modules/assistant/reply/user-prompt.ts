@@ -67,6 +67,6 @@ export function appendCorrection(userPrompt: string, unverifiedContent: string[]
   return [
     userPrompt,
     formatDataSection('rejected', unverifiedContent),
-    'Your previous reply was rejected because these amounts, links or times are in none of your sources. Write it again without them, quoting only what the sources give and writing amounts in digits, or set isUncertain to true. Only an action can offer or book a time.',
+    'Your previous reply was rejected because these amounts, offers, links or times are in none of your sources. Write it again without them, quoting only what the sources give and writing amounts in digits, or set isUncertain to true. Only an action can offer or book a time.',
   ].join('\n\n');
 }
