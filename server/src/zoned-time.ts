@@ -1,5 +1,6 @@
 import { tzOffset } from '@date-fns/tz';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { LRUCache } from 'lru-cache';
 
 // A `date` is yyyy-MM-dd and a `time` is HH:mm. No result depends on the process's time zone.
 
@@ -53,4 +54,18 @@ export function addDaysToDate(date: string, dayCount: number): string {
 /** Returns 0 for Sunday. */
 export function getWeekday(date: string): number {
   return new Date(date).getUTCDay();
+}
+
+// Creating a formatter costs far more than using it.
+const formatters = new LRUCache<string, Intl.DateTimeFormat>({ max: 500 });
+
+export function formatInstant(
+  instant: Date,
+  language: string,
+  options: Intl.DateTimeFormatOptions & { timeZone: string },
+): string {
+  const key = JSON.stringify([language, options]);
+  const formatter = formatters.get(key) ?? new Intl.DateTimeFormat(language, options);
+  formatters.set(key, formatter);
+  return formatter.format(instant);
 }

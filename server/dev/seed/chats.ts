@@ -5,10 +5,8 @@ import { getOnlyRow } from '../../src/db/queries.ts';
 import { faqs } from '../../src/db/schema/assistant.ts';
 import { channels, type Channel } from '../../src/db/schema/channels.ts';
 import { chats, type Chat } from '../../src/db/schema/chats.ts';
-import { customers } from '../../src/db/schema/customers.ts';
 import { messages, type Message, type MessageSources } from '../../src/db/schema/messages.ts';
 import { storeFile } from '../../src/modules/files/store-file.ts';
-import { createFakeCustomer } from '../fakes/messengers/driver.ts';
 import { createNumericId } from '../fakes/messengers/store.ts';
 import type {
   SeedAuthor,
@@ -17,6 +15,7 @@ import type {
   SeedMessageDetails,
 } from './conversation.ts';
 import { EARLIER_CONVERSATIONS } from './earlier-conversations.ts';
+import { insertChat } from './insert-chat.ts';
 import { RECENT_CONVERSATIONS } from './recent-conversations.ts';
 import type { SeedContext } from './salon.ts';
 
@@ -102,43 +101,15 @@ async function seedConversation(
 ): Promise<void> {
   const {
     dependencies: { database },
-    fakes,
     channel,
     now,
   } = context;
-  const { businessId } = channel;
   const { handle, unreadCount, handoff, remainingPauseMinutes } = conversation;
 
-  const customer = getOnlyRow(
-    await database
-      .insert(customers)
-      .values({
-        ...conversation.customer,
-        businessId,
-        isPhoneVerified: channel.kind === 'whatsapp',
-      })
-      .returning(),
-  );
-  const fakeCustomer = createFakeCustomer(channel.kind, {
-    name: customer.name,
-    handle,
-    phone: customer.phone ?? undefined,
+  const chat = await insertChat(context, channel, {
+    customer: { ...conversation.customer, isPhoneVerified: channel.kind === 'whatsapp' },
+    chat: { handle, unreadCount, lastMessageAt: now },
   });
-  fakes.messengers.getAccount(channel).customers.push(fakeCustomer);
-  const chat = getOnlyRow(
-    await database
-      .insert(chats)
-      .values({
-        businessId,
-        channelId: channel.id,
-        customerId: customer.id,
-        externalChatId: fakeCustomer.id,
-        handle,
-        unreadCount,
-        lastMessageAt: now,
-      })
-      .returning(),
-  );
 
   const rows: Message[] = [];
   for (const message of conversation.messages) rows.push(await seedMessage(context, chat, message));

@@ -4,12 +4,11 @@ import { and, eq } from 'drizzle-orm';
 import { getOnlyRow } from '../../src/db/queries.ts';
 import { channels } from '../../src/db/schema/channels.ts';
 import { chats } from '../../src/db/schema/chats.ts';
-import { customers } from '../../src/db/schema/customers.ts';
 import { messages } from '../../src/db/schema/messages.ts';
 import { storeFile } from '../../src/modules/files/store-file.ts';
 import { transcodeOpusToMp3 } from '../../src/modules/files/transcode-opus.ts';
-import { createFakeCustomer } from '../fakes/messengers/driver.ts';
 import { SAMPLE_FILES } from '../samples/index.ts';
+import { insertChat } from './insert-chat.ts';
 import type { SeedContext } from './salon.ts';
 
 type MessageContent = Pick<typeof messages.$inferInsert, 'sender' | 'status'> &
@@ -72,7 +71,6 @@ export async function seedThread(context: SeedContext): Promise<void> {
     dependencies: { database },
     business: { id: businessId },
     clock,
-    fakes,
   } = context;
   const channel = getOnlyRow(
     await database
@@ -80,32 +78,14 @@ export async function seedThread(context: SeedContext): Promise<void> {
       .from(channels)
       .where(and(eq(channels.businessId, businessId), eq(channels.kind, 'telegram_bot'))),
   );
-  const customer = getOnlyRow(
-    await database
-      .insert(customers)
-      .values({ businessId, name: 'Zoe Rosen', language: 'en' })
-      .returning(),
-  );
-  const fakeCustomer = createFakeCustomer(channel.kind, { name: customer.name });
-  fakes.messengers.getAccount(channel).customers.push(fakeCustomer);
 
   const contents = await createMessageContents(context);
   const createdAt = subDays(clock.now(), 3);
   const lastMessageAt = addMinutes(createdAt, contents.length - 1);
-  const chat = getOnlyRow(
-    await database
-      .insert(chats)
-      .values({
-        businessId,
-        channelId: channel.id,
-        customerId: customer.id,
-        externalChatId: fakeCustomer.id,
-        createdAt,
-        lastMessageAt,
-        lastCustomerMessageAt: lastMessageAt,
-      })
-      .returning(),
-  );
+  const chat = await insertChat(context, channel, {
+    customer: { name: 'Zoe Rosen', language: 'en' },
+    chat: { createdAt, lastMessageAt, lastCustomerMessageAt: lastMessageAt },
+  });
   const rows = await database
     .insert(messages)
     .values(

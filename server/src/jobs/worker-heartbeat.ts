@@ -25,11 +25,11 @@ async function registerLockOwners(database: Database): Promise<void> {
 
 async function unlockAbandonedJobs(database: Database): Promise<void> {
   await database.transaction(async (transaction) => {
-    const deadPools = await transaction
+    const expiredPools = await transaction
       .delete(workerPools)
       .where(lt(workerPools.heartbeatAt, addToDatabaseTime(-HEARTBEAT_TIMEOUT_MS)))
       .returning();
-    for (const { id } of deadPools) {
+    for (const { id } of expiredPools) {
       await transaction.execute(sql`select graphile_worker.force_unlock_workers(array[${id}])`);
     }
   });
@@ -37,7 +37,7 @@ async function unlockAbandonedJobs(database: Database): Promise<void> {
 
 /**
  * graphile-worker keeps the jobs of a killed pool locked for 4 hours. Each pool therefore records
- * that it is alive, and unlocks the jobs of those that no longer do.
+ * a heartbeat, and unlocks the jobs of the pools whose heartbeat has expired.
  */
 export function startWorkerHeartbeat(
   { database, logger }: Pick<Dependencies, 'database' | 'logger'>,

@@ -8,12 +8,12 @@ import { loadAssistantKnowledge } from './knowledge.ts';
 import { startMemberModelRequest } from './member-model-request.ts';
 import { composeReply } from './reply/compose-reply.ts';
 import { loadHistory } from './reply/history.ts';
-import { loadReplyContext, type ReplyDependencies } from './reply/reply-context.ts';
+import { loadReplyContext, type AssistantDependencies } from './reply/reply-context.ts';
 import type { ReplyDraft } from './schemas.ts';
 
 /** Writes a reply for staff to edit. It stores nothing, sends nothing and performs no action. */
 export async function createReplyDraft(
-  dependencies: ReplyDependencies & Pick<Dependencies, 'pool' | 'settings'>,
+  dependencies: AssistantDependencies & Pick<Dependencies, 'pool' | 'settings'>,
   businessId: string,
   chatId: string,
 ): Promise<ReplyDraft> {

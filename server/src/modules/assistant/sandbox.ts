@@ -7,7 +7,7 @@ import { loadAssistantKnowledge } from './knowledge.ts';
 import { startMemberModelRequest } from './member-model-request.ts';
 import { composeReply } from './reply/compose-reply.ts';
 import { buildHistory } from './reply/history.ts';
-import { loadReplyContext, type ReplyDependencies } from './reply/reply-context.ts';
+import { loadReplyContext, type AssistantDependencies } from './reply/reply-context.ts';
 import type { ReplyContext, ReplyOutcome } from './reply/reply-types.ts';
 import type { SandboxReply, SandboxRequest } from './schemas.ts';
 
@@ -28,7 +28,7 @@ function previewOutcome(
 
 /** Runs the reply code of real chats on an unstored conversation. It sends and books nothing. */
 export async function createSandboxReply(
-  dependencies: ReplyDependencies & Pick<Dependencies, 'events' | 'pool' | 'settings'>,
+  dependencies: AssistantDependencies & Pick<Dependencies, 'events' | 'pool' | 'settings'>,
   businessId: string,
   { messages, state }: SandboxRequest,
 ): Promise<SandboxReply> {

@@ -1,5 +1,4 @@
 import { and, eq, sql } from 'drizzle-orm';
-import { z } from 'zod';
 import {
   BookingProviderError,
   type BookingProvider,
@@ -12,6 +11,10 @@ import { secrets } from '../../db/schema/channels.ts';
 import { integrations, type Integration } from '../../db/schema/integrations.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { normalizePhone } from '../../phone.ts';
+import {
+  decryptIntegrationCredentials,
+  type IntegrationCredentials,
+} from '../businesses/secrets.ts';
 import { isCurrentBookingIntegration } from '../calendar/booking-integration.ts';
 import { createBuiltInCalendar } from '../calendar/built-in-calendar.ts';
 import type { DeliveryDependencies } from '../delivery/deliver-messages.ts';
@@ -33,8 +36,6 @@ export interface BookingConnection {
   externalProvider: ExternalBookingProvider | null;
 }
 
-const credentialsSchema = z.object({ baseUrl: z.string(), apiKey: z.string() });
-
 const getConnectionQuery = definePreparedQuery((database) =>
   database
     .select({
@@ -53,7 +54,7 @@ const getConnectionQuery = definePreparedQuery((database) =>
 
 export function createExternalProvider(
   { easyAppointments }: Pick<Dependencies, 'easyAppointments'>,
-  credentials: z.infer<typeof credentialsSchema>,
+  credentials: IntegrationCredentials,
   timezone: string,
 ): ExternalBookingProvider {
   return easyAppointments.createProvider({
@@ -73,7 +74,7 @@ export async function findBookingConnection(
 
   const { integration, timezone, ciphertext } = row;
   const credentials =
-    ciphertext === null ? null : credentialsSchema.parse(JSON.parse(cipher.decrypt(ciphertext)));
+    ciphertext === null ? null : decryptIntegrationCredentials(cipher, ciphertext);
   const externalProvider =
     credentials && createExternalProvider(dependencies, credentials, timezone);
   const provider = externalProvider ?? createBuiltInCalendar(database, integration, timezone);

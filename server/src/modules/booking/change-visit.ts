@@ -164,6 +164,22 @@ export async function moveVisit(
   return changedVisit;
 }
 
+async function changeActiveVisitStatus(
+  dependencies: BookingDependencies,
+  { id }: Visit,
+  status: 'cancelled' | 'confirmed',
+  actor: VisitActor,
+): Promise<ChangedVisit> {
+  const changedVisit = await commitVisitChange(
+    dependencies,
+    (transaction, updatedAt) =>
+      updateVisit(transaction, and(eq(visits.id, id), isActiveVisit), { status, updatedAt }),
+    { change: status, actor },
+  );
+  if (!changedVisit) throw createVisitClosedError();
+  return changedVisit;
+}
+
 /** If the process stops after the provider's deletion, the next sync cancels the visit. */
 export async function cancelVisit(
   dependencies: BookingDependencies,
@@ -174,17 +190,7 @@ export async function cancelVisit(
   const connection = await getConnectionForChange(dependencies, visit);
 
   await callProvider(dependencies, connection, () => connection.provider.cancelAppointment(visit));
-  const changedVisit = await commitVisitChange(
-    dependencies,
-    (transaction, updatedAt) =>
-      updateVisit(transaction, and(eq(visits.id, visit.id), isActiveVisit), {
-        status: 'cancelled',
-        updatedAt,
-      }),
-    { change: 'cancelled', actor },
-  );
-  if (!changedVisit) throw createVisitClosedError();
-  return changedVisit;
+  return changeActiveVisitStatus(dependencies, visit, 'cancelled', actor);
 }
 
 export async function confirmVisit(
@@ -194,15 +200,5 @@ export async function confirmVisit(
   const visit = await getVisit(dependencies.database, businessId, visitId);
   if (visit.status === 'confirmed') return toUnchangedVisit(visit);
 
-  const changedVisit = await commitVisitChange(
-    dependencies,
-    (transaction, updatedAt) =>
-      updateVisit(transaction, and(eq(visits.id, visit.id), isActiveVisit), {
-        status: 'confirmed',
-        updatedAt,
-      }),
-    { change: 'confirmed', actor },
-  );
-  if (!changedVisit) throw createVisitClosedError();
-  return changedVisit;
+  return changeActiveVisitStatus(dependencies, visit, 'confirmed', actor);
 }

@@ -3,9 +3,9 @@ import type { Visit } from '../../db/schema/booking.ts';
 import type { Message } from '../../db/schema/messages.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getBusiness } from '../businesses/businesses.ts';
+import { isWindowOpen, listCustomerChats } from '../channels/customer-chats.ts';
 import { loadNoticeContext } from '../delivery/notice-context.ts';
 import { queueMessage } from '../delivery/queue-message.ts';
-import { isWindowOpen, listCustomerChats } from '../follow-ups/reachability.ts';
 import type { VisitChange } from '../notifications/notification.ts';
 import { describeVisitChange } from './describe-visit.ts';
 

@@ -1,6 +1,6 @@
-import { LRUCache } from 'lru-cache';
 import type { Visit } from '../../db/schema/booking.ts';
 import type { ReplyLanguage } from '../../i18n/languages.ts';
+import { formatInstant } from '../../zoned-time.ts';
 import type { VisitChange } from '../notifications/notification.ts';
 import { VISIT_TEXTS } from './visit-texts.ts';
 
@@ -11,24 +11,16 @@ export interface TextLocale {
   timezone: string;
 }
 
-const formatters = new LRUCache<string, Intl.DateTimeFormat, TextLocale>({
-  max: 200,
-  memoMethod: (_key, _staleValue, { context: { language, timezone } }) =>
-    new Intl.DateTimeFormat(language, {
-      timeZone: timezone,
-      weekday: 'long',
-      month: 'long',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: '2-digit',
-    }),
-});
-
 /** For example "Friday, January 15 at 3:30 PM". */
-export function formatVisitTime(startsAt: Date, locale: TextLocale): string {
-  return formatters
-    .memo(`${locale.language} ${locale.timezone}`, { context: locale })
-    .format(startsAt);
+export function formatVisitTime(startsAt: Date, { language, timezone }: TextLocale): string {
+  return formatInstant(startsAt, language, {
+    timeZone: timezone,
+    weekday: 'long',
+    month: 'long',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: '2-digit',
+  });
 }
 
 export function describeVisit(

@@ -11,6 +11,15 @@ export async function getBusiness(database: Database, businessId: string): Promi
   return business;
 }
 
+/** Other transactions that lock this business wait until `transaction` ends. */
+export async function lockBusiness(transaction: Database, businessId: string): Promise<void> {
+  await transaction
+    .select({ id: businesses.id })
+    .from(businesses)
+    .where(eq(businesses.id, businessId))
+    .for('no key update');
+}
+
 export async function updateBusiness(
   { database, events }: Pick<Dependencies, 'database' | 'events'>,
   businessId: string,

@@ -3,6 +3,7 @@ import type { ChannelAccount } from '../../adapters/messengers/channel-adapter.t
 import type { ChannelKind } from '../../adapters/messengers/messenger.ts';
 import { getOnlyRow, isConstraintViolation } from '../../db/queries.ts';
 import { ACTIVE_ACCOUNT_INDEX, channels, secrets, type Channel } from '../../db/schema/channels.ts';
+import { insertSecret } from '../businesses/secrets.ts';
 import { applyChannelState, getNextCheckTime, type StateDependencies } from './channel-state.ts';
 import { findActiveChannelByAccount, type ActiveChannel } from './connections.ts';
 import { disconnectChannel, type DisconnectDependencies } from './disconnect-channel.ts';
@@ -42,18 +43,9 @@ async function saveChannel(
   const adapter = messengers[owner.kind];
   try {
     const channel = await database.transaction(async (transaction) => {
-      const secret = getOnlyRow(
-        await transaction
-          .insert(secrets)
-          .values({
-            businessId: owner.businessId,
-            ciphertext: cipher.encrypt(JSON.stringify(credentials)),
-          })
-          .returning(),
-      );
       const changes = {
         ...account,
-        secretId: secret.id,
+        secretId: await insertSecret(transaction, cipher, owner.businessId, credentials),
         status: 'connecting',
         lastError: null,
         lastErrorAt: null,

@@ -1,19 +1,17 @@
 import { addMinutes } from 'date-fns';
 import { and, eq, exists, gt, inArray, isNull, lte, ne, or, sql } from 'drizzle-orm';
-import { z } from 'zod';
 import { CrmError } from '../../adapters/crm/crm-provider.ts';
 import type { Database } from '../../db/database.ts';
 import { secrets } from '../../db/schema/channels.ts';
 import { crmContactSyncs } from '../../db/schema/crm.ts';
 import { integrations, type Integration } from '../../db/schema/integrations.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { decryptIntegrationCredentials } from '../businesses/secrets.ts';
 import { syncCustomers, type CustomerSyncDependencies } from './sync-customers.ts';
 
 export const RETRY_DELAY_MINUTES = 2;
 const LEASE_DURATION_MINUTES = 10;
 const MAX_INTEGRATIONS_PER_RUN = 10;
-
-const credentialsSchema = z.object({ baseUrl: z.string(), apiKey: z.string() });
 
 type SyncDependencies = CustomerSyncDependencies & Pick<Dependencies, 'cipher' | 'events'>;
 
@@ -83,7 +81,7 @@ async function syncIntegration(
   const { cipher, clock, logger } = dependencies;
   const { id: integrationId, secretId, ciphertext } = integration;
   try {
-    const credentials = credentialsSchema.parse(JSON.parse(cipher.decrypt(ciphertext)));
+    const credentials = decryptIntegrationCredentials(cipher, ciphertext);
     await syncCustomers(dependencies, { integrationId, secretId, credentials });
     await recordOutcome(dependencies, integration, {
       status: 'connected',

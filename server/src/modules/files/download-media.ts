@@ -63,7 +63,7 @@ async function storeMedia(
 }
 
 /** The platform refused the download, or storeFile refused the size or type. */
-function isRefusal(error: unknown): boolean {
+function isPermanentFailure(error: unknown): boolean {
   return (
     error instanceof ApiError || (error instanceof MessengerError && error.kind === 'rejected')
   );
@@ -114,12 +114,12 @@ export const downloadMediaJob = defineJob({
       const file = await storeMedia(dependencies, activeChannel, media, source.kind);
       await finishDownload(dependencies, messageId, { mediaStatus: null, fileId: file.id });
     } catch (error) {
-      if (!isLastAttempt && !isRefusal(error)) throw error;
+      if (!isLastAttempt && !isPermanentFailure(error)) throw error;
       dependencies.logger.warn({ err: error, messageId }, 'media download failed');
       await finishDownload(
         dependencies,
         messageId,
-        isRefusal(error) ? { mediaStatus: 'refused' } : failure,
+        isPermanentFailure(error) ? { mediaStatus: 'refused' } : failure,
       );
     }
   },

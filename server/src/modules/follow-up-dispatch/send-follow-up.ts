@@ -1,15 +1,17 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
-import { chats } from '../../db/schema/chats.ts';
 import {
   followUpJobs,
   type FollowUpJob,
   type FollowUpTemplate,
 } from '../../db/schema/follow-ups.ts';
 import type { Message } from '../../db/schema/messages.ts';
+import { isWindowOpen, listCustomerChats, type CustomerChat } from '../channels/customer-chats.ts';
 import type { TemplateDependencies } from '../channels/templates.ts';
+import { lockChat } from '../delivery/chat-state.ts';
 import type { DeliveryDependencies } from '../delivery/deliver-messages.ts';
 import { announceQueuedMessage, queueMessage } from '../delivery/queue-message.ts';
+import { getBusinessProfile } from '../follow-ups/business-profile.ts';
 import { listEnabledRules, type EnabledRule } from '../follow-ups/enabled-rules.ts';
 import { isScheduled, type JobValues } from '../follow-ups/job-rows.ts';
 import {
@@ -20,13 +22,9 @@ import {
 import {
   findSendTarget,
   getUnreachableReason,
-  isWindowOpen,
-  listCustomerChats,
   selectTexts,
-  type CustomerChat,
   type SendTarget,
 } from '../follow-ups/reachability.ts';
-import { getBusinessProfile } from '../follow-ups/settings.ts';
 import {
   getVariableValues,
   renderTemplate,
@@ -84,11 +82,7 @@ async function queueFollowUp(
   const queuedMessage = await dependencies.database.transaction(async (transaction) => {
     // An inbound message locks the chat and then the job, and a visit change does the reverse.
     // Locking the chat first and never waiting for the job avoids a deadlock with either.
-    await transaction
-      .select({ id: chats.id })
-      .from(chats)
-      .where(eq(chats.id, content.chatId))
-      .for('no key update');
+    await lockChat(transaction, content.chatId);
     const [lockedJob] = await transaction
       .select({ id: followUpJobs.id })
       .from(followUpJobs)

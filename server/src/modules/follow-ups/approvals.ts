@@ -4,6 +4,7 @@ import type { Database } from '../../db/database.ts';
 import { channels } from '../../db/schema/channels.ts';
 import type { RuleText } from '../../db/schema/follow-ups.ts';
 import { createChannelTemplate, listChannelTemplates } from '../channels/templates.ts';
+import { getBusinessProfile, type BusinessProfile } from './business-profile.ts';
 import { createDanglingVariableError, createNoTemplateChannelError } from './errors.ts';
 import {
   findDanglingVariable,
@@ -18,7 +19,6 @@ import {
 import { publishFollowUpChange } from './reschedule.ts';
 import { getRule } from './rules.ts';
 import type { Approval, RuleView } from './schemas.ts';
-import { getBusinessProfile, type BusinessProfile } from './settings.ts';
 import { getVariableValues } from './template-text.ts';
 
 /** The platform's reviewers see the text with these values. */

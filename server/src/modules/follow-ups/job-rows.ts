@@ -1,9 +1,7 @@
 import { and, sql, type SQL } from 'drizzle-orm';
+import { splitIntoBatches } from '../../batches.ts';
 import type { Database } from '../../db/database.ts';
 import { followUpJobs, type FollowUpReason } from '../../db/schema/follow-ups.ts';
-
-// Keeps a statement below PostgreSQL's limit of 65,535 parameters.
-const MAX_BATCH_SIZE = 1000;
 
 export type JobValues = typeof followUpJobs.$inferInsert;
 
@@ -22,10 +20,10 @@ export const PLANNED_COLUMNS = {
 
 /** Inserts the jobs that have no `id`, and updates the plan of the others. */
 export async function saveJobs(database: Database, jobs: JobValues[]): Promise<void> {
-  for (let offset = 0; offset < jobs.length; offset += MAX_BATCH_SIZE) {
+  for (const batch of splitIntoBatches(jobs)) {
     await database
       .insert(followUpJobs)
-      .values(jobs.slice(offset, offset + MAX_BATCH_SIZE))
+      .values(batch)
       .onConflictDoUpdate({ target: followUpJobs.id, set: PLANNED_COLUMNS });
   }
 }

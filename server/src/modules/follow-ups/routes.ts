@@ -1,6 +1,7 @@
 import { defineRoute, type Route } from '../../http/route.ts';
 import { createPageSchema, idParamsSchema, toSinglePage } from '../../http/schemas.ts';
 import { getApproval, requestApproval } from './approvals.ts';
+import { getFollowUpOptions } from './editor-options.ts';
 import { listJobs } from './job-views.ts';
 import { createRule, deleteRule, listRules, updateRule } from './rules.ts';
 import {
@@ -13,7 +14,7 @@ import {
   ruleSchema,
   updateRuleRequestSchema,
 } from './schemas.ts';
-import { getFollowUpOptions, getQuietHours, setQuietHours } from './settings.ts';
+import { getQuietHours, setQuietHours } from './settings.ts';
 
 export const routes: Route[] = [
   defineRoute({

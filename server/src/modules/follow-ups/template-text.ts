@@ -1,8 +1,8 @@
-import { LRUCache } from 'lru-cache';
 import type { Visit } from '../../db/schema/booking.ts';
 import type { Business } from '../../db/schema/businesses.ts';
 import type { FollowUpTrigger } from '../../db/schema/follow-ups.ts';
 import type { ReplyLanguage } from '../../i18n/languages.ts';
+import { formatInstant } from '../../zoned-time.ts';
 
 export const VARIABLES = ['customer', 'date', 'time', 'service', 'specialist', 'business'] as const;
 
@@ -26,12 +26,8 @@ const UNKNOWN_NAME_TEXT = '👋';
 
 const PLACEHOLDER_PATTERN = /\{+([^{}]*)\}+/g;
 
-const DATE_FORMATS = {
-  date: { weekday: 'long', month: 'long', day: 'numeric' },
-  time: { hour: 'numeric', minute: '2-digit' },
-} as const;
-
-const formatters = new LRUCache<string, Intl.DateTimeFormat>({ max: 200 });
+const DATE_FORMAT = { weekday: 'long', month: 'long', day: 'numeric' } as const;
+const TIME_FORMAT = { hour: 'numeric', minute: '2-digit' } as const;
 
 export function isVariable(name: string): name is Variable {
   return VARIABLES.some((variable) => variable === name);
@@ -59,19 +55,6 @@ export function renderTemplate(template: string, values: VariableValues): string
   return replacePlaceholders(template, (name) => (isVariable(name) ? values[name] : ''));
 }
 
-function formatInstant(
-  instant: Date,
-  format: keyof typeof DATE_FORMATS,
-  language: ReplyLanguage,
-  timeZone: string,
-): string {
-  const key = `${format} ${language} ${timeZone}`;
-  const formatter =
-    formatters.get(key) ?? new Intl.DateTimeFormat(language, { ...DATE_FORMATS[format], timeZone });
-  formatters.set(key, formatter);
-  return formatter.format(instant);
-}
-
 /** Returns the first name, or the whole name if it starts with an abbreviation such as "Dr.". */
 function getGreetingName(name: string): string {
   // A customer whose name is unknown is stored under a phone number or an id.
@@ -83,12 +66,13 @@ export function getVariableValues(
   { business, customerName, visit }: TemplateSubject,
   language: ReplyLanguage,
 ): VariableValues {
+  const timeZone = business.timezone;
   return {
     customer: getGreetingName(customerName),
     business: business.name,
     service: visit?.serviceName ?? '',
     specialist: visit?.specialistName ?? '',
-    date: visit ? formatInstant(visit.startsAt, 'date', language, business.timezone) : '',
-    time: visit ? formatInstant(visit.startsAt, 'time', language, business.timezone) : '',
+    date: visit ? formatInstant(visit.startsAt, language, { ...DATE_FORMAT, timeZone }) : '',
+    time: visit ? formatInstant(visit.startsAt, language, { ...TIME_FORMAT, timeZone }) : '',
   };
 }

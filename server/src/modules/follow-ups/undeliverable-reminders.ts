@@ -5,11 +5,12 @@ import { customers } from '../../db/schema/customers.ts';
 import { followUpJobs } from '../../db/schema/follow-ups.ts';
 import { messages } from '../../db/schema/messages.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { listCustomerChats } from '../channels/customer-chats.ts';
+import { getBusinessProfile } from './business-profile.ts';
 import { listEnabledRules } from './enabled-rules.ts';
 import { reportedState } from './job-views.ts';
 import { listStoredTemplates } from './platform-templates.ts';
-import { findSendTarget, listCustomerChats, selectTexts } from './reachability.ts';
-import { getBusinessProfile } from './settings.ts';
+import { findSendTarget, selectTexts } from './reachability.ts';
 
 const getRemindersQuery = definePreparedQuery((database) =>
   database

@@ -7,7 +7,6 @@ import { CrmError } from '../../adapters/crm/crm-provider.ts';
 import type { Database } from '../../db/database.ts';
 import { getOnlyRow } from '../../db/queries.ts';
 import { bookingClients, services, specialists, visits } from '../../db/schema/booking.ts';
-import { businesses } from '../../db/schema/businesses.ts';
 import { secrets } from '../../db/schema/channels.ts';
 import { customers } from '../../db/schema/customers.ts';
 import {
@@ -18,17 +17,14 @@ import {
 import type { Dependencies } from '../../dependencies.ts';
 import { createExternalProvider } from '../booking/booking-connection.ts';
 import { listTimezones, saveCatalog } from '../booking/sync/sync-catalog.ts';
-import { getBusiness } from '../businesses/businesses.ts';
+import { getBusiness, lockBusiness } from '../businesses/businesses.ts';
+import { insertSecret, type IntegrationCredentials } from '../businesses/secrets.ts';
 import { enqueueFullCrmSync } from '../crm/enqueue-crm-sync.ts';
 import { isSameSite, normalizeBaseUrl } from './base-url.ts';
 import { publishConnectionChange, rescheduleReminders } from './connection-change.ts';
 import { createConnectionFailedError, createOtherProviderConnectedError } from './errors.ts';
 import { toIntegrationView } from './integration-views.ts';
-import type {
-  ConnectIntegrationRequest,
-  IntegrationCredentials,
-  IntegrationView,
-} from './schemas.ts';
+import type { ConnectIntegrationRequest, IntegrationView } from './schemas.ts';
 
 type ConnectDependencies = Pick<
   Dependencies,
@@ -98,21 +94,6 @@ async function clearExternalIds(
     .where(eq(specialists.integrationId, id));
 }
 
-async function insertSecret(
-  { cipher }: ConnectDependencies,
-  transaction: Database,
-  businessId: string,
-  credentials: IntegrationCredentials,
-): Promise<string> {
-  const ciphertext = cipher.encrypt(JSON.stringify(credentials));
-  return getOnlyRow(
-    await transaction
-      .insert(secrets)
-      .values({ businessId, ciphertext })
-      .returning({ id: secrets.id }),
-  ).id;
-}
-
 async function saveConnection(
   dependencies: ConnectDependencies,
   transaction: Database,
@@ -122,11 +103,7 @@ async function saveConnection(
   const now = dependencies.clock.now();
   const kind = provider === 'espocrm' ? 'crm' : 'booking';
   // The row lock serializes the connects of one business.
-  await transaction
-    .select({ id: businesses.id })
-    .from(businesses)
-    .where(eq(businesses.id, businessId))
-    .for('no key update');
+  await lockBusiness(transaction, businessId);
   const existingRows = await transaction
     .select()
     .from(integrations)
@@ -151,7 +128,8 @@ async function saveConnection(
     lastError: null,
     baseUrl: credentials?.baseUrl,
     secretId:
-      credentials && (await insertSecret(dependencies, transaction, businessId, credentials)),
+      credentials &&
+      (await insertSecret(transaction, dependencies.cipher, businessId, credentials)),
     timezones: catalog && listTimezones(catalog),
     nextSyncAt: catalog ? now : null,
   };

@@ -41,5 +41,4 @@ export const connectIntegrationRequestSchema = z
   .meta({ id: 'ConnectIntegrationRequest' });
 
 export type IntegrationView = z.infer<typeof integrationSchema>;
-export type IntegrationCredentials = z.infer<typeof integrationCredentialsSchema>;
 export type ConnectIntegrationRequest = z.infer<typeof connectIntegrationRequestSchema>;

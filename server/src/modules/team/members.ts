@@ -1,10 +1,11 @@
 import { and, eq } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
-import { sessions, users, type Role } from '../../db/schema/auth.ts';
-import { businesses } from '../../db/schema/businesses.ts';
+import { users, type Role } from '../../db/schema/auth.ts';
 import { invitations } from '../../db/schema/invitations.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
+import { deleteSessions, publishEndedSessions } from '../auth/sessions.ts';
+import { lockBusiness } from '../businesses/businesses.ts';
 import { createLastOwnerError } from './errors.ts';
 import type { Member } from './schemas.ts';
 
@@ -26,11 +27,7 @@ async function getMemberForUpdate(
   businessId: string,
   userId: string,
 ): Promise<Member> {
-  await transaction
-    .select({ id: businesses.id })
-    .from(businesses)
-    .where(eq(businesses.id, businessId))
-    .for('no key update');
+  await lockBusiness(transaction, businessId);
   const [member] = await transaction
     .select(MEMBER_COLUMNS)
     .from(users)
@@ -79,17 +76,14 @@ export async function removeMember(
   businessId: string,
   userId: string,
 ): Promise<void> {
-  const endedSessions = await database.transaction(async (transaction) => {
+  const endedSessionIds = await database.transaction(async (transaction) => {
     const member = await getMemberForUpdate(transaction, businessId, userId);
     if (member.role === 'owner') await prepareOwnerRemoval(transaction, businessId, clock.now());
     // The cascade would delete these too, but closing their sockets requires their ids.
-    const deletedSessions = await transaction
-      .delete(sessions)
-      .where(eq(sessions.userId, userId))
-      .returning({ id: sessions.id });
+    const sessionIds = await deleteSessions(transaction, { businessId, userId });
     await transaction.delete(users).where(eq(users.id, userId));
-    return deletedSessions;
+    return sessionIds;
   });
-  for (const { id } of endedSessions) events.publish({ type: 'session.ended', businessId, id });
+  publishEndedSessions({ events }, businessId, endedSessionIds);
   events.publish({ type: 'resource.changed', businessId, resource: 'team' });
 }

@@ -2,15 +2,12 @@ import type { BookingOffer } from '../../../db/schema/messages.ts';
 import type { Dependencies } from '../../../dependencies.ts';
 import { loadBookingContext } from '../../booking/ai/booking-context.ts';
 import type { BookingContext } from '../../booking/ai/booking-types.ts';
+import type { BookingReadDependencies } from '../../booking/booking-connection.ts';
 import { resolveReplyLanguage } from '../language/reply-language.ts';
 import { loadStaffTexts } from './history.ts';
 import type { ReplyContext, ReplyRequest } from './reply-types.ts';
 
-export type ReplyDependencies = Pick<
-  Dependencies,
-  'clock' | 'database' | 'languageModel' | 'logger'
-> &
-  Parameters<typeof loadBookingContext>[0];
+export type AssistantDependencies = BookingReadDependencies & Pick<Dependencies, 'languageModel'>;
 
 /** Builds a context that needs no database. */
 export function buildReplyContext(
@@ -35,7 +32,7 @@ export function buildReplyContext(
 
 /** sandboxOffer takes the place of the open offer that a stored chat would supply. */
 export async function loadReplyContext(
-  dependencies: ReplyDependencies,
+  dependencies: AssistantDependencies,
   request: ReplyRequest,
   sandboxOffer?: BookingOffer,
 ): Promise<ReplyContext> {

@@ -53,7 +53,7 @@ export function buildUserPrompt(context: ReplyContext): string {
   return [
     formatDataSection('customer', { name: customer.name, hasPhone: customer.phone !== null }),
     formatDataSection('now', describeTime(now, knowledge.business.timezone)),
-    ...(booking ? [`<booking>\n${describeBookingContext(booking)}\n</booking>`] : []),
+    ...(booking ? [formatDataSection('booking', describeBookingContext(booking))] : []),
     // A small model attends most to the end of the prompt, so the question and the task come last.
     formatDataSection('conversation', conversation),
     formatDataSection('reply_language', language),

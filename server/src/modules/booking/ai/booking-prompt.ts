@@ -30,8 +30,7 @@ function describeStart(startsAt: Date, timezone: string): object {
   };
 }
 
-/** Returns JSON in which `<` is escaped, so that no name can close the prompt's section. */
-export function describeBookingContext(context: BookingContext): string {
+export function describeBookingContext(context: BookingContext): object {
   const { business, services, specialists, upcomingVisits, offer } = context;
   const today = toLocalDate(context.now, business.timezone);
   const slots = listPromptSlots(context).map(({ service, specialist, startsAt }, index) => ({
@@ -42,7 +41,7 @@ export function describeBookingContext(context: BookingContext): string {
   }));
   const offeredSlotCount = offer?.slots.length ?? 0;
 
-  const description = {
+  return {
     currency: business.currency,
     services: services.map(({ name, durationMinutes, price }, index) => ({
       id: formatShortId('service', index),
@@ -72,5 +71,4 @@ export function describeBookingContext(context: BookingContext): string {
       describeDate(addDaysToDate(today, dayOffset)),
     ),
   };
-  return JSON.stringify(description).replaceAll('<', '\\u003c');
 }

@@ -1,11 +1,11 @@
 import { and, eq, isNotNull, isNull, not, sql } from 'drizzle-orm';
 import type { ExternalClient } from '../../../adapters/booking/booking-provider.ts';
+import { splitIntoBatches } from '../../../batches.ts';
 import type { Database } from '../../../db/database.ts';
 import { bookingClients, type BookingClient } from '../../../db/schema/booking.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import type { Integration } from '../../../db/schema/integrations.ts';
 import { enqueueCrmSync } from '../../crm/enqueue-crm-sync.ts';
-import { splitIntoBatches } from './batches.ts';
 
 /** Keyed by the provider's client id. */
 export async function loadBookingClients(

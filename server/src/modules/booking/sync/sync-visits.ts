@@ -4,13 +4,13 @@ import type {
   ExternalAppointment,
   ExternalBookingProvider,
 } from '../../../adapters/booking/booking-provider.ts';
+import { splitIntoBatches } from '../../../batches.ts';
 import type { Database } from '../../../db/database.ts';
 import { visits, type Visit } from '../../../db/schema/booking.ts';
 import type { Integration } from '../../../db/schema/integrations.ts';
 import type { BookingDependencies } from '../booking-connection.ts';
 import { commitVisitChange } from '../commit-visit-change.ts';
 import { hasActiveStatus, updateVisit } from '../visit-rows.ts';
-import { splitIntoBatches } from './batches.ts';
 import { getVisitChanges, toAppointmentFields, type SyncReferences } from './visit-changes.ts';
 
 interface VisitSnapshot {
