@@ -1,2 +1,2 @@
 DROP INDEX "messages_search_index";--> statement-breakpoint
-CREATE INDEX "messages_search_index" ON "messages" USING gin (get_search_keys("business_id", "search_text")) WITH (gin_pending_list_limit=512) WHERE "messages"."status" <> 'pending';
+CREATE INDEX "messages_search_index" ON "messages" USING gin (get_search_keys("business_id", "search_text")) WHERE "messages"."status" <> 'pending';

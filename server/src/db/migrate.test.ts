@@ -6,6 +6,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { expect, it, onTestFinished } from 'vitest';
+import { z } from 'zod';
 import {
   createDatabaseIfMissing,
   dropDatabase,
@@ -16,6 +17,8 @@ import { findSession } from '../modules/auth/sessions.ts';
 import { migrateDatabase, MIGRATIONS_DIRECTORY } from './migrate.ts';
 
 const FIRST_RELEASE_MIGRATION_COUNT = 3;
+
+const journalSchema = z.object({ entries: z.array(z.unknown()) });
 
 async function createEmptyDatabase(): Promise<string> {
   const databaseUrl = replaceDatabaseName(
@@ -38,7 +41,7 @@ async function createFirstReleaseDatabase(): Promise<{ databaseUrl: string; clie
   onTestFinished(() => rm(migrationsFolder, { recursive: true }));
   await cp(MIGRATIONS_DIRECTORY, migrationsFolder, { recursive: true });
   const journalPath = path.join(migrationsFolder, 'meta/_journal.json');
-  const { entries } = JSON.parse(await readFile(journalPath, 'utf8')) as { entries: unknown[] };
+  const { entries } = journalSchema.parse(JSON.parse(await readFile(journalPath, 'utf8')));
   await writeFile(
     journalPath,
     JSON.stringify({ entries: entries.slice(0, FIRST_RELEASE_MIGRATION_COUNT) }),

@@ -144,11 +144,7 @@ export const messages = pgTable(
     index('messages_staff_user_index')
       .on(table.staffUserId)
       .where(sql`${table.staffUserId} is not null`),
-    // Every search reads the whole pending list, and one insert has to merge it.
-    index('messages_search_index')
-      .using('gin', getSearchKeys(table))
-      .with({ gin_pending_list_limit: 512 })
-      .where(isSearchable(table)),
+    index('messages_search_index').using('gin', getSearchKeys(table)).where(isSearchable(table)),
   ],
 );
 

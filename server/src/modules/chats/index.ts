@@ -1,8 +1,8 @@
 import type { Module } from '../module.ts';
-import { expirePausesTask, remindOfHandoffsTask } from './periodic-tasks.ts';
+import { expirePausesTask, mergeSearchKeysTask, remindOfHandoffsTask } from './periodic-tasks.ts';
 import { routes } from './routes.ts';
 
 export const chatsModule: Module = {
   routes,
-  periodicTasks: [expirePausesTask, remindOfHandoffsTask],
+  periodicTasks: [expirePausesTask, mergeSearchKeysTask, remindOfHandoffsTask],
 };

@@ -1,5 +1,5 @@
 import { subMinutes } from 'date-fns';
-import { and, eq, isNull, lt, lte, or } from 'drizzle-orm';
+import { and, eq, isNull, lt, lte, or, sql } from 'drizzle-orm';
 import { chats } from '../../db/schema/chats.ts';
 import type { PeriodicTask } from '../../jobs/periodic-task.ts';
 import { notifyMembers } from '../notifications/notify-members.ts';
@@ -17,6 +17,18 @@ export const expirePausesTask: PeriodicTask = {
       .where(lte(chats.aiPausedUntil, clock.now()))
       .returning({ id: chats.id, businessId: chats.businessId });
     for (const chat of resumedChats) events.publish({ type: 'chat.updated', ...chat });
+  },
+};
+
+/**
+ * New search keys wait in the index's pending list, which every search reads in full. Without this
+ * task, the webhook whose message fills the list would have to merge it.
+ */
+export const mergeSearchKeysTask: PeriodicTask = {
+  name: 'merge-search-keys',
+  intervalMs: 2000,
+  async run({ database }) {
+    await database.execute(sql`select gin_clean_pending_list('messages_search_index')`);
   },
 };
 

@@ -1,5 +1,5 @@
 import { subDays } from 'date-fns';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { describe, expect } from 'vitest';
 import { insertCustomerMessage, listAllIds } from '../../../test/chat-list.ts';
 import { createChat, type TestChat } from '../../../test/chats.ts';
@@ -7,6 +7,7 @@ import { it } from '../../../test/fixtures.ts';
 import { TEST_START_TIME, type TestServer } from '../../../test/test-server.ts';
 import { chats } from '../../db/schema/chats.ts';
 import { messages } from '../../db/schema/messages.ts';
+import { mergeSearchKeysTask } from './periodic-tasks.ts';
 import { MAX_SCAN_BATCH_COUNT, SCAN_BATCH_SIZE } from './search-chats.ts';
 
 const OLD_CHAT = { lastMessageAt: subDays(TEST_START_TIME, 400) };
@@ -239,6 +240,17 @@ describe('chat search', () => {
 
     expect(ids).toHaveLength(SCAN_BATCH_SIZE + 1);
     expect(new Set(ids).size).toBe(ids.length);
+  });
+
+  it('leaves no search keys in the pending list after the merge task', async ({ server, chat }) => {
+    await insertCustomerMessage(server, chat, 'I left my umbrella');
+
+    await server.runPeriodicTasks([mergeSearchKeysTask]);
+
+    const { rows } = await server.database.execute(
+      sql`select gin_clean_pending_list('messages_search_index')::integer as page_count`,
+    );
+    expect(rows).toEqual([{ page_count: 0 }]);
   });
 
   it('lists every chat for a blank search', async ({ owner, chat }) => {
