@@ -43,6 +43,14 @@ export const isAwaitingLease = and(
   or(isNull(chats.leaseUntil), lt(chats.leaseUntil, sql`now()`)),
 );
 
+/**
+ * Makes `condition` a filter on the chat that is found by its id. The planner otherwise prefers
+ * chats_reply_deadline_index, which is empty in its statistics but long during a burst.
+ */
+export function excludeFromIndexScan(condition: SQL | undefined): SQL {
+  return sql`(${condition}) is true`;
+}
+
 const getClaimQuery = definePreparedQuery((database) =>
   database
     .update(chats)
@@ -52,15 +60,16 @@ const getClaimQuery = definePreparedQuery((database) =>
       nextReplyDeadline: null,
     })
     .from(customers)
-    .innerJoin(channels, eq(channels.businessId, customers.businessId))
-    .innerJoin(businesses, eq(businesses.id, customers.businessId))
-    .innerJoin(assistantConfigs, eq(assistantConfigs.businessId, customers.businessId))
+    // A join condition cannot name the updated table, so it is in the WHERE clause.
+    .innerJoin(channels, sql`true`)
+    .innerJoin(businesses, eq(businesses.id, channels.businessId))
+    .innerJoin(assistantConfigs, eq(assistantConfigs.businessId, channels.businessId))
     .where(
       and(
         eq(chats.id, sql.placeholder('chatId')),
         eq(customers.id, chats.customerId),
         eq(channels.id, chats.channelId),
-        isAwaitingLease,
+        excludeFromIndexScan(isAwaitingLease),
       ),
     )
     .returning({

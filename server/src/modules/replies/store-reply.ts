@@ -12,7 +12,7 @@ import {
   recipientColumns,
   type ClaimedMessage,
 } from '../delivery/send-state.ts';
-import { isLeaseHeld, type Lease } from './lease.ts';
+import { excludeFromIndexScan, isLeaseHeld, type Lease } from './lease.ts';
 
 export interface Reply {
   text: string;
@@ -47,7 +47,7 @@ function isDraftValid(
     .where(and(eq(assistantConfigs.businessId, chats.businessId), assistantConfigs.isEnabled));
   return and(
     isLeaseHeld(chatId, token),
-    gt(chats.replyDeadline, sql`now()`),
+    excludeFromIndexScan(gt(chats.replyDeadline, sql`now()`)),
     not(chats.isHidden),
     exists(enabledAssistant),
   );
@@ -86,7 +86,6 @@ const getStoreReplyQuery = definePreparedQuery((database) => {
   const reply = database.$with('reply', {
     id: messages.id,
     chatId: messages.chatId,
-    businessId: messages.businessId,
     sendAttemptCount: messages.sendAttemptCount,
     replyDurationMs: messages.replyDurationMs,
   }).as(sql`
@@ -97,7 +96,7 @@ const getStoreReplyQuery = definePreparedQuery((database) => {
       case when is_claimed then now() end, is_claimed::integer, reply_deadline,
       ${placeholder('replyDeadlineMs')} - extract(epoch from reply_deadline - now()) * 1000
     from ${lockedChat}
-    returning id, chat_id, business_id, send_attempt_count, reply_duration_ms`);
+    returning id, chat_id, send_attempt_count, reply_duration_ms`);
   const noReplyRules = database
     .select({ id: followUpRules.id })
     .from(followUpRules)
@@ -115,7 +114,7 @@ const getStoreReplyQuery = definePreparedQuery((database) => {
       lastMessageAt: sql`${placeholder('now')}`,
     })
     .from(reply)
-    .innerJoin(channels, eq(channels.businessId, reply.businessId))
+    .innerJoin(channels, sql`true`)
     .leftJoin(secrets, eq(secrets.id, channels.secretId))
     .where(and(eq(chats.id, reply.chatId), eq(channels.id, chats.channelId)))
     .returning({
