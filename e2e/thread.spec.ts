@@ -86,6 +86,15 @@ test('Acceptance check 6: delete works on a supporting channel', async ({ page, 
   expect((await getReceivedMessages(customer)).at(-1)).toMatchObject({ isDeleted: true });
 });
 
+test('the menu of a message quotes its text', async ({ page, openApp }) => {
+  const { account, chat } = await createAnsweredChat();
+  await openApp(account, `/chats/${chat.id}`);
+
+  await longPress(getMessage(page, 'Hello there'));
+
+  await expect(page.getByText('“Hello there”')).toBeInViewport();
+});
+
 test('a message stays, with a toast, when the platform refuses to delete it', async ({
   page,
   openApp,
@@ -115,40 +124,49 @@ test('Acceptance check 8: oversized files are refused', async ({ page, openApp, 
   expect(requestUrls.filter(matchServerPath('/files'))).toEqual([]);
 });
 
-test('messages composed offline survive a restart and are delivered once, in order', async ({
-  page,
-  openApp,
-  t,
-}) => {
-  const { account, chat, customer } = await createAnsweredChat();
-  await openApp(account, `/chats/${chat.id}`);
-  await expect(getMessage(page, 'Hello there')).toBeVisible();
-  await page.waitForFunction(
-    "localStorage.getItem('foyer.queryCache')?.includes('previousCursor')",
-  );
-  await setOffline(page, true);
-  await sendText(page, t, 'First');
-  await attachFile(page, t, { ...SAMPLE_PDF, name: 'Уход.pdf' });
-  await expect(page.getByRole('button', { name: 'Remove attachment' })).toBeVisible();
-  await sendText(page, t, 'Second');
-  await sendText(page, t, 'Third');
+test.describe('after messages are composed offline and the app restarts', () => {
+  let customer: SimulatedCustomer;
 
-  // A browser downloads the app's code at each start, so only the server stays unreachable.
-  await page.route(`${SERVER_URL}/**`, (route) => route.abort('internetdisconnected'));
-  await setOffline(page, false);
-  await page.reload();
-  await expect(getMessage(page, 'Hello there')).toBeVisible();
-  await expect(page.getByTestId('outbox-row')).toHaveCount(3);
-  await page.unroute(`${SERVER_URL}/**`);
+  test.beforeEach(async ({ page, openApp, t }) => {
+    const answeredChat = await createAnsweredChat();
+    customer = answeredChat.customer;
+    await openApp(answeredChat.account, `/chats/${answeredChat.chat.id}`);
+    await expect(getMessage(page, 'Hello there')).toBeVisible();
+    await page.waitForFunction(
+      "localStorage.getItem('foyer.queryCache')?.includes('previousCursor')",
+    );
+    await setOffline(page, true);
+    await sendText(page, t, 'First');
+    await attachFile(page, t, { ...SAMPLE_PDF, name: 'Уход.pdf' });
+    await expect(page.getByRole('button', { name: 'Remove attachment' })).toBeVisible();
+    await sendText(page, t, 'Second');
+    await sendText(page, t, 'Third');
 
-  await expect(page.getByTestId('outbox-row')).toHaveCount(0);
-  await expect
-    .poll(async () => (await getReceivedMessages(customer)).slice(1))
-    .toMatchObject([
-      { text: 'First' },
-      { text: 'Second', file: { name: 'Уход.pdf' } },
-      { text: 'Third' },
-    ]);
+    // A browser downloads the app's code at each start, so only the server stays unreachable.
+    await page.route(`${SERVER_URL}/**`, (route) => route.abort('internetdisconnected'));
+    await setOffline(page, false);
+    await page.reload();
+  });
+
+  test('the thread shows them after its stored messages', async ({ page }) => {
+    await expect(getMessage(page, 'Hello there')).toBeVisible();
+    await expect(page.getByTestId('outbox-row')).toHaveCount(3);
+  });
+
+  test('they are delivered once, in order', async ({ page }) => {
+    await expect(page.getByTestId('outbox-row')).toHaveCount(3);
+
+    await page.unroute(`${SERVER_URL}/**`);
+
+    await expect(page.getByTestId('outbox-row')).toHaveCount(0);
+    await expect
+      .poll(async () => (await getReceivedMessages(customer)).slice(1))
+      .toMatchObject([
+        { text: 'First' },
+        { text: 'Second', file: { name: 'Уход.pdf' } },
+        { text: 'Third' },
+      ]);
+  });
 });
 
 test('a failed message is sent by its retry button', async ({ page, openApp, t }) => {
@@ -214,9 +232,10 @@ test.describe('a thread of several pages', () => {
   let customer: SimulatedCustomer;
 
   test.beforeEach(async ({ page, openApp }) => {
-    const { account, chat, ...rest } = await createAnsweredChat();
+    const answeredChat = await createAnsweredChat();
+    const { account, chat } = answeredChat;
     const request = { client: account.client, path: { id: chat.id } };
-    customer = rest.customer;
+    customer = answeredChat.customer;
     await updateChat({ ...request, body: { aiPausedUntil: INDEFINITE_PAUSE_END } });
     for (let number = 1; number <= MESSAGE_COUNT; number++) {
       await sendMessage({ ...request, body: { body: `Note ${number}` } });

@@ -1,14 +1,17 @@
 import type { Page } from '@playwright/test';
 
-import { listMessages } from '../../src/api/generated';
+import { listMessages, updateChat } from '../../src/api/generated';
 import {
   captureScreen,
   defineScene,
   expect,
   failRequests,
   getChatByName,
+  getPlatformMessages,
   matchServerPath,
+  sendCustomerMessage,
   setOffline,
+  setSimulatorControl,
   signInAs,
   stallRequests,
   test,
@@ -97,9 +100,11 @@ test('thread/composer', async ({ page, openApp, t }) => {
   await stallRequests(page, '/files');
   await sendText(page, t, 'These are our warm shades');
   await expect(page.getByRole('button', { name: t('thread:file.cancelUpload') })).toBeVisible();
+  await captureScreen(page, 'thread/uploading');
+
   await attachFile(page, t, OVERSIZED_PDF);
   await expect(page.getByText('16 MB')).toBeVisible();
-  await captureScreen(page, 'thread/uploading-and-refused');
+  await captureScreen(page, 'thread/file-refused');
 });
 
 test('thread/offline', async ({ page, openApp, t }) => {
@@ -119,7 +124,7 @@ for (const [name, customerName] of Object.entries({
   'needs-human': 'Priya Nair',
   'long-name': 'Hannah Lindqvist-Abernathy',
   arabic: 'ليلى حداد',
-  'follow-up': 'Dana Okafor',
+  'follow-up': 'Mei Chen',
 })) {
   defineScene(`thread/${name}`, async ({ page, openApp }) => {
     await openSeededChat(openApp, customerName);
@@ -169,4 +174,38 @@ defineScene('thread/empty', async ({ page, openApp, t }) => {
   );
   await openSeededChat(openApp, 'Sofia Alvarez');
   await expect(page.getByText(t('thread:list.emptyTitle'))).toBeVisible();
+});
+
+test('thread/send-failed', async ({ page, openApp, t }) => {
+  const { account, chat, customer } = await createAccountWithChat();
+  await expect.poll(() => getPlatformMessages(customer)).toHaveLength(2);
+  await openApp(account, `/chats/${chat.id}`);
+  await page.getByRole('button', { name: t('thread:attach.button') }).click();
+  const cancelButton = page.getByRole('button', { name: t('common:actions.cancel') });
+  await expect(cancelButton).toBeInViewport();
+  await captureScreen(page, 'thread/attach-menu');
+
+  await cancelButton.click();
+  await setSimulatorControl('fail-next-send', 'blocked', chat.channel.id);
+  await sendText(page, t, 'See you at 3');
+  await expect(page.getByRole('button', { name: t('thread:failure.retry') })).toBeVisible();
+  await captureScreen(page, 'thread/send-failed');
+
+  await setSimulatorControl('channel-token', 'revoked', chat.channel.id);
+  await expect(page.getByText(t('thread:composer.channelUnavailable'))).toBeVisible();
+  await captureScreen(page, 'thread/channel-unavailable');
+
+  await setOffline(page, true);
+  await page.getByRole('button', { name: t('thread:header.ai.on') }).click();
+  await expect(page.getByText(t('thread:pause.offline'))).toBeInViewport();
+  await captureScreen(page, 'thread/pause-sheet-offline');
+});
+
+defineScene('thread/hidden-long-message', async ({ page, openApp, t }) => {
+  const { account, chat, customer } = await createAccountWithChat();
+  await sendCustomerMessage(customer, 'Haarverlängerungsberatung 🌸 '.repeat(135));
+  await updateChat({ client: account.client, path: { id: chat.id }, body: { isHidden: true } });
+  await openApp(account, `/chats/${chat.id}`);
+  await expect(page.getByText(t('chats:hidden.title'))).toBeVisible();
+  await waitForMessages(page);
 });

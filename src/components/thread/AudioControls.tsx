@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { mergeClassNames } from '../../utils/mergeClassNames';
 import { IconButton, Text } from '../ui';
 
-const TRACK_WIDTH = 128;
+/** The controls must fit in a bubble of a 320-point window, also at the largest font scale. */
+const TRACK_WIDTH = 112;
 const SEEK_STEP_SECONDS = 5;
 const SEEK_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 

@@ -33,10 +33,6 @@ function getRowKey(row: ThreadRow): string {
   return row.key;
 }
 
-function getRowType(row: ThreadRow): string {
-  return row.type === 'message' ? row.message.kind : row.type;
-}
-
 /** Has one height in every state, so that a change of state does not move the rows below it. */
 function OlderMessagesIndicator({
   query,
@@ -107,7 +103,7 @@ export function MessageList({
         data={rows}
         renderItem={renderRow}
         keyExtractor={getRowKey}
-        getItemType={getRowType}
+        // No getItemType: several item types make the crash in lists/recyclePool.ts more likely.
         CellRendererComponent={FlashListCell}
         ListHeaderComponent={<OlderMessagesIndicator query={query} onLoad={loadOlderPage} />}
         maintainVisibleContentPosition={{

@@ -9,7 +9,7 @@ import { mergeClassNames } from '../../utils/mergeClassNames';
 import { CustomerAvatar } from '../customers/CustomerAvatar';
 import { Icon, IconButton, Text, Touchable } from '../ui';
 
-/** On a narrower window the name needs the space of the avatar and of the AI toggle's icon. */
+/** On a narrower window the name needs the space of the avatar and of the AI toggle's label. */
 const MIN_REGULAR_WIDTH = 360;
 
 const AI_STATUS_STYLES = {
@@ -21,24 +21,26 @@ const AI_STATUS_STYLES = {
 
 interface AiToggleProps {
   status: AiStatus;
-  hasIcon: boolean;
+  /** Shows the status as an icon beside "AI". */
+  isCompact: boolean;
   onPress: () => void;
 }
 
-function AiToggle({ status, hasIcon, onPress }: AiToggleProps): ReactElement {
+function AiToggle({ status, isCompact, onPress }: AiToggleProps): ReactElement {
   const { t } = useTranslation('thread');
   const { icon, tone, className } = AI_STATUS_STYLES[status];
+  const label = t(`header.ai.${status}`);
   return (
-    <Touchable onPress={onPress} className="min-h-11 justify-center">
+    <Touchable accessibilityLabel={label} onPress={onPress} className="min-h-11 justify-center">
       <View
         className={mergeClassNames(
-          'min-h-8 flex-row items-center gap-1 rounded-full px-3',
+          'min-h-8 flex-row items-center gap-1 rounded-full px-2.5',
           className,
         )}
       >
-        {hasIcon && <Icon name={icon} size={14} tone={tone} />}
+        <Icon name={icon} size={14} tone={tone} />
         <Text variant="label" tone={tone} maxFontSizeMultiplier={1.2}>
-          {t(`header.ai.${status}`)}
+          {isCompact ? t('sender.ai') : label}
         </Text>
       </View>
     </Touchable>
@@ -62,10 +64,11 @@ export function ThreadHeader({
   const navigation = useNavigation();
   const isRegularWidth = useWindowDimensions().width >= MIN_REGULAR_WIDTH;
   const channelName = t(`integrations:kinds.${channel.kind}.platform`);
-  const subtitle =
-    customer.visitCount === 0
-      ? channelName
-      : `${channelName} · ${t('header.visitCount', { count: customer.visitCount })}`;
+  const isAiOn = aiStatus === 'on';
+  const visitText =
+    customer.visitCount > 0 && t('header.visitCount', { count: customer.visitCount });
+  // The other statuses have longer labels, which would truncate the name if the toggle showed them.
+  const detail = isAiOn ? visitText : t(`header.ai.${aiStatus}`);
 
   return (
     <View className="min-h-14 flex-row items-center border-b border-border px-1.5">
@@ -88,11 +91,11 @@ export function ThreadHeader({
             <Icon name="chevron-forward" size={14} tone="muted" />
           </View>
           <Text variant="caption" tone="muted" numberOfLines={1}>
-            {subtitle}
+            {[channelName, detail].filter(Boolean).join(' · ')}
           </Text>
         </View>
       </Touchable>
-      <AiToggle status={aiStatus} hasIcon={isRegularWidth} onPress={onAiPress} />
+      <AiToggle status={aiStatus} isCompact={!isRegularWidth || !isAiOn} onPress={onAiPress} />
       <IconButton
         icon="calendar-outline"
         accessibilityLabel={t('header.visits')}

@@ -45,7 +45,11 @@ export function ZoomableImage({ file, onSwipeDown }: ZoomableImageProps): ReactE
         <Text tone="white" role="alert" className="text-center">
           {t('file.photoFailed')}
         </Text>
-        <Button label={t('common:actions.retry')} onPress={() => setStatus('loading')} />
+        <Button
+          label={t('common:actions.retry')}
+          onPress={() => setStatus('loading')}
+          className="min-w-40"
+        />
       </View>
     );
   }

@@ -14,6 +14,7 @@ import {
 import type { Message } from '../../api/generated';
 import { updateDraft } from '../../stores/draftsStore';
 import { addOutboxEntry } from '../../stores/outboxStore';
+import { INDEFINITE_PAUSE_END } from '../../utils/chatPause';
 
 const STAFF_MESSAGE = createMessage(1, { sender: 'staff', staffName: 'Ines', status: 'sent' });
 
@@ -131,17 +132,27 @@ describe('message menu', () => {
     expect(await screen.findByText('Message deleted')).toBeOnTheScreen();
   });
 
-  it('keeps the message when its deletion fails', async () => {
-    fakeServer.stubError('DELETE /messages/:id', 502, {
-      code: 'delete_failed',
-      message: 'Could not delete.',
+  describe('when the deletion fails', () => {
+    beforeEach(async () => {
+      fakeServer.stubError('DELETE /messages/:id', 502, {
+        code: 'delete_failed',
+        message: 'Could not delete.',
+      });
+      await renderThread({ messages: [STAFF_MESSAGE] });
     });
-    await renderThread({ messages: [STAFF_MESSAGE] });
 
-    await deleteStaffMessage();
+    it('shows the reason', async () => {
+      await deleteStaffMessage();
 
-    await screen.findByText('Could not delete.');
-    expect(screen.getByText(STAFF_MESSAGE.body)).toBeOnTheScreen();
+      expect(await screen.findByText('Could not delete.')).toBeOnTheScreen();
+    });
+
+    it('keeps the message', async () => {
+      await deleteStaffMessage();
+
+      await screen.findByText('Could not delete.');
+      expect(screen.getByText(STAFF_MESSAGE.body)).toBeOnTheScreen();
+    });
   });
 });
 
@@ -164,6 +175,12 @@ describe('AI controls', () => {
     await renderThread({ chat: { needsHuman: true } });
 
     expect(screen.getByRole('button', { name: 'AI waiting' })).toBeOnTheScreen();
+  });
+
+  it('names a pause under the customer’s name', async () => {
+    await renderThread({ chat: { aiPausedUntil: INDEFINITE_PAUSE_END } });
+
+    expect(screen.getByText('Telegram · AI paused')).toBeOnTheScreen();
   });
 
   it('removes the reason for a handoff when the chat is handed back', async () => {
