@@ -14,6 +14,7 @@ import {
   stallRequests,
   test,
 } from '../support';
+import { createAccountWithChat } from '../support/thread';
 
 test('chats/list', async ({ page, openApp, t }) => {
   const rows = page.getByTestId('chat-row');
@@ -87,4 +88,25 @@ defineScene('chats/error', async ({ page, openApp, t }) => {
   await failRequests(page, '/chats');
   await openApp(await signInAs('owner'));
   await expect(page.getByRole('button', { name: t('common:actions.retry') })).toBeVisible();
+});
+
+test('chats/draft', async ({ page, openApp, t }) => {
+  const { account, chat } = await createAccountWithChat();
+  await openApp(account, `/chats/${chat.id}`);
+  await page
+    .getByRole('textbox', { name: t('thread:composer.label'), exact: true })
+    .fill('We have a spot on Friday');
+  await page.getByRole('button', { name: t('ui:back'), exact: true }).click();
+  await expect(page.getByText(t('chats:preview.draft'))).toBeVisible();
+  await captureScreen(page, 'chats/draft');
+
+  await page.getByRole('checkbox', { name: t('chats:filters.unread') }).click();
+  await expect(page.getByText(t('chats:noResults.filters'))).toBeVisible();
+  await captureScreen(page, 'chats/no-filter-results');
+
+  await failRequests(page, '/chats');
+  await page.getByPlaceholder(t('chats:search')).fill('Ana');
+  await page.getByRole('checkbox', { name: t('chats:filters.unread') }).click();
+  await expect(page.getByText(t('chats:outdated'))).toBeVisible();
+  await captureScreen(page, 'chats/outdated');
 });

@@ -13,6 +13,7 @@ import {
   stallRequests,
   test,
 } from '../support';
+import { createCalendar } from '../support/booking';
 
 test('customers/profile', async ({ page, openApp, t }) => {
   const account = await signInAs('owner');
@@ -52,7 +53,7 @@ test('customers/editor', async ({ page, openApp, t }) => {
   await captureScreen(page, 'customers/editor-invalid');
 
   await setOffline(page, true);
-  await expect(page.getByText(t('customers:offline'))).toBeVisible();
+  await expect(page.getByText(t('ui:offline.banner')).last()).toBeVisible();
   await captureScreen(page, 'customers/editor-offline');
 });
 
@@ -102,4 +103,38 @@ defineScene('customers/error', async ({ page, openApp, t }) => {
   await failRequests(page, '/customers/:id');
   await openApp(await signInAs('owner'), '/customers/any');
   await expect(page.getByRole('button', { name: t('common:actions.retry') })).toBeVisible();
+});
+
+test('customers/editor-saving', async ({ page, openApp, t }) => {
+  const account = await signInAs('owner');
+  const { customer } = await getChatByName(account, 'Sofia Alvarez');
+  await openApp(account, `/customers/${customer.id}/edit`);
+  await page.getByLabel(t('customers:fields.notes'), { exact: true }).fill('Oat milk');
+  await page.getByRole('button', { name: t('ui:close'), exact: true }).click();
+  await expect(page.getByTestId('confirm-dialog')).toBeVisible();
+  await captureScreen(page, 'customers/editor-unsaved');
+
+  await page.getByRole('button', { name: t('ui:unsavedChanges.keepEditing') }).click();
+  await stallRequests(page, '/customers/:id');
+  await page.getByRole('button', { name: t('common:actions.save') }).click();
+  await captureScreen(page, 'customers/editor-saving');
+});
+
+test('customers/picker', async ({ page, openApp, t }) => {
+  const searchField = page.getByPlaceholder(t('customers:picker.search'));
+  await openApp((await createCalendar()).account, '/booking');
+  await expect(page.getByText(t('customers:picker.empty'))).toBeVisible();
+  await captureScreen(page, 'customers/picker-empty');
+
+  await searchField.fill('Mia');
+  await expect(page.getByText(t('customers:picker.noResults', { search: 'Mia' }))).toBeVisible();
+  await captureScreen(page, 'customers/picker-no-results');
+
+  await page.getByRole('button', { name: t('customers:picker.newCustomer') }).click();
+  await captureScreen(page, 'customers/new');
+
+  await page.getByLabel(t('customers:fields.name'), { exact: true }).clear();
+  await page.getByRole('button', { name: t('customers:picker.addCustomer') }).click();
+  await expect(page.getByText(t('common:validation.required'))).toBeVisible();
+  await captureScreen(page, 'customers/new-invalid');
 });

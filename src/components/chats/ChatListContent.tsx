@@ -26,6 +26,7 @@ export function ChatListContent({
 }: ChatListContentProps): ReactElement {
   const { t } = useTranslation(['chats', 'common']);
   const isOnline = useIsOnline();
+  const isFiltered = hasActiveFilter(filters);
   const refreshProps = usePullToRefresh(list.refetch);
   const refreshControl = <RefreshControl {...refreshProps} />;
 
@@ -42,13 +43,18 @@ export function ChatListContent({
           />
         )}
         {/* The key returns the list to its top when the filters change. */}
-        <ChatList key={hashKey([filters])} list={list} refreshControl={refreshControl} />
+        <ChatList
+          key={hashKey([filters])}
+          list={list}
+          isFiltered={isFiltered}
+          refreshControl={refreshControl}
+        />
       </>
     );
   }
   if (list.error) return <ErrorState error={list.error} onRetry={list.refetch} />;
   if (list.isLoading) return <SkeletonList variant="row" rowCount={8} className="pt-1" />;
-  if (!hasActiveFilter(filters)) return <NoChatsState refreshControl={refreshControl} />;
+  if (!isFiltered) return <NoChatsState refreshControl={refreshControl} />;
 
   const showAllAction = { label: t('noResults.showAll'), onPress: onClearFilters };
   if (filters.search) {

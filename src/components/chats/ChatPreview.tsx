@@ -54,7 +54,7 @@ function LastMessagePreview({
   message: MessagePreview;
   isUnread: boolean;
 }): ReactElement {
-  const { t } = useTranslation('chats');
+  const { t } = useTranslation(['chats', 'thread']);
   const currentUser = useCurrentUser();
   const { sender, staffUserId, staffName, kind, status, body } = message;
 
@@ -62,12 +62,12 @@ function LastMessagePreview({
     return (
       <>
         <Icon name="ban" size={ICON_SIZE} tone="muted" />
-        <PreviewLine>{t('preview.deleted')}</PreviewLine>
+        <PreviewLine>{t('thread:message.deleted')}</PreviewLine>
       </>
     );
   }
 
-  const text = body === '' && kind !== 'text' ? t(`preview.kinds.${kind}`) : toSingleLine(body);
+  const text = body === '' && kind !== 'text' ? t(`thread:kinds.${kind}`) : toSingleLine(body);
   const author =
     staffUserId === currentUser.id ? t('preview.you') : staffName && getFirstName(staffName);
   return (

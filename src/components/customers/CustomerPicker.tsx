@@ -6,10 +6,11 @@ import { View } from 'react-native';
 import type { CustomerSummary } from '../../api/generated';
 import { useCustomerList } from '../../hooks/customers/useCustomerList';
 import { formatPhone } from '../../utils/formatPhone';
+import { DebouncedSearchField } from '../lists/DebouncedSearchField';
 import { FlashListCell } from '../lists/FlashListCell';
+import { DISABLED_RECYCLE_POOL_SIZE } from '../lists/recyclePool';
 import { EmptyState, IconTile, ListRow, QueryContent, SkeletonList, Spinner } from '../ui';
 import { CustomerAvatar } from './CustomerAvatar';
-import { DebouncedSearchField } from './DebouncedSearchField';
 import { NewCustomerForm } from './NewCustomerForm';
 
 const AVATAR_SIZE = 42;
@@ -71,7 +72,7 @@ export function CustomerPicker({
   return (
     <View testID="customer-picker" className="flex-1">
       <DebouncedSearchField
-        className="mx-4 mb-2"
+        className="mx-4 my-2"
         placeholder={t('picker.search')}
         onSearch={setSearch}
       />
@@ -95,6 +96,7 @@ export function CustomerPicker({
               <CustomerRow customer={item} onPress={() => onSelect(item)} />
             )}
             CellRendererComponent={FlashListCell}
+            maxItemsInRecyclePool={DISABLED_RECYCLE_POOL_SIZE}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             maintainVisibleContentPosition={{ disabled: true }}

@@ -9,7 +9,7 @@ import { useCreateCustomer } from '../../hooks/customers/useCustomerMutations';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { isPhoneSearch } from '../../utils/isPhoneSearch';
-import { Button, FormBody, FormError, SectionLabel } from '../ui';
+import { Button, FormBody, SectionLabel, SubmitButton } from '../ui';
 import { ContactFields } from './ContactFields';
 
 interface NewCustomerFormProps {
@@ -32,25 +32,28 @@ export function NewCustomerForm({
       ? { name: '', phone: search }
       : { name: search, phone: '' },
   });
-  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, async (values) =>
+  const submission = useFormSubmit(form, async (values) =>
     onCreated(await createCustomer.mutateAsync(values)),
   );
   useHardwareBack(onCancel);
 
   return (
-    <FormBody
-      footer={
-        <>
-          <Button label={t('picker.addCustomer')} onPress={submitForm} isLoading={isSubmitting} />
-          <Button variant="secondary" label={t('common:actions.cancel')} onPress={onCancel} />
-        </>
-      }
-    >
-      <SectionLabel label={t('picker.newCustomer')} />
+    <FormBody footer={<SubmitButton label={t('picker.addCustomer')} submission={submission} />}>
+      <SectionLabel
+        label={t('picker.newCustomer')}
+        className="-my-2"
+        trailing={
+          <Button
+            variant="link"
+            size="small"
+            label={t('common:actions.cancel')}
+            onPress={onCancel}
+          />
+        }
+      />
       <FormProvider {...form}>
         <ContactFields />
       </FormProvider>
-      <FormError message={errorMessage} />
     </FormBody>
   );
 }

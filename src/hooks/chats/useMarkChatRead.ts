@@ -10,27 +10,26 @@ import { useIsInForeground } from '../useIsInForeground';
 import { useIsOnline } from '../useIsOnline';
 
 /** Marks the chat read and dismisses its notifications while its screen is visible. */
-export function useMarkChatRead(chat: Chat | undefined): void {
+export function useMarkChatRead({ id: chatId, unreadCount, lastMessageAt }: Chat): void {
   const { push } = useServices();
   const queryClient = useQueryClient();
   const isFocused = useIsFocused();
   const isInForeground = useIsInForeground();
   const isOnline = useIsOnline();
   const { mutate: markRead } = useMutation({
-    mutationFn: (chatId: string) => markChatRead({ path: { id: chatId } }),
+    mutationFn: (id: string) => markChatRead({ path: { id } }),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: chatQueryKeys.counts }),
     retry: 2,
   });
 
-  const { id: chatId, unreadCount = 0, lastMessageAt } = chat ?? {};
   // A message that arrives during the request can leave unreadCount unchanged, hence lastMessageAt.
   useEffect(() => {
-    if (chatId && unreadCount > 0 && isFocused && isInForeground && isOnline) markRead(chatId);
+    if (unreadCount > 0 && isFocused && isInForeground && isOnline) markRead(chatId);
   }, [chatId, unreadCount, lastMessageAt, isFocused, isInForeground, isOnline, markRead]);
 
   // A chat that a colleague has read can still have notifications on this phone.
   useEffect(() => {
-    if (!chatId || !isFocused || !isInForeground) return;
+    if (!isFocused || !isInForeground) return;
     push
       .dismissChatNotifications(chatId)
       .catch((error: unknown) =>

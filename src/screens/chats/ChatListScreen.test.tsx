@@ -77,10 +77,19 @@ it('shows the excerpt of a message that matches the search', async () => {
     createChat(1, { searchExcerpt: { before: 'Is ', match: 'keratin', after: ' safe?' } }),
   ]);
 
-  typeSearch(' keratin ');
+  typeSearch('keratin');
 
   expect(await screen.findByText('Is keratin safe?')).toBeOnTheScreen();
-  expect(fakeServer.getRequests('GET /chats').at(-1)?.query).toEqual({ search: 'keratin' });
+});
+
+it('searches for the trimmed text', async () => {
+  await renderChats([createChat(0)]);
+
+  typeSearch(' keratin ');
+
+  await waitFor(() =>
+    expect(fakeServer.getRequests('GET /chats').at(-1)?.query).toEqual({ search: 'keratin' }),
+  );
 });
 
 it('shows how long a customer has waited for a person', async () => {
@@ -160,13 +169,22 @@ describe('pull to refresh', () => {
     expect(await screen.findByText('7')).toBeOnTheScreen();
   });
 
-  it('keeps the chats under a warning if it fails', async () => {
+  it('shows a warning if it fails', async () => {
     await renderChats([createChat(0)]);
     fakeServer.stubTimeout('GET /chats');
 
     pullToRefresh();
 
     expect(await screen.findByText('This list may be out of date')).toBeOnTheScreen();
+  });
+
+  it('keeps the chats if it fails', async () => {
+    await renderChats([createChat(0)]);
+    fakeServer.stubTimeout('GET /chats');
+
+    pullToRefresh();
+
+    await screen.findByText('This list may be out of date');
     expect(screen.getByText('Customer 0')).toBeOnTheScreen();
   });
 });

@@ -39,15 +39,25 @@ it('saves a tag that was typed but not yet added', async () => {
   await waitFor(() => expect(getSavedChanges()).toEqual([{ tags: ['Regular', 'VIP'] }]));
 });
 
-it('keeps a refused phone number and shows the reason', async () => {
-  fakeServer.stubError('PATCH /customers/:id', 400, {
-    code: 'invalid_phone',
-    message: 'Invalid',
-    fieldErrors: { phone: 'Enter the whole number.' },
+describe('when the server refuses the phone number', () => {
+  beforeEach(() =>
+    fakeServer.stubError('PATCH /customers/:id', 400, {
+      code: 'invalid_phone',
+      message: 'Invalid',
+      fieldErrors: { phone: 'Enter the whole number.' },
+    }),
+  );
+
+  it('shows the reason', async () => {
+    await saveField('Phone', '555');
+
+    expect(await screen.findByText('Enter the whole number.')).toBeOnTheScreen();
   });
 
-  await saveField('Phone', '555');
+  it('keeps the typed number', async () => {
+    await saveField('Phone', '555');
 
-  expect(await screen.findByText('Enter the whole number.')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Phone')).toHaveDisplayValue('555');
+    await screen.findByText('Enter the whole number.');
+    expect(screen.getByLabelText('Phone')).toHaveDisplayValue('555');
+  });
 });

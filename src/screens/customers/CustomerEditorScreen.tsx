@@ -60,7 +60,7 @@ export function CustomerEditorScreen({ route }: RootScreenProps<'CustomerEditor'
   const query = useCustomer(route.params.customerId);
   return (
     <Screen header={<ScreenHeader title={t('editor.title')} leading="close" />}>
-      <OfflineBanner message={t('offline')} />
+      <OfflineBanner />
       <QueryContent query={query}>
         {(customer) => <CustomerEditor customer={customer} />}
       </QueryContent>

@@ -22,7 +22,7 @@ import type { RootScreenProps } from '../../navigation/types';
 
 function ProfileSkeleton(): ReactElement {
   return (
-    <SkeletonGroup className="items-center gap-4 px-4 pt-2">
+    <SkeletonGroup className="items-center gap-4 px-4 pt-4">
       <Skeleton className="h-[88px] w-[88px] rounded-full" />
       <Skeleton className="h-6 w-44" />
       <Skeleton className="w-24" />
@@ -69,11 +69,11 @@ export function CustomerProfileScreen({
       testID="customer-profile"
       header={<ScreenHeader title={t('profile.title')} trailing={query.data && editButton} />}
     >
-      <OfflineBanner message={t('offline')} />
+      <OfflineBanner />
       {sourceChat?.isHidden && <HiddenChatBanner chatId={sourceChat.id} />}
       <QueryContent query={query} skeleton={<ProfileSkeleton />}>
         {(customer) => (
-          <ScrollView contentContainerClassName="gap-6 px-4 pb-8 pt-3">
+          <ScrollView contentContainerClassName="gap-6 px-4 pb-8 pt-4">
             <ProfileSummary customer={customer} />
             <ProfileNotes customer={customer} onEdit={openEditor} />
             <ProfileContact customer={customer} onEdit={openEditor} onOpenChat={openChat} />

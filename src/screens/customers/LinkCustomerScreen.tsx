@@ -55,11 +55,11 @@ export function LinkCustomerScreen({
         />
       }
     >
-      <OfflineBanner message={t('offline')} />
+      <OfflineBanner />
       <QueryContent query={query}>
         {(customer) => (
           <>
-            <Text variant="secondary" tone="muted" className="px-4 pb-4 pt-1">
+            <Text variant="secondary" tone="muted" className="px-4 py-2">
               {t('link.description', { name: customer.name })}
             </Text>
             <CustomerPicker
