@@ -8,6 +8,7 @@ import {
   getPlatformMessages,
   sendCustomerMessage,
   test,
+  type SimulatedCustomer,
 } from './support';
 import { connectBookingSite, createCalendar, getFakeCredentials } from './support/booking';
 
@@ -38,44 +39,62 @@ test('Acceptance check 9: the Visits modal lists visits', async ({ page, openApp
   await expect(visitRows.last()).toBeInViewport({ ratio: 1 });
 });
 
-test('a visit booked from a chat is announced to the customer', async ({ page, openApp }) => {
-  const { account } = await createCalendar();
-  const { id: channelId } = await connectTelegramBot(account);
-  const customer = await sendCustomerMessage({ channelId, name: 'Sofia Alvarez' }, 'Hello');
-  await openApp(account, `/chats/${(await getChatByName(account, 'Sofia Alvarez')).id}`);
+test.describe('a visit booked from a chat', () => {
+  let customer: SimulatedCustomer;
 
-  await page.getByRole('button', { name: 'Visits', exact: true }).click();
-  await page.getByRole('button', { name: 'Book', exact: true }).click();
-  await page.getByRole('button', { name: /Balayage/ }).click();
-  await page.getByRole('radio', { name: 'Ines' }).click();
-  await page.getByRole('button', { name: 'Choose a date' }).click();
-  await page.getByRole('button', { name: 'Next month' }).click();
-  await page.getByRole('button', { name: 'Next month' }).click();
-  await page.getByRole('dialog').getByRole('radio', { name: / 20$/ }).click();
-  await page.getByRole('radio', { name: /^10:00\sAM/ }).click();
-  await page.getByRole('button', { name: 'Confirm booking' }).click();
+  test.beforeEach(async ({ page, openApp }) => {
+    const { account } = await createCalendar();
+    const { id: channelId } = await connectTelegramBot(account);
+    customer = await sendCustomerMessage({ channelId, name: 'Sofia Alvarez' }, 'Hello');
+    await openApp(account, `/chats/${(await getChatByName(account, 'Sofia Alvarez')).id}`);
 
-  await expect(page.getByTestId('visit-card')).toContainText(/Balayage with Ines.* 20 · 10:00\sAM/);
-  await expect
-    .poll(async () => (await getPlatformMessages(customer)).at(-1)?.text)
-    .toMatch(/Balayage with Ines.* 20.*10:00/i);
+    await page.getByRole('button', { name: 'Visits', exact: true }).click();
+    await page.getByRole('button', { name: 'Book', exact: true }).click();
+    await page.getByRole('button', { name: /Balayage/ }).click();
+    await page.getByRole('radio', { name: 'Ines' }).click();
+    await page.getByRole('button', { name: 'Choose a date' }).click();
+    await page.getByRole('button', { name: 'Next month' }).click();
+    await page.getByRole('button', { name: 'Next month' }).click();
+    await page.getByRole('dialog').getByRole('radio', { name: / 20$/ }).click();
+    await page.getByRole('radio', { name: /^10:00\sAM/ }).click();
+    await page.getByRole('button', { name: 'Confirm booking' }).click();
+  });
+
+  test('appears as a card in the thread', async ({ page }) => {
+    await expect(page.getByTestId('visit-card')).toContainText(
+      /Balayage with Ines.* 20 · 10:00\sAM/,
+    );
+  });
+
+  test('is announced to the customer', async () => {
+    await expect
+      .poll(async () => (await getPlatformMessages(customer)).at(-1)?.text)
+      .toMatch(/Balayage with Ines.* 20.*10:00/i);
+  });
 });
 
-test('booking a new customer without a chat offers a call', async ({ page, openApp }) => {
-  const { account, tomorrow } = await createCalendar();
-  await openApp(account, `/today?date=${tomorrow}`);
+test.describe('a visit booked for a new customer without a chat', () => {
+  test.beforeEach(async ({ page, openApp }) => {
+    const { account, tomorrow } = await createCalendar();
+    await openApp(account, `/today?date=${tomorrow}`);
 
-  await page.getByRole('button', { name: 'Book a visit' }).click();
-  await page.getByRole('button', { name: 'New customer' }).click();
-  await page.getByLabel('Name', { exact: true }).fill('Mia Weber');
-  await page.getByLabel('Phone', { exact: true }).fill(PHONE);
-  await page.getByRole('button', { name: 'Add customer' }).click();
-  await page.getByRole('button', { name: /Haircut/ }).click();
-  await page.getByRole('radio', { name: /^11:00\sAM/ }).click();
-  await page.getByRole('button', { name: 'Confirm booking' }).click();
+    await page.getByRole('button', { name: 'Book a visit' }).click();
+    await page.getByRole('button', { name: 'New customer' }).click();
+    await page.getByLabel('Name', { exact: true }).fill('Mia Weber');
+    await page.getByLabel('Phone', { exact: true }).fill(PHONE);
+    await page.getByRole('button', { name: 'Add customer' }).click();
+    await page.getByRole('button', { name: /Haircut/ }).click();
+    await page.getByRole('radio', { name: /^11:00\sAM/ }).click();
+    await page.getByRole('button', { name: 'Confirm booking' }).click();
+  });
 
-  await expect(page.getByRole('button', { name: 'Call Mia' })).toBeVisible();
-  await expect(page.getByTestId('agenda-visit')).toContainText('Mia Weber');
+  test('offers a call', async ({ page }) => {
+    await expect(page.getByRole('button', { name: 'Call Mia' })).toBeVisible();
+  });
+
+  test('appears in Today', async ({ page }) => {
+    await expect(page.getByTestId('agenda-visit')).toContainText('Mia Weber');
+  });
 });
 
 test('a customer who was picked by mistake can be replaced', async ({ page, openApp }) => {
@@ -91,21 +110,28 @@ test('a customer who was picked by mistake can be replaced', async ({ page, open
   await expect(page.getByRole('heading', { name: 'Book for Tom' })).toBeVisible();
 });
 
-test('a slot that was taken meanwhile is explained and no longer offered', async ({
-  page,
-  openApp,
-}) => {
-  const { account, tomorrow, addCustomer, bookVisit } = await createCalendar();
-  await openApp(account, `/booking?customerId=${await addCustomer('Mia Weber')}&date=${tomorrow}`);
-  await page.getByRole('button', { name: /Haircut/ }).click();
-  await page.getByRole('radio', { name: 'Nora' }).click();
-  await page.getByRole('radio', { name: /^9:00\sAM/ }).click();
+test.describe('a slot that was taken meanwhile', () => {
+  test.beforeEach(async ({ page, openApp }) => {
+    const { account, tomorrow, addCustomer, bookVisit } = await createCalendar();
+    await openApp(
+      account,
+      `/booking?customerId=${await addCustomer('Mia Weber')}&date=${tomorrow}`,
+    );
+    await page.getByRole('button', { name: /Haircut/ }).click();
+    await page.getByRole('radio', { name: 'Nora' }).click();
+    await page.getByRole('radio', { name: /^9:00\sAM/ }).click();
 
-  await bookVisit(await addCustomer('Tom Becker'), '09:00');
-  await page.getByRole('button', { name: 'Confirm booking' }).click();
+    await bookVisit(await addCustomer('Tom Becker'), '09:00');
+    await page.getByRole('button', { name: 'Confirm booking' }).click();
+  });
 
-  await expect(page.getByText('That time was just taken')).toBeVisible();
-  await expect(page.getByTestId('slot').first()).toHaveText(/10:00\sAM/);
+  test('is explained', async ({ page }) => {
+    await expect(page.getByText('That time was just taken')).toBeVisible();
+  });
+
+  test('is no longer offered', async ({ page }) => {
+    await expect(page.getByTestId('slot').first()).toHaveText(/10:00\sAM/);
+  });
 });
 
 test('a visit is moved from Today', async ({ page, openApp }) => {
@@ -129,7 +155,7 @@ test('a visit in the time being blocked is cancelled from there', async ({ page,
   await page.getByRole('button', { name: /Mia Weber/ }).click();
   await page.getByRole('button', { name: 'Cancel visit' }).click();
   await page
-    .getByRole('dialog', { name: 'Cancel this visit?' })
+    .getByRole('dialog', { name: 'Cancel Mia’s visit?' })
     .getByRole('button', { name: 'Cancel visit' })
     .click();
 

@@ -1,4 +1,4 @@
-import { deleteService } from '../../src/api/generated';
+import { connectIntegration, deleteService } from '../../src/api/generated';
 import {
   captureScreen,
   connectTelegramBot,
@@ -11,6 +11,7 @@ import {
   setOffline,
   signInAs,
   stallRequests,
+  test,
 } from '../support';
 import { createCalendar, getFakeCredentials } from '../support/booking';
 
@@ -189,4 +190,62 @@ defineScene('booking/connect', async ({ page, openApp, t }) => {
 defineScene('booking/calendar-external', async ({ page, openApp, t }) => {
   await openApp(await signInAs('owner'), '/calendar-setup');
   await expect(page.getByText(t('booking:calendar.externalTitle'))).toBeVisible();
+});
+
+test('booking/visits-loading', async ({ page, openApp, t }) => {
+  const { account, addCustomer } = await createCalendar();
+  const profilePath = `/customers/${await addCustomer('Mia Weber')}`;
+  const visitsButton = page.getByRole('button', {
+    name: t('customers:profile.visits'),
+    exact: true,
+  });
+  await stallRequests(page, '/customers/:id/visits');
+  await openApp(account, profilePath);
+  await visitsButton.click();
+  await expect(page.getByRole('dialog').getByRole('progressbar')).toBeInViewport();
+  await captureScreen(page, 'booking/visits-loading');
+
+  await failRequests(page, '/customers/:id/visits');
+  await openApp(account, profilePath);
+  await visitsButton.click();
+  await expect(page.getByRole('dialog').getByText(t('ui:errorTitle'))).toBeInViewport();
+  await captureScreen(page, 'booking/visits-error');
+});
+
+test('booking/time-picker', async ({ page, openApp, t }) => {
+  const { account, tomorrow } = await createCalendar();
+  await openApp(account, `/block-time?date=${tomorrow}`);
+  await page.getByRole('button', { name: t('booking:timeOff.until') }).click();
+  const sheet = page.getByRole('dialog');
+  await sheet.getByRole('radio').nth(9).click();
+  await captureScreen(page, 'booking/time-picker');
+
+  await sheet.getByRole('button').click();
+  await expect(page.getByText(t('booking:timeOff.endBeforeStart'))).toBeVisible();
+  await expect(sheet).toBeHidden();
+  await captureScreen(page, 'booking/block-time-invalid');
+});
+
+test('booking/calendar-loading', async ({ page, openApp, t }) => {
+  const { account } = await createCalendar();
+  await stallRequests(page, '/services');
+  await openApp(account, '/calendar-setup');
+  await expect(page.getByRole('heading', { name: t('booking:calendar.title') })).toBeVisible();
+  await captureScreen(page, 'booking/calendar-loading');
+
+  await failRequests(page, '/services');
+  await openApp(account, '/calendar-setup');
+  await expect(page.getByText(t('ui:errorTitle'))).toBeVisible();
+  await captureScreen(page, 'booking/calendar-error');
+});
+
+test('booking/no-calendar', async ({ page, openApp, t }) => {
+  const account = await createAccount();
+  await openApp(account, '/booking');
+  await expect(page.getByText(t('booking:noCalendar.title'))).toBeVisible();
+  await captureScreen(page, 'booking/no-calendar');
+
+  await connectIntegration({ client: account.client, body: { provider: 'built_in_calendar' } });
+  await expect(page.getByText(t('booking:noCalendar.noServicesTitle'))).toBeVisible();
+  await captureScreen(page, 'booking/no-services');
 });

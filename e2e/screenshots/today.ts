@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { subDays } from 'date-fns';
 
 import { createFollowUpRule, createTimeOff } from '../../src/api/generated';
@@ -15,11 +16,22 @@ import {
 } from '../support';
 import { createCalendar } from '../support/booking';
 
+/** The card starts collapsed in a short window and expanded otherwise. */
+async function expandStatistics(page: Page): Promise<void> {
+  const toggle = page.getByTestId('statistics-card').getByRole('button').first();
+  if ((await toggle.getAttribute('aria-expanded')) === 'false') await toggle.click();
+}
+
 defineScene('today/offline', async ({ page, openApp, t }) => {
   await openApp(await signInAs('owner'), '/today');
   await expect(page.getByTestId('agenda-visit').first()).toBeVisible();
-  await expect(page.getByText(t('today:statistics.aiOnly'), { exact: true })).toBeVisible();
+  await expect(page.getByTestId('statistics-card').getByRole('progressbar')).toBeHidden();
   await captureScreen(page, 'today/day');
+
+  await expandStatistics(page);
+  await expect(page.getByText(t('today:statistics.aiOnly'), { exact: true })).toBeVisible();
+  await page.getByTestId('statistics-card').getByRole('button').last().click();
+  await captureScreen(page, 'today/statistics');
 
   await page.getByRole('button', { name: t('today:statistics.title') }).click();
   await page.getByRole('button', { name: t('today:specialistFilter') }).click();
@@ -108,12 +120,13 @@ defineScene('today/no-calendar', async ({ page, openApp, t }) => {
 defineScene('today/loading', async ({ page, openApp }) => {
   await stallRequests(page, '/(statistics|visits|visits/unmarked)');
   await openApp(await signInAs('owner'), '/today');
-  await expect(page.getByTestId('statistics-card')).toBeVisible();
+  await expandStatistics(page);
 });
 
 defineScene('today/error', async ({ page, openApp, t }) => {
   await failRequests(page, '/(statistics|visits|visits/unmarked)');
   await openApp(await signInAs('owner'), '/today');
+  await expandStatistics(page);
   await expect(page.getByText(t('today:statistics.loadFailed'))).toBeVisible();
   await expect(page.getByText(t('ui:errorTitle'))).toBeVisible();
 });
@@ -135,4 +148,15 @@ test.describe('while the booking system is down', () => {
     await page.getByRole('button', { name: t('today:providerError.action'), exact: true }).click();
     await page.getByTestId('provider-card-espocrm').scrollIntoViewIfNeeded();
   });
+});
+
+test('today/staff', async ({ page, openApp, t }) => {
+  await openApp(await signInAs('staff'), '/today');
+  await expect(page.getByTestId('agenda-visit').first()).toBeInViewport();
+  await captureScreen(page, 'today/staff');
+
+  await page.getByTestId('agenda-visit').last().click();
+  await setOffline(page, true);
+  await expect(page.getByText(t('booking:visit.offline'))).toBeInViewport();
+  await captureScreen(page, 'today/visit-offline');
 });

@@ -8,7 +8,7 @@ import { FormError, Notice } from '../ui';
 export function BookingError({ error }: { error: Error }): ReactElement {
   const { t } = useTranslation('booking');
   return (
-    <View className="px-4 py-3">
+    <View className="border-t border-border px-4 py-3">
       {hasErrorCode(error, 'slot_unavailable') ? (
         <Notice
           icon="time-outline"

@@ -55,7 +55,7 @@ export function BookingFooter({
           </Text>
         )}
       </View>
-      <View className="min-h-11 flex-row items-center gap-3">
+      <View className="mb-1 min-h-11 flex-row items-center gap-3">
         <Text variant="secondary" tone="muted" className="flex-1 py-1">
           {hasChat ? t('notify', { name }) : t('form.noChat', { name })}
         </Text>

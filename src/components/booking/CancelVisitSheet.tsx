@@ -26,6 +26,7 @@ export function CancelVisitSheet({
   const [notifyCustomer, setNotifyCustomer] = useState(true);
   const mutation = useCancelVisit(visit.id);
   const showFeedback = useVisitChangeFeedback(onNavigate);
+  const name = getFirstName(visit.customer.name);
   const description = t('cancel.description', {
     visit: t('visit.title', { service: visit.serviceName, specialist: visit.specialistName }),
     time: formatDateTime(visit.startsAt),
@@ -42,11 +43,11 @@ export function CancelVisitSheet({
   }
 
   return (
-    <Sheet isOpen onClose={onClose} title={t('cancel.title')} description={description}>
+    <Sheet isOpen onClose={onClose} title={t('cancel.title', { name })} description={description}>
       {visit.chatId !== null && (
         <SwitchRow
           icon="chatbubble-outline"
-          title={t('notify', { name: getFirstName(visit.customer.name) })}
+          title={t('notify', { name })}
           value={notifyCustomer}
           onValueChange={setNotifyCustomer}
         />

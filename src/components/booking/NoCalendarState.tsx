@@ -1,30 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOwner } from '../../hooks/useCurrentUser';
 import { EmptyState } from '../ui';
 
-export function NoCalendarState({ isCompact }: { isCompact?: boolean }): ReactElement {
+type NoCalendarStateProps = Pick<ComponentProps<typeof EmptyState>, 'isCompact' | 'refreshControl'>;
+
+export function NoCalendarState(props: NoCalendarStateProps): ReactElement {
   const { t } = useTranslation('booking');
   const navigation = useNavigation();
   const isOwner = useIsOwner();
+  const stateProps = { ...props, icon: 'calendar', title: t('noCalendar.title') } as const;
 
-  if (!isOwner) {
-    return (
-      <EmptyState
-        isCompact={isCompact}
-        icon="calendar"
-        title={t('noCalendar.title')}
-        message={t('noCalendar.staffMessage')}
-      />
-    );
-  }
+  if (!isOwner) return <EmptyState {...stateProps} message={t('noCalendar.staffMessage')} />;
   return (
     <EmptyState
-      isCompact={isCompact}
-      icon="calendar"
-      title={t('noCalendar.title')}
+      {...stateProps}
       message={t('noCalendar.ownerMessage')}
       action={{ label: t('noCalendar.setUp'), onPress: () => navigation.navigate('CalendarSetup') }}
       secondaryAction={{

@@ -28,7 +28,7 @@ export function ServiceList({ services, onSelect }: ServiceListProps): ReactElem
       keyExtractor={({ id }) => id}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerClassName="gap-3 px-4 pb-6 pt-2"
+      contentContainerClassName="gap-3 px-4 pb-6 pt-4"
       ListHeaderComponent={
         <View className="gap-3">
           <SectionLabel label={t('form.service')} />

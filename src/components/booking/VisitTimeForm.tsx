@@ -122,7 +122,7 @@ export function VisitTimeForm({
     <>
       <ScrollView
         style={{ pointerEvents: mutation.isPending ? 'none' : 'auto' }}
-        contentContainerClassName="px-4 pb-6 pt-2"
+        contentContainerClassName="px-4 pb-6 pt-4"
       >
         <Section label={t('form.service')} className="mb-2">
           {serviceCard}

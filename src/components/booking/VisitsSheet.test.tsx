@@ -22,10 +22,20 @@ it('shows the new status after a visit is marked', async () => {
 
   await userEvent.press(await screen.findByText('Mark as confirmed'));
 
-  await screen.findAllByText('Confirmed');
-  expect(fakeServer.getRequests('PATCH /visits/:id')).toMatchObject([
-    { body: { status: 'confirmed' } },
-  ]);
+  expect(await screen.findAllByText('Confirmed')).not.toHaveLength(0);
+});
+
+it('sends the status that a visit is marked with', async () => {
+  fakeServer.stubResponse('PATCH /visits/:id');
+  await openVisit(createVisit());
+
+  await userEvent.press(await screen.findByText('Mark as confirmed'));
+
+  await waitFor(() =>
+    expect(fakeServer.getRequests('PATCH /visits/:id')).toMatchObject([
+      { body: { status: 'confirmed' } },
+    ]),
+  );
 });
 
 it('says why a cancellation failed', async () => {

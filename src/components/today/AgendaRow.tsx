@@ -19,7 +19,7 @@ export function AgendaRow({
   return (
     <View className="flex-row px-4 pb-3">
       <View
-        accessible
+        accessible={startsAt !== null}
         className="h-[58px] justify-center"
         style={{ width: TIME_COLUMN_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) }}
       >

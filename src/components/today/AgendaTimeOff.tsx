@@ -10,14 +10,14 @@ import { AgendaRow } from './AgendaRow';
 
 export function AgendaTimeOff({ timeOff, date }: { timeOff: TimeOff; date: string }): ReactElement {
   const { timezone } = useCurrentUser().business;
-  const { title, periodText, confirmRemoval, isRemoving } = useTimeOffEntry(timeOff);
+  const { title, periodText, confirmRemoval, canRemove, isRemoving } = useTimeOffEntry(timeOff);
   const startsDuringDay = timeOff.startsAt > toInstant(date, '00:00', timezone);
 
   return (
     <AgendaRow startsAt={startsDuringDay ? timeOff.startsAt : null}>
       <Card
         variant="neutral"
-        onPress={confirmRemoval}
+        onPress={canRemove ? confirmRemoval : undefined}
         className="min-h-[58px] flex-row items-center gap-2.5 px-[13px] py-2"
       >
         <View className="w-9 items-center">

@@ -4,7 +4,9 @@ import { View } from 'react-native';
 
 import type { Statistics } from '../../api/generated';
 import { useStatistics } from '../../hooks/today/useStatistics';
+import { useIsOwner } from '../../hooks/useCurrentUser';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { updatePreferences, usePreferencesStore } from '../../stores/preferencesStore';
 import { Button, Card, Icon, Skeleton, SkeletonGroup, Text, Touchable } from '../ui';
 import { StatisticsChart } from './StatisticsChart';
@@ -93,7 +95,12 @@ function StatisticsBody(): ReactElement {
 
 export function StatisticsCard(): ReactElement {
   const { t } = useTranslation('today');
-  const isExpanded = usePreferencesStore((preferences) => preferences.isStatisticsExpanded);
+  const isOwner = useIsOwner();
+  const isCompactHeight = useIsCompactHeight();
+  // In a short window the expanded card would push the day's visits below the fold.
+  const isExpandedByDefault = isOwner && !isCompactHeight;
+  const isExpanded =
+    usePreferencesStore((preferences) => preferences.isStatisticsExpanded) ?? isExpandedByDefault;
 
   return (
     <Card testID="statistics-card" className="py-0">

@@ -5,6 +5,7 @@ import { showErrorToast, useConfirm } from '../../components/ui';
 import { toWholeDaysPeriod } from '../../utils/calendarDates';
 import { useCurrentUser } from '../useCurrentUser';
 import type { Formatters } from '../useFormatters';
+import { useIsOnline } from '../useIsOnline';
 import { useBusinessFormatters } from './useBusinessTime';
 import { useCatalog } from './useCalendar';
 import { useDeleteTimeOff } from './useCalendarMutations';
@@ -13,6 +14,7 @@ interface TimeOffEntry {
   title: string;
   periodText: string;
   confirmRemoval: () => Promise<void>;
+  canRemove: boolean;
   isRemoving: boolean;
 }
 
@@ -41,6 +43,7 @@ export function useTimeOffEntry(timeOff: TimeOff): TimeOffEntry {
   const specialist = useCatalog().data?.specialists.find(({ id }) => id === timeOff.specialistId);
   const specialistText = timeOff.specialistId === null ? t('timeOff.everyone') : specialist?.name;
   const requestConfirmation = useConfirm();
+  const isOnline = useIsOnline();
   const mutation = useDeleteTimeOff();
 
   async function confirmRemoval(): Promise<void> {
@@ -56,6 +59,7 @@ export function useTimeOffEntry(timeOff: TimeOff): TimeOffEntry {
     title: [timeOff.note || t('timeOff.blocked'), specialistText].filter(Boolean).join(' · '),
     periodText,
     confirmRemoval,
+    canRemove: isOnline && !mutation.isPending,
     isRemoving: mutation.isPending,
   };
 }

@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { fakeServer, renderApp, setOnline } from '../../../test';
-import { createVisit, getFutureDate, NORA, stubCalendar } from '../../../test/booking';
+import { createVisit, getFutureDate, NORA, stubCalendar, stubList } from '../../../test/booking';
 
 const BOOKING_PATH = 'booking?customerId=customer-1';
 
@@ -41,15 +41,24 @@ it('books without a message when the switch is turned off', async () => {
   );
 });
 
-it('refetches the slots when the chosen one is unavailable', async () => {
-  fakeServer.stubError('POST /visits', 409, { code: 'slot_unavailable', message: 'Taken' });
-  await renderWithSelectedSlot();
-  stubSlots(['11:30']);
+describe('when the chosen slot is unavailable', () => {
+  beforeEach(async () => {
+    fakeServer.stubError('POST /visits', 409, { code: 'slot_unavailable', message: 'Taken' });
+    await renderWithSelectedSlot();
+    stubSlots(['11:30']);
+  });
 
-  await userEvent.press(screen.getByText('Confirm booking'));
+  it('refetches the slots', async () => {
+    await userEvent.press(screen.getByText('Confirm booking'));
 
-  expect(await screen.findByText(/^11:30/)).toBeOnTheScreen();
-  expect(screen.getByText('That time was just taken')).toBeOnTheScreen();
+    expect(await screen.findByText(/^11:30/)).toBeOnTheScreen();
+  });
+
+  it('says that the time was taken', async () => {
+    await userEvent.press(screen.getByText('Confirm booking'));
+
+    expect(await screen.findByText('That time was just taken')).toBeOnTheScreen();
+  });
 });
 
 it('repeats the same request after a timeout, so that it cannot book twice', async () => {
@@ -120,4 +129,14 @@ it('cannot confirm while offline', async () => {
   setOnline(false);
 
   expect(screen.getByLabelText('Confirm booking')).toBeDisabled();
+});
+
+it('cannot add a customer while offline', async () => {
+  stubList('/customers', []);
+  await renderApp({ path: 'booking' });
+  await userEvent.press(await screen.findByText('New customer'));
+
+  setOnline(false);
+
+  expect(screen.getByLabelText('Add customer')).toBeDisabled();
 });

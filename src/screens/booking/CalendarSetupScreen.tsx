@@ -31,7 +31,7 @@ function CalendarOverview({ settings }: { settings: BookingSettings }): ReactEle
   return (
     <QueryContent query={catalogQuery}>
       {(catalog) => (
-        <ScrollView contentContainerClassName="gap-6 px-4 pb-6 pt-2">
+        <ScrollView contentContainerClassName="gap-6 px-4 pb-6 pt-4">
           {!isBuiltIn && (
             <Notice
               variant="neutral"

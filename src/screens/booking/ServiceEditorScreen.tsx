@@ -1,56 +1,21 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { Service, Specialist } from '../../api/generated';
 import { serviceFormSchema } from '../../components/booking/calendar/calendarForms';
 import { CatalogItemEditor } from '../../components/booking/calendar/CatalogItemEditor';
 import { CatalogLoader } from '../../components/booking/calendar/CatalogLoader';
-import { MultiSelectChips } from '../../components/booking/MultiSelectChips';
-import { Chip, ChipRow, FormTextField, Stepper, Text } from '../../components/ui';
+import { DurationField } from '../../components/booking/calendar/DurationField';
+import { MultiSelectField } from '../../components/booking/calendar/MultiSelectField';
+import { FormTextField } from '../../components/ui';
 import { useDeleteService, useSaveService } from '../../hooks/booking/useCalendarMutations';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { RootScreenProps } from '../../navigation/types';
 import { getServiceSpecialists } from '../../utils/catalog';
 
-const DURATION_LIMITS = { min: 5, max: 720, step: 5 };
-const PRESET_DURATIONS_MINUTES = [15, 30, 45, 60, 90, 120, 180];
 const DEFAULT_DURATION_MINUTES = 60;
-
-function DurationField({
-  value,
-  onChange,
-}: {
-  value: number;
-  onChange: (minutes: number) => void;
-}): ReactElement {
-  const { t } = useTranslation('booking');
-  const { formatDuration } = useFormatters();
-  return (
-    <View className="gap-2">
-      <Text variant="label">{t('services.duration')}</Text>
-      <Stepper
-        title={formatDuration(value)}
-        value={value}
-        onChange={onChange}
-        {...DURATION_LIMITS}
-      />
-      <ChipRow className="-my-1">
-        {PRESET_DURATIONS_MINUTES.map((minutes) => (
-          <Chip
-            key={minutes}
-            role="radio"
-            label={formatDuration(minutes)}
-            isSelected={minutes === value}
-            onPress={() => onChange(minutes)}
-          />
-        ))}
-      </ChipRow>
-    </View>
-  );
-}
 
 function ServiceForm({
   service,
@@ -75,14 +40,6 @@ function ServiceForm({
       ),
     },
   });
-  const { field: durationField } = useController({
-    control: form.control,
-    name: 'durationMinutes',
-  });
-  const { field: specialistsField } = useController({
-    control: form.control,
-    name: 'specialistIds',
-  });
 
   return (
     <CatalogItemEditor
@@ -92,13 +49,7 @@ function ServiceForm({
       onSave={saveMutation.mutateAsync}
       deleteMutation={deleteMutation}
     >
-      <FormTextField
-        control={form.control}
-        name="name"
-        label={t('calendar.name')}
-        returnKeyType="done"
-      />
-      <DurationField value={durationField.value} onChange={durationField.onChange} />
+      <DurationField />
       <FormTextField
         control={form.control}
         name="price"
@@ -107,11 +58,10 @@ function ServiceForm({
         inputMode="decimal"
         returnKeyType="done"
       />
-      <MultiSelectChips
+      <MultiSelectField
+        name="specialistIds"
         label={t('services.offeredBy')}
         options={specialists}
-        value={specialistsField.value}
-        onChange={specialistsField.onChange}
       />
     </CatalogItemEditor>
   );

@@ -1,14 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Service, Specialist } from '../../api/generated';
 import { specialistFormSchema } from '../../components/booking/calendar/calendarForms';
 import { CatalogItemEditor } from '../../components/booking/calendar/CatalogItemEditor';
 import { CatalogLoader } from '../../components/booking/calendar/CatalogLoader';
-import { MultiSelectChips } from '../../components/booking/MultiSelectChips';
-import { FormTextField, Section, WeeklyHoursEditor } from '../../components/ui';
+import { MultiSelectField } from '../../components/booking/calendar/MultiSelectField';
+import { WorkingHoursField } from '../../components/booking/calendar/WorkingHoursField';
 import { useBookingSettings } from '../../hooks/booking/useCalendar';
 import { useDeleteSpecialist, useSaveSpecialist } from '../../hooks/booking/useCalendarMutations';
 import type { RootScreenProps } from '../../navigation/types';
@@ -32,8 +32,6 @@ function SpecialistForm({
       workingHours: specialist?.workingHours ?? settings?.defaultWorkingHours ?? [],
     },
   });
-  const { field: servicesField } = useController({ control: form.control, name: 'serviceIds' });
-  const { field: hoursField } = useController({ control: form.control, name: 'workingHours' });
 
   return (
     <CatalogItemEditor
@@ -43,26 +41,8 @@ function SpecialistForm({
       onSave={saveMutation.mutateAsync}
       deleteMutation={deleteMutation}
     >
-      <FormTextField
-        control={form.control}
-        name="name"
-        label={t('calendar.name')}
-        autoCapitalize="words"
-        returnKeyType="done"
-      />
-      <MultiSelectChips
-        label={t('services.title')}
-        options={services}
-        value={servicesField.value}
-        onChange={servicesField.onChange}
-      />
-      <Section label={t('specialists.hours')}>
-        <WeeklyHoursEditor
-          value={hoursField.value}
-          onChange={hoursField.onChange}
-          closedLabel={t('specialists.dayOff')}
-        />
-      </Section>
+      <MultiSelectField name="serviceIds" label={t('services.title')} options={services} />
+      <WorkingHoursField />
     </CatalogItemEditor>
   );
 }

@@ -7,19 +7,13 @@ import { NoCalendarState } from '../../components/booking/NoCalendarState';
 import { VisitDetailsSheet } from '../../components/booking/VisitDetailsSheet';
 import { AddButton } from '../../components/today/AddButton';
 import { AgendaHeader } from '../../components/today/AgendaHeader';
+import { AgendaSkeleton } from '../../components/today/AgendaSkeleton';
 import { AgendaTimeOff } from '../../components/today/AgendaTimeOff';
 import { AgendaVisit } from '../../components/today/AgendaVisit';
 import { ProviderErrorBanner } from '../../components/today/ProviderErrorBanner';
 import { StatisticsCard } from '../../components/today/StatisticsCard';
 import { UnmarkedVisitsCard } from '../../components/today/UnmarkedVisitsCard';
-import {
-  EmptyState,
-  OfflineBanner,
-  QueryContent,
-  Screen,
-  ScreenHeader,
-  SkeletonList,
-} from '../../components/ui';
+import { EmptyState, OfflineBanner, QueryContent, Screen, ScreenHeader } from '../../components/ui';
 import {
   useBusinessFormatters,
   useCurrentDate,
@@ -55,6 +49,7 @@ export function TodayScreen({ navigation, route }: TabScreenProps<'Today'>): Rea
   const refreshProps = usePullToRefresh(() =>
     Promise.all([refreshBookingQueries(), refreshStatistics()]),
   );
+  const refreshControl = <RefreshControl {...refreshProps} />;
 
   // A disconnected calendar leaves its visits behind, and the day strip is the way to reach them.
   const { timezone } = useCurrentUser().business;
@@ -62,7 +57,8 @@ export function TodayScreen({ navigation, route }: TabScreenProps<'Today'>): Rea
   const hasVisits = useHasVisits(toWholeDaysPeriod(range, timezone), {
     enabled: isCalendarMissing,
   });
-  const hasAgendaHeader = !isCalendarMissing || hasVisits || entries.length > 0;
+  const hasAgenda =
+    !isCalendarMissing || hasVisits || entries.length > 0 || unmarkedVisits.length > 0;
 
   // Without a date parameter the screen follows the current day across midnight.
   function selectDate(newDate: string): void {
@@ -97,6 +93,49 @@ export function TodayScreen({ navigation, route }: TabScreenProps<'Today'>): Rea
     );
   }
 
+  function renderAgenda(): ReactElement {
+    return (
+      <FlatList
+        data={entries}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => renderEntry(item)}
+        contentContainerClassName="py-2"
+        refreshControl={refreshControl}
+        ListHeaderComponent={
+          <View className="gap-3 px-4">
+            <StatisticsCard />
+            {unmarkedVisits.length > 0 && <UnmarkedVisitsCard visits={unmarkedVisits} />}
+            <AgendaHeader
+              range={range}
+              date={date}
+              onChangeDate={selectDate}
+              specialists={specialists}
+              selectedSpecialist={selectedSpecialist}
+              onSelectSpecialist={setSpecialistId}
+              visitCount={visitCount}
+            />
+          </View>
+        }
+        ListEmptyComponent={
+          <QueryContent query={visitsQuery} isCompact skeleton={<AgendaSkeleton />}>
+            {renderEmptyDay}
+          </QueryContent>
+        }
+      />
+    );
+  }
+
+  function renderMissingCalendar(): ReactElement {
+    return (
+      <>
+        <View className="px-4 pt-2">
+          <StatisticsCard />
+        </View>
+        <NoCalendarState refreshControl={refreshControl} />
+      </>
+    );
+  }
+
   return (
     <Screen
       header={
@@ -113,35 +152,7 @@ export function TodayScreen({ navigation, route }: TabScreenProps<'Today'>): Rea
     >
       <OfflineBanner />
       {settings?.status === 'error' && <ProviderErrorBanner />}
-      <FlatList
-        data={entries}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => renderEntry(item)}
-        contentContainerClassName="py-2"
-        refreshControl={<RefreshControl {...refreshProps} />}
-        ListHeaderComponent={
-          <View className="gap-3 px-4">
-            <StatisticsCard />
-            {unmarkedVisits.length > 0 && <UnmarkedVisitsCard visits={unmarkedVisits} />}
-            {hasAgendaHeader && (
-              <AgendaHeader
-                range={range}
-                date={date}
-                onChangeDate={selectDate}
-                specialists={specialists}
-                selectedSpecialist={selectedSpecialist}
-                onSelectSpecialist={setSpecialistId}
-                visitCount={visitCount}
-              />
-            )}
-          </View>
-        }
-        ListEmptyComponent={
-          <QueryContent query={visitsQuery} isCompact skeleton={<SkeletonList className="pt-0" />}>
-            {renderEmptyDay}
-          </QueryContent>
-        }
-      />
+      {hasAgenda ? renderAgenda() : renderMissingCalendar()}
       {selectedVisit && (
         <VisitDetailsSheet visit={selectedVisit} onClose={() => setSelectedVisit(null)} />
       )}

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,10 +17,10 @@ import {
   showToast,
   SubmitButton,
   useUnsavedChangesGuard,
-  WeeklyHoursEditor,
 } from '../../ui';
-import { MultiSelectChips } from '../MultiSelectChips';
 import { setupFormSchema } from './calendarForms';
+import { MultiSelectField } from './MultiSelectField';
+import { WorkingHoursField } from './WorkingHoursField';
 
 interface CalendarSetupFormProps {
   suggestions: ServiceSuggestion[];
@@ -46,8 +46,6 @@ export function CalendarSetupForm({
       serviceNames: suggestions.map(({ name }) => name),
     },
   });
-  const { field: servicesField } = useController({ control: form.control, name: 'serviceNames' });
-  const { field: hoursField } = useController({ control: form.control, name: 'workingHours' });
   const serviceOptions = suggestions.map(({ name }) => ({ id: name, name }));
   useUnsavedChangesGuard(form.formState.isDirty);
 
@@ -67,32 +65,27 @@ export function CalendarSetupForm({
       footer={<SubmitButton label={t('setup.submit')} submission={submission} />}
     >
       <PageHeading title={t('setup.title')} description={t('setup.description')} />
-      <View className="gap-1">
-        <MultiSelectChips
-          label={t('setup.services')}
-          options={serviceOptions}
-          value={servicesField.value}
-          onChange={servicesField.onChange}
-        />
-        <FieldMessage tone="muted" message={t('setup.servicesHint')} />
-      </View>
-      <Section label={t('setup.specialist')}>
-        <FormTextField
-          control={form.control}
-          name="name"
-          accessibilityLabel={t('setup.specialist')}
-          hint={t('setup.specialistHint')}
-          autoCapitalize="words"
-          returnKeyType="done"
-        />
-      </Section>
-      <Section label={t('specialists.hours')}>
-        <WeeklyHoursEditor
-          value={hoursField.value}
-          onChange={hoursField.onChange}
-          closedLabel={t('specialists.dayOff')}
-        />
-      </Section>
+      <FormProvider {...form}>
+        <View className="gap-1">
+          <MultiSelectField
+            name="serviceNames"
+            label={t('setup.services')}
+            options={serviceOptions}
+          />
+          <FieldMessage tone="muted" message={t('setup.servicesHint')} />
+        </View>
+        <Section label={t('setup.specialist')}>
+          <FormTextField
+            control={form.control}
+            name="name"
+            accessibilityLabel={t('setup.specialist')}
+            hint={t('setup.specialistHint')}
+            autoCapitalize="words"
+            returnKeyType="done"
+          />
+        </Section>
+        <WorkingHoursField />
+      </FormProvider>
     </FormBody>
   );
 }

@@ -1,14 +1,42 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import {
+  FormProvider,
+  useFormContext,
+  useFormState,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { CalendarMutation } from '../../../hooks/booking/useCalendarMutations';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
-import { DeleteButton, FormScreen, SubmitButton, useUnsavedChangesGuard } from '../../ui';
+import {
+  DeleteButton,
+  FormScreen,
+  FormTextField,
+  SubmitButton,
+  useUnsavedChangesGuard,
+} from '../../ui';
 import { EditorHeader } from './EditorHeader';
 
+type CatalogKind = 'services' | 'specialists';
+
+function NameField({ kind }: { kind: CatalogKind }): ReactElement {
+  const { t } = useTranslation('booking');
+  const { control } = useFormContext<{ name: string }>();
+  return (
+    <FormTextField
+      control={control}
+      name="name"
+      label={t('calendar.name')}
+      autoCapitalize={kind === 'specialists' ? 'words' : 'sentences'}
+      returnKeyType="done"
+    />
+  );
+}
+
 interface CatalogItemEditorProps<Values extends FieldValues, Request> extends PropsWithChildren {
-  kind: 'services' | 'specialists';
+  kind: CatalogKind;
   /** Undefined while a new item is being added. */
   item?: { id: string; name: string };
   form: UseFormReturn<Values, unknown, Request>;
@@ -16,7 +44,7 @@ interface CatalogItemEditorProps<Values extends FieldValues, Request> extends Pr
   deleteMutation: CalendarMutation<string>;
 }
 
-/** The screen around the fields of a service or a specialist. */
+/** The screen that edits a service or a specialist. `children` are the fields after its name. */
 export function CatalogItemEditor<Values extends FieldValues, Request>({
   kind,
   item,
@@ -52,7 +80,10 @@ export function CatalogItemEditor<Values extends FieldValues, Request>({
       header={<EditorHeader title={title} trailing={deleteButton} />}
       footer={<SubmitButton label={t('common:actions.save')} submission={submission} />}
     >
-      {children}
+      <FormProvider {...form}>
+        <NameField kind={kind} />
+        {children}
+      </FormProvider>
     </FormScreen>
   );
 }

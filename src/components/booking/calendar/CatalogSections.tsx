@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Specialist } from '../../../api/generated';
+import type { Service, Specialist } from '../../../api/generated';
 import { useFormatService } from '../../../hooks/booking/useFormatService';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { getServiceSpecialists, type Catalog } from '../../../utils/catalog';
@@ -18,6 +18,11 @@ export function CatalogSections({
   const navigation = useNavigation();
   const formatService = useFormatService();
   const { formatWeekday } = useFormatters();
+
+  function formatServiceDetails(service: Service): string {
+    const details = formatService(service);
+    return isEditable && service.price === null ? `${details} · ${t('services.noPrice')}` : details;
+  }
 
   function formatWorkingDays({ workingHours }: Specialist): string | undefined {
     if (workingHours === null) return undefined;
@@ -35,7 +40,7 @@ export function CatalogSections({
             <ListRow
               key={service.id}
               title={service.name}
-              subtitle={formatService(service)}
+              subtitle={formatServiceDetails(service)}
               trailing={
                 getServiceSpecialists(specialists, service.id).length === 0 && (
                   <Badge variant="danger" label={t('services.notOffered')} />

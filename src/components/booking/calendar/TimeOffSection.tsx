@@ -9,7 +9,7 @@ import { IconButton, ListGroup, ListRow, QueryContent, Section, SkeletonList } f
 
 function TimeOffRow({ timeOff }: { timeOff: TimeOff }): ReactElement {
   const { t } = useTranslation('booking');
-  const { title, periodText, confirmRemoval, isRemoving } = useTimeOffEntry(timeOff);
+  const { title, periodText, confirmRemoval, canRemove, isRemoving } = useTimeOffEntry(timeOff);
   return (
     <ListRow
       title={title}
@@ -21,6 +21,7 @@ function TimeOffRow({ timeOff }: { timeOff: TimeOff }): ReactElement {
           tone="muted"
           accessibilityLabel={t('timeOff.remove')}
           isLoading={isRemoving}
+          disabled={!canRemove}
           onPress={confirmRemoval}
           className="-mr-3"
         />
