@@ -24,17 +24,26 @@ const getActiveCrmQuery = definePreparedQuery((database) =>
     .prepare('find_active_crm'),
 );
 
-/** Call after a customer or one of her visits changes. It does nothing if no CRM is connected. */
-export async function enqueueCrmSync(
+/** Does nothing if no CRM is connected. customerIds must not be empty. */
+export async function enqueueCrmSyncs(
   database: Database,
-  { businessId, customerId }: { businessId: string; customerId: string },
+  businessId: string,
+  customerIds: string[],
 ): Promise<void> {
   const [integration] = await getActiveCrmQuery(database).execute({ businessId });
   if (!integration) return;
   await database
     .insert(crmContactSyncs)
-    .values({ customerId, integrationId: integration.id })
+    .values(customerIds.map((customerId) => ({ customerId, integrationId: integration.id })))
     .onConflictDoUpdate(COUNT_ANOTHER_CHANGE);
+}
+
+/** Call after a customer or one of her visits changes. */
+export function enqueueCrmSync(
+  database: Database,
+  { businessId, customerId }: { businessId: string; customerId: string },
+): Promise<void> {
+  return enqueueCrmSyncs(database, businessId, [customerId]);
 }
 
 /** Call when a CRM is connected, to copy the customers that the business already has. */

@@ -1,5 +1,7 @@
 import { expect, vi } from 'vitest';
+import { saveClient } from '../../../dev/fakes/easy-appointments/site.ts';
 import { createFakeCustomer } from '../../../dev/fakes/messengers/driver.ts';
+import { connectCalendar, runNextSync } from '../../../test/booking.ts';
 import { connectChannel, createChat } from '../../../test/chats.ts';
 import { it, KNOWN_CONTACT, PHONE } from '../../../test/crm.ts';
 import { enqueueProfileFetchesTask } from '../inbound/enqueue-profile-fetches.ts';
@@ -146,4 +148,21 @@ it('sends no further customer after a disconnect during a sync', async ({
   await crm.runSync();
 
   expect(createContact).toHaveBeenCalledOnce();
+});
+
+it('copies a client that the booking system adds later', async ({
+  server,
+  owner,
+  chat,
+  site,
+  crm,
+}) => {
+  await connectCalendar(server, owner, chat, 'easy_appointments');
+  await crm.connectSiteAndRunSync();
+  saveClient(site, { firstName: 'Mia', lastName: 'Weber', email: 'mia@example.com', phone: '' });
+  await runNextSync(server);
+
+  await crm.runSync();
+
+  expect(crm.site.contacts).toContainEqual(expect.objectContaining({ lastName: 'Weber' }));
 });

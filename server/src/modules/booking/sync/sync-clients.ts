@@ -5,7 +5,7 @@ import type { Database } from '../../../db/database.ts';
 import { bookingClients, type BookingClient } from '../../../db/schema/booking.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import type { Integration } from '../../../db/schema/integrations.ts';
-import { enqueueCrmSync } from '../../crm/enqueue-crm-sync.ts';
+import { enqueueCrmSync, enqueueCrmSyncs } from '../../crm/enqueue-crm-sync.ts';
 
 /** Keyed by the provider's client id. */
 export async function loadBookingClients(
@@ -67,7 +67,9 @@ async function importClients(
     clientRows.push({ integrationId, externalId, customerId, name, phone });
   }
   for (const batch of splitIntoBatches(customerRows)) {
-    await transaction.insert(customers).values(batch);
+    const rows = await transaction.insert(customers).values(batch).returning({ id: customers.id });
+    const customerIds = rows.map(({ id }) => id);
+    await enqueueCrmSyncs(transaction, businessId, customerIds);
   }
   // A booking that completes during the sync stores its client itself.
   for (const batch of splitIntoBatches(clientRows)) {
