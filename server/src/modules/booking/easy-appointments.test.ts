@@ -146,21 +146,39 @@ describe('the rate limit', () => {
 });
 
 describe('recovery of a pending visit', () => {
-  it('completes a booking whose response was lost, and tells the customer', async ({
+  it('reports a booking whose response was lost as unconfirmed', async ({
+    site,
+    externalCalendar,
+  }) => {
+    site.nextWriteFault = 'response_lost';
+
+    const response = await externalCalendar.postVisit({ notifyCustomer: true });
+
+    expect(response.body).toMatchObject({ code: 'change_unconfirmed' });
+  });
+
+  it('completes a booking whose response was lost', async ({ server, site, externalCalendar }) => {
+    site.nextWriteFault = 'response_lost';
+    await externalCalendar.postVisit({ notifyCustomer: true });
+
+    await runRecovery(server);
+
+    expect(await externalCalendar.loadVisits()).toMatchObject([
+      { status: 'booked', externalId: String(site.appointments[0]?.id) },
+    ]);
+  });
+
+  it('tells the customer of a booking that it completes', async ({
     server,
     site,
     chat,
     externalCalendar,
   }) => {
     site.nextWriteFault = 'response_lost';
-    const response = await externalCalendar.postVisit({ notifyCustomer: true });
+    await externalCalendar.postVisit({ notifyCustomer: true });
 
     await runRecovery(server);
 
-    expect(response.body).toMatchObject({ code: 'change_unconfirmed' });
-    expect(await externalCalendar.loadVisits()).toMatchObject([
-      { status: 'booked', externalId: String(site.appointments[0]?.id) },
-    ]);
     expect(chat.getSentTexts()).toEqual([expect.stringContaining("You're booked")]);
   });
 

@@ -46,7 +46,7 @@ describe.for(CHANNEL_KINDS)('a %s channel', (kind) => {
     ).not.toContain(token);
   });
 
-  it('opens a chat for a new customer and answers it', async ({ server, owner, channel }) => {
+  it('lists the chat of a new customer', async ({ server, owner, channel }) => {
     const customer = createFakeCustomer(kind, { name: 'Priya Nair' });
 
     await server.fakes.messengers.sendAsCustomer(channel, {
@@ -59,6 +59,17 @@ describe.for(CHANNEL_KINDS)('a %s channel', (kind) => {
     expect((await owner.api.get('/chats')).body).toMatchObject({
       items: [{ customer: { name: 'Priya Nair' }, lastMessage: { sender: 'ai', status: 'sent' } }],
     });
+  });
+
+  it('answers a new customer', async ({ server, channel }) => {
+    const customer = createFakeCustomer(kind, { name: 'Priya Nair' });
+
+    await server.fakes.messengers.sendAsCustomer(channel, {
+      customer,
+      text: 'Are you open today?',
+    });
+    await server.runPendingJobs();
+
     expect(server.fakes.messengers.getSentMessages(channel, customer.id)).toHaveLength(1);
   });
 
@@ -157,10 +168,15 @@ describe.for(CHANNEL_KINDS)('a %s channel', (kind) => {
     });
   });
 
-  it('removes the webhook and the secret on disconnect', async ({ server, owner, channel }) => {
+  it('removes the webhook on disconnect', async ({ server, owner, channel }) => {
     await owner.api.delete(`/channels/${channel.id}`).expect(200);
 
     expect(server.fakes.messengers.getAccount(channel).webhook).toBeNull();
+  });
+
+  it('deletes the secret on disconnect', async ({ server, owner, channel }) => {
+    await owner.api.delete(`/channels/${channel.id}`).expect(200);
+
     expect(await server.database.$count(secrets)).toBe(0);
   });
 

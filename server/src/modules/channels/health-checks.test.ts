@@ -35,16 +35,21 @@ it('notifies only the owner of a revoked token, and only once', async ({
   expect(server.fakes.pushGateway.sentMessages).toMatchObject([{ token: ownerToken }]);
 });
 
-it('stores a message that arrives during a channel error and hands it to a person', async ({
-  server,
-  chat,
-}) => {
+it('stores a message that arrives during a channel error', async ({ server, chat }) => {
   server.fakes.messengers.setTokenRevoked(chat.channel, true);
   await runChecksAfter(server, 15);
 
   await chat.postCustomerMessage('Anyone there?');
 
   expect(await chat.loadMessages()).toMatchObject([{ body: 'Anyone there?' }]);
+});
+
+it('hands off a chat whose message arrives during a channel error', async ({ server, chat }) => {
+  server.fakes.messengers.setTokenRevoked(chat.channel, true);
+  await runChecksAfter(server, 15);
+
+  await chat.postCustomerMessage('Anyone there?');
+
   expect(await chat.loadRow()).toMatchObject({ needsHuman: true, handoffReason: 'channel_error' });
 });
 

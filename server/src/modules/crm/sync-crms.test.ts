@@ -39,12 +39,7 @@ it.for([
   },
 );
 
-it('catches up and clears the error once the CRM is back', async ({
-  server,
-  owner,
-  channel,
-  crm,
-}) => {
+it('copies the pending customers once the CRM is back', async ({ server, channel, crm }) => {
   await createChat(server, channel);
   await crm.connectSite();
   crm.site.mode = 'down';
@@ -54,6 +49,17 @@ it('catches up and clears the error once the CRM is back', async ({
   await crm.retrySync();
 
   expect(crm.site.contacts).toHaveLength(1);
+});
+
+it('clears the error once the CRM is back', async ({ server, owner, channel, crm }) => {
+  await createChat(server, channel);
+  await crm.connectSite();
+  crm.site.mode = 'down';
+  await crm.runSync();
+
+  crm.site.mode = 'normal';
+  await crm.retrySync();
+
   expect((await owner.api.get('/integrations')).body).toMatchObject({
     items: [{ status: 'connected', lastError: null, lastSyncAt: server.clock.now().toISOString() }],
   });

@@ -159,13 +159,21 @@ describe('handoffs', () => {
 });
 
 describe('prices and links', () => {
-  it('regenerates a reply with an invented price, and tells the model which', async () => {
+  it('regenerates a reply with an invented price', async () => {
     model.enqueueOutput({ reply: 'Two haircuts are $110.' });
     model.enqueueOutput({ reply: 'Each haircut is $55.' });
 
     expect(await answerMessage('How much for two?')).toMatchObject({
       text: 'Each haircut is $55.',
     });
+  });
+
+  it('tells the model which price it invented', async () => {
+    model.enqueueOutput({ reply: 'Two haircuts are $110.' });
+    model.enqueueOutput({ reply: 'Each haircut is $55.' });
+
+    await answerMessage('How much for two?');
+
     expect(model.requests[1]?.userPrompt).toContain('$110');
   });
 

@@ -32,14 +32,19 @@ describe('reply prompt', () => {
     expect(parseReplyPrompt(request).faqs).toMatchObject([HOURS_FAQ, parkingFaq]);
   });
 
-  it('has the owner’s tone and instructions', async ({ server, owner, chat }) => {
-    await owner.api
-      .patch('/assistant')
-      .send({ tone: 'formal', instructions: 'Mention the garden.' });
+  it('has the owner’s tone', async ({ server, owner, chat }) => {
+    await owner.api.patch('/assistant').send({ tone: 'formal' });
 
     const { systemPrompt } = await captureModelRequest(server, chat);
 
     expect(systemPrompt).toContain('polite and professional');
+  });
+
+  it('has the owner’s instructions', async ({ server, owner, chat }) => {
+    await owner.api.patch('/assistant').send({ instructions: 'Mention the garden.' });
+
+    const { systemPrompt } = await captureModelRequest(server, chat);
+
     expect(systemPrompt).toContain('Mention the garden.');
   });
 

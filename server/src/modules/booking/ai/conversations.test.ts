@@ -8,34 +8,48 @@ import {
 } from '../../../../test/booking.ts';
 import { createChat } from '../../../../test/chats.ts';
 
+describe.for(BOOKING_PROVIDERS)('with the fake model on %s', (provider) => {
+  it('books a visit', async ({ server, owner, chat, dialogue }) => {
+    const calendar = await connectCalendar(server, owner, chat, provider);
+
+    expect(await dialogue.sendText('Can I book something on Friday afternoon?')).toContain(
+      'Which service',
+    );
+    expect(await dialogue.sendText('A haircut')).toContain(
+      '2. Friday, January 15 at 1:45 PM · Nora',
+    );
+    expect(await dialogue.sendText('1:45 please')).toContain('your name and phone number');
+    expect(await dialogue.sendText('Ana Silva, +1 415 555 0123')).toBe(
+      "You're booked: Haircut and style with Nora on Friday, January 15 at 1:45 PM.",
+    );
+    expect(await calendar.loadVisits()).toMatchObject([{ status: 'booked', bookedBy: 'ai' }]);
+  });
+
+  it('moves a visit', async ({ server, owner, chat, dialogue }) => {
+    await connectCalendar(server, owner, chat, provider);
+    await dialogue.sendAction(FIND_TEN_O_CLOCK);
+    await dialogue.sendAction(BOOK_FIRST_SLOT);
+
+    expect(await dialogue.sendText('Can you move it to Saturday at 11?')).toContain(
+      'Shall I move your visit',
+    );
+    expect(await dialogue.sendText('Yes')).toContain(
+      'moved: Haircut and style with Nora on Saturday, January 16 at 11:00 AM',
+    );
+  });
+
+  it('cancels a visit', async ({ server, owner, chat, dialogue }) => {
+    const calendar = await connectCalendar(server, owner, chat, provider);
+    await dialogue.sendAction(FIND_TEN_O_CLOCK);
+    await dialogue.sendAction(BOOK_FIRST_SLOT);
+
+    expect(await dialogue.sendText('Please cancel my visit')).toContain('Shall I cancel it?');
+    expect(await dialogue.sendText('Yes')).toContain('Your visit is cancelled');
+    expect(await calendar.loadVisits()).toMatchObject([{ status: 'cancelled', bookedBy: 'ai' }]);
+  });
+});
+
 describe('with the fake model', () => {
-  it.for(BOOKING_PROVIDERS)(
-    'books, moves and cancels on %s',
-    async (provider, { server, owner, chat, dialogue }) => {
-      const calendar = await connectCalendar(server, owner, chat, provider);
-
-      expect(await dialogue.sendText('Can I book something on Friday afternoon?')).toContain(
-        'Which service',
-      );
-      expect(await dialogue.sendText('A haircut')).toContain(
-        '2. Friday, January 15 at 1:45 PM · Nora',
-      );
-      expect(await dialogue.sendText('1:45 please')).toContain('your name and phone number');
-      expect(await dialogue.sendText('Ana Silva, +1 415 555 0123')).toBe(
-        "You're booked: Haircut and style with Nora on Friday, January 15 at 1:45 PM.",
-      );
-      expect(await dialogue.sendText('Can you move it to Saturday at 11?')).toContain(
-        'Shall I move your visit',
-      );
-      expect(await dialogue.sendText('Yes')).toContain(
-        'moved: Haircut and style with Nora on Saturday, January 16 at 11:00 AM',
-      );
-      expect(await dialogue.sendText('Please cancel my visit')).toContain('Shall I cancel it?');
-      expect(await dialogue.sendText('Yes')).toContain('Your visit is cancelled');
-      expect(await calendar.loadVisits()).toMatchObject([{ status: 'cancelled', bookedBy: 'ai' }]);
-    },
-  );
-
   it('confirms a visit on a yes to an automatic message about it', async ({
     calendar,
     dialogue,
