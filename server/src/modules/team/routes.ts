@@ -1,4 +1,4 @@
-import { renderCodeHtml } from '../../code-document.ts';
+import { renderCodePage } from '../../code-document.ts';
 import { getClientAddress } from '../../http/client-address.ts';
 import { defineRoute, type Route } from '../../http/route.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
@@ -119,7 +119,7 @@ export const routes: Route[] = [
         code,
         url: `${settings.appUrl}invitation?code=${code}`,
       });
-      response.type('html').send(renderCodeHtml(page));
+      response.type('html').send(renderCodePage(page));
     },
   }),
 ];
