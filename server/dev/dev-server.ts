@@ -23,7 +23,7 @@ import { getStateDirectory } from './state-directory.ts';
 
 const FAKE_PAGES_PATH = '/fake-messengers';
 
-export interface DevServer extends Stoppable {
+interface DevServer extends Stoppable {
   config: Config;
   usesRealModel: boolean;
 }

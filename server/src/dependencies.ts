@@ -27,7 +27,7 @@ export interface Dependencies extends Adapters {
 }
 
 /** What an entry point supplies. */
-export interface Environment {
+interface Environment {
   config: Config;
   adapters: Adapters;
   clock: Clock;

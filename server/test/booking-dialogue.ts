@@ -14,7 +14,7 @@ export const BOOK_FIRST_SLOT: Partial<BookingAction> = {
   customerPhone: '+14155550123',
 };
 
-export interface TestDialogue {
+interface TestDialogue {
   /** Sends a customer message to the unscripted fake model. Returns the last text she received. */
   sendText(text: string): Promise<string | undefined>;
   /** Like sendText, with a model that requests `action`. */

@@ -33,7 +33,7 @@ export const jobPageSchema = z.object({
   nextCursor: z.string().nullable(),
 });
 
-export interface TestFollowUps {
+interface TestFollowUps {
   /** Returns the rule's id. */
   createRule(rule: CreateRuleRequest): Promise<string>;
   updateRule(ruleId: string, changes: UpdateRuleRequest): Promise<void>;

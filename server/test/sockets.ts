@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { WebSocket } from 'ws';
 import type { TestServer } from './test-server.ts';
 
-export interface TestSocket {
+interface TestSocket {
   /** The frames received so far. Assert on it with `expect.poll`. */
   events: unknown[];
   closeCode: Promise<number>;

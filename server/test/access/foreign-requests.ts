@@ -1,7 +1,7 @@
 /** Returns the id of a row in tableName. */
 export type GetRowId = (tableName: string) => string;
 
-export interface ForeignRequest {
+interface ForeignRequest {
   /** Defaults to the other business's row in the table that the path's first segment names. */
   pathId?: string;
   query?: Record<string, string>;

@@ -15,7 +15,7 @@ import { createNumericId } from './store.ts';
 import { attachBot, openBotLink } from './telegram-updates.ts';
 import { getFakePhoneNumberId } from './whatsapp-api.ts';
 
-export interface FakeChannelOptions {
+interface FakeChannelOptions {
   businessId: string;
   kind: ChannelKind;
   /** The username without "@", or the phone number on WhatsApp. */

@@ -15,7 +15,7 @@ import { telegramBotFormat, telegramBusinessFormat } from './telegram-updates.ts
 import { createFakeWhatsAppApi } from './whatsapp-api.ts';
 import { whatsappFormat } from './whatsapp-webhooks.ts';
 
-export interface FakeMessengersOptions {
+interface FakeMessengersOptions {
   clock: Clock;
   /** Defaults to a free port. */
   port?: number;

@@ -42,7 +42,7 @@ interface Dialogue extends z.infer<typeof bookingSchema>, ParsedReplyPrompt {
   text: string;
 }
 
-export interface BookingAnswer {
+interface BookingAnswer {
   reply: string;
   action: BookingAction | null;
 }

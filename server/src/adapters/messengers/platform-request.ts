@@ -11,7 +11,7 @@ import { parseJson } from './payload.ts';
 
 const UPLOAD_TIMEOUT_MS = 60_000;
 
-export interface PlatformResponse {
+interface PlatformResponse {
   statusCode: number;
   /** Undefined if the body is not JSON. */
   body: unknown;

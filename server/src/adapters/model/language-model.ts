@@ -20,7 +20,7 @@ export interface LanguageModel {
 }
 
 /** Another attempt can succeed after `unavailable` and `invalid_output`, but not after `rejected`. */
-export type ModelErrorKind = 'unavailable' | 'rejected' | 'invalid_output';
+type ModelErrorKind = 'unavailable' | 'rejected' | 'invalid_output';
 
 export class ModelError extends Error {
   override readonly name = 'ModelError';

@@ -18,7 +18,7 @@ const responseSchema = z.object({
     .nullish(),
 });
 
-export interface GorushSettings {
+interface GorushSettings {
   url: string;
   iosBundleId: string;
 }

@@ -3,7 +3,7 @@ import type { Business } from '../../db/schema/businesses.ts';
 import type { CrmVisitLog } from '../../db/schema/crm.ts';
 import { INTERFACE_LANGUAGES, type LocalizedText } from '../../i18n/languages.ts';
 
-export type VisitEvent = VisitStatus | 'moved';
+type VisitEvent = VisitStatus | 'moved';
 
 const EVENT_TEXTS: Record<VisitEvent, LocalizedText> = {
   booked: {

@@ -7,7 +7,7 @@ import { parseStream } from 'music-metadata';
 import type { FileStorage, StoredContent } from '../../adapters/storage/file-storage.ts';
 import { isAcceptedMimeType } from './file-types.ts';
 
-export interface ContentProperties {
+interface ContentProperties {
   mimeType: string;
   width?: number;
   height?: number;

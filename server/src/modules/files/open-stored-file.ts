@@ -4,7 +4,7 @@ import { getOnlyRow } from '../../db/queries.ts';
 import { files } from '../../db/schema/files.ts';
 import type { Dependencies } from '../../dependencies.ts';
 
-export interface OpenedFile {
+interface OpenedFile {
   name: string;
   mimeType: string;
   sizeBytes: number;

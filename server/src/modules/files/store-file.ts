@@ -12,7 +12,7 @@ import { fileViewColumns } from './file-view.ts';
 import { inspectContent } from './inspect-content.ts';
 import type { FileView } from './schemas.ts';
 
-export interface NewFile {
+interface NewFile {
   businessId: string;
   name: string;
   content: AsyncIterable<Uint8Array>;

@@ -10,7 +10,7 @@ export interface ZonedQuietHours extends QuietHours {
   timezone: string;
 }
 
-export interface QuietPeriod {
+interface QuietPeriod {
   startsAt: Date;
   endsAt: Date;
 }

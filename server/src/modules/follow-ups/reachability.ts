@@ -9,7 +9,7 @@ import { isWindowOpen, type CustomerChat } from '../channels/customer-chats.ts';
 import { getPlatformTemplateName } from './platform-templates.ts';
 
 /** The text for a customer, then the fallbacks whose template may be approved instead. */
-export type TextChoices = [RuleText, ...RuleText[]];
+type TextChoices = [RuleText, ...RuleText[]];
 
 export interface SendTarget {
   chatId: string;

@@ -8,7 +8,7 @@ const QUIET_PERIOD_MARGIN_MINUTES = 15;
 // A thank-you for a visit that is marked as completed weeks later would puzzle the customer.
 const MAX_DELAY_HOURS = 7 * 24;
 
-export interface TimingRule {
+interface TimingRule {
   hours: number;
   quietHours: ZonedQuietHours;
 }

@@ -20,7 +20,7 @@ const REASONS_WITHOUT_NOTICE = new Set<HandoffReason>([
 /** How many handoffs a periodic task records at once. */
 export const HANDOFF_CONCURRENCY = 6;
 
-export interface HandoffRequest {
+interface HandoffRequest {
   chatId: string;
   reason: HandoffReason;
   /** A condition on the chat's row, checked under its lock. Nothing happens if it is false. */

@@ -58,7 +58,7 @@ export interface TelegramAdapter extends ChannelAdapter {
 }
 
 /** The part of the Bot API that works alike for a bot's own chats and for business chats. */
-export interface TelegramClient {
+interface TelegramClient {
   commonMethods: Pick<
     ChannelAdapter,
     'sendMessage' | 'showTyping' | 'downloadMedia' | 'fetchProfile' | 'deactivate' | 'verifyWebhook'

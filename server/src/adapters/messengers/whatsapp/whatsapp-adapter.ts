@@ -55,7 +55,7 @@ const objectIdSchema = z.object({ id: z.string() });
 const sentMessageSchema = z.object({ messages: z.tuple([objectIdSchema]) });
 const mediaSchema = z.object({ url: z.url() });
 
-export interface WhatsAppSettings {
+interface WhatsAppSettings {
   publicUrl: string;
   /** Includes the Graph API version. */
   apiUrl: string;
