@@ -1,4 +1,7 @@
-import { rawTimeZones } from '@vvo/tzdb';
+import { rawTimeZones, type RawTimeZone } from '@vvo/tzdb';
+
+import type { InterfaceLanguage } from '../i18n/languages';
+import { TIME_ZONE_NAMES } from '../i18n/timeZoneNames';
 
 interface TimeZoneOption {
   value: string;
@@ -7,26 +10,52 @@ interface TimeZoneOption {
   keywords?: string;
 }
 
-function getCityName(timeZone: string): string {
+function getEnglishCityName(timeZone: string): string {
   return timeZone.slice(timeZone.lastIndexOf('/') + 1).replace(/_/g, ' ');
+}
+
+function describeTimeZone(
+  zone: RawTimeZone,
+  language: InterfaceLanguage,
+): Omit<TimeZoneOption, 'value'> {
+  const { cities, countries } = TIME_ZONE_NAMES[language];
+  const countryName = countries[zone.countryCode] ?? zone.countryName;
+  // Further cities, which are in English, only help to tell the zones of one country apart.
+  const isOnlyZoneOfCountry = !rawTimeZones.some(
+    (other) => other !== zone && other.countryCode === zone.countryCode,
+  );
+  return {
+    label: cities[zone.name] ?? getEnglishCityName(zone.name),
+    description: isOnlyZoneOfCountry
+      ? countryName
+      : `${countryName} · ${zone.mainCities.join(', ')}`,
+    keywords: [
+      zone.countryName,
+      zone.alternativeName,
+      ...zone.mainCities,
+      ...zone.group.map(getEnglishCityName),
+    ].join(' '),
+  };
 }
 
 /**
  * Lists time zones by city. One option always has the value `selectedTimeZone`, which may be an
  * alias that a phone reports, such as Asia/Calcutta. Hermes has no Intl.supportedValuesOf.
  */
-export function getTimeZoneOptions(selectedTimeZone: string): TimeZoneOption[] {
+export function getTimeZoneOptions(
+  selectedTimeZone: string,
+  language: InterfaceLanguage,
+): TimeZoneOption[] {
   const selectedZone =
     rawTimeZones.find((zone) => zone.name === selectedTimeZone) ??
     rawTimeZones.find((zone) => zone.group.includes(selectedTimeZone));
   const options: TimeZoneOption[] = rawTimeZones.map((zone) => ({
     value: zone === selectedZone ? selectedTimeZone : zone.name,
-    label: getCityName(zone.name),
-    description: `${zone.countryName} · ${zone.mainCities.join(', ')}`,
-    keywords: [zone.alternativeName, ...zone.group.map(getCityName)].join(' '),
+    ...describeTimeZone(zone, language),
   }));
   if (!selectedZone) {
-    options.push({ value: selectedTimeZone, label: getCityName(selectedTimeZone) });
+    options.push({ value: selectedTimeZone, label: getEnglishCityName(selectedTimeZone) });
   }
-  return options.sort((first, second) => (first.label < second.label ? -1 : 1));
+  const collator = new Intl.Collator(language);
+  return options.sort((first, second) => collator.compare(first.label, second.label));
 }

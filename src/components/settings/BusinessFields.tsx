@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +7,7 @@ import { zBusinessType } from '../../api/generated/zod.gen';
 import type { BusinessFormValues } from '../../hooks/settings/useBusinessForm';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLanguageOptions } from '../../hooks/useLanguageOptions';
+import { selectInterfaceLanguage } from '../../i18n/languages';
 import { getTimeZoneOptions } from '../../utils/timeZones';
 import { OptionGrid, SelectField, type IconName } from '../ui';
 
@@ -23,12 +24,16 @@ export function BusinessFields({
 }: {
   control: Control<BusinessFormValues>;
 }): ReactElement {
-  const { t } = useTranslation('settings');
+  const { t, i18n } = useTranslation('settings');
   const type = useController({ control, name: 'type' });
   const timezone = useController({ control, name: 'timezone' });
   const language = useController({ control, name: 'defaultLanguage' });
   const languageOptions = useLanguageOptions();
   const { formatTime } = useFormatters(timezone.field.value);
+  const timeZoneOptions = useMemo(
+    () => getTimeZoneOptions(timezone.field.value, selectInterfaceLanguage([i18n.language])),
+    [timezone.field.value, i18n.language],
+  );
 
   return (
     <>
@@ -47,7 +52,7 @@ export function BusinessFields({
         icon="time-outline"
         hint={t('business.timeZoneHint', { time: formatTime(new Date()) })}
         error={timezone.fieldState.error?.message}
-        options={getTimeZoneOptions(timezone.field.value)}
+        options={timeZoneOptions}
         value={timezone.field.value}
         onChange={timezone.field.onChange}
       />
