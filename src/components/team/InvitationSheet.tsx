@@ -8,6 +8,7 @@ import {
   ListGroup,
   ListRow,
   Notice,
+  OfflineBanner,
   Sheet,
   showErrorToast,
   showToast,
@@ -47,6 +48,7 @@ export function InvitationSheet({ invitation, onClose }: InvitationSheetProps): 
 
   return (
     <Sheet isOpen onClose={onClose} title={t('invitation.title')} description={email}>
+      <OfflineBanner className="rounded-xl" />
       {invitation.isExpired ? (
         <Notice
           variant="danger"

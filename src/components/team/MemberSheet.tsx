@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Member, Role } from '../../api/generated';
 import { useChangeMemberRole, useRemoveMember } from '../../hooks/team/useTeam';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { Button, Notice, Sheet, showErrorToast, showToast, useConfirm } from '../ui';
+import { Button, Notice, OfflineBanner, Sheet, showErrorToast, showToast, useConfirm } from '../ui';
 import { RolePicker } from './RolePicker';
 
 interface MemberSheetProps {
@@ -48,6 +48,7 @@ export function MemberSheet({ member, isLastOwner, onClose }: MemberSheetProps):
 
   return (
     <Sheet isOpen onClose={onClose} title={name} description={member.email} className="gap-4">
+      <OfflineBanner className="rounded-xl" />
       <RolePicker
         value={member.role}
         onChange={confirmRoleChange}

@@ -48,7 +48,7 @@ export function TeamList({
               leading={<Avatar name={name} size={40} />}
               title={id === currentUser.id ? t('ownName', { name }) : name}
               subtitle={email}
-              trailing={
+              badge={
                 <Badge
                   label={t(`common:roles.${role}`)}
                   variant={role === 'owner' ? 'success' : 'neutral'}
@@ -66,7 +66,6 @@ export function TeamList({
             {invitations.map((invitation) => (
               <ListRow
                 key={invitation.id}
-                hasChevron
                 numberOfLines={1}
                 leading={
                   <IconTile

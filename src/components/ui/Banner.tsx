@@ -87,7 +87,8 @@ export function Notice({
   children,
   ...statusProps
 }: PropsWithChildren<BannerProps>): ReactElement {
-  const titleTone = statusProps.variant === 'danger' ? 'danger' : 'default';
+  const isDanger = statusProps.variant === 'danger';
+  const titleTone = isDanger ? 'danger' : 'default';
   return (
     <StatusView
       className={mergeClassNames('gap-2 rounded-xl px-4 py-3.5', className)}
@@ -101,7 +102,15 @@ export function Notice({
       </View>
       {message !== undefined && <Text variant="secondary">{message}</Text>}
       {children}
-      {action && <Button variant="link" size="small" className="-my-1.5 self-start" {...action} />}
+      {action && (
+        <Button
+          variant="link"
+          size="small"
+          tone={isDanger ? 'danger' : 'accent'}
+          className="-my-1.5 self-start"
+          {...action}
+        />
+      )}
     </StatusView>
   );
 }

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
+import { mergeClassNames } from '../../utils/mergeClassNames';
 import { Button, type ButtonProps } from './Button';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -33,6 +35,7 @@ export function EmptyState({
   isCompact = false,
   refreshControl,
 }: EmptyStateProps): ReactElement {
+  const isCompactHeight = useIsCompactHeight();
   const buttonSize = isCompact ? 'small' : 'large';
   const content = (
     <>
@@ -71,7 +74,10 @@ export function EmptyState({
     <ScrollView
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
-      contentContainerClassName="grow items-center justify-center gap-6 px-10 py-6"
+      contentContainerClassName={mergeClassNames(
+        'grow items-center justify-center',
+        isCompactHeight ? 'gap-4 px-6 py-4' : 'gap-6 px-10 py-6',
+      )}
     >
       {illustration ?? <Illustration icon={icon} variant={variant} />}
       {content}

@@ -43,7 +43,6 @@ export function FormBody({ footer, className, children }: FormBodyProps): ReactE
         <KeyboardStickyView offset={{ opened: bottomOffset }}>
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            testID="form-footer"
             className={mergeClassNames(
               'gap-2.5 border-t bg-background px-4 py-3',
               isScrollable ? 'border-border' : 'border-transparent',

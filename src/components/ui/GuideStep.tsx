@@ -36,7 +36,7 @@ export function GuideStep({
           </Text>
         )}
       </View>
-      <View className="flex-1 gap-2 pt-1">
+      <View className="flex-1 gap-3 pt-1">
         <View className="gap-1">
           <Text variant="bodyStrong">{title}</Text>
           {description !== undefined && (

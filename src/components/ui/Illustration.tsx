@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { mergeClassNames } from '../../utils/mergeClassNames';
 import { ChannelIcon } from './ChannelIcon';
 import { Icon, type IconName } from './Icon';
@@ -11,6 +12,9 @@ const TILE_STYLES = [
   { right: 2, top: 0, transform: [{ rotate: '9deg' }] },
   { right: 6, bottom: 2, transform: [{ rotate: '12deg' }] },
 ];
+
+/** The negative margin removes the space that the scale frees. */
+const COMPACT_STYLE = { transform: [{ scale: 0.7 }], marginVertical: -22 };
 
 const DEFAULT_TILES = [
   <View key="left" className="ml-2 h-5 w-5 rounded-md bg-sage" />,
@@ -31,8 +35,13 @@ export function Illustration({
   tiles = DEFAULT_TILES,
 }: IllustrationProps): ReactElement {
   const { className, tone } = TINTS[variant];
+  const isCompactHeight = useIsCompactHeight();
   return (
-    <View aria-hidden className="h-36 w-[172px] items-center justify-center">
+    <View
+      aria-hidden
+      style={isCompactHeight ? COMPACT_STYLE : undefined}
+      className="h-36 w-[172px] items-center justify-center"
+    >
       <View
         className={mergeClassNames(
           'h-[130px] w-[130px] items-center justify-center rounded-full',

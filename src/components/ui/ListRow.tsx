@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 
 export interface ListRowProps {
   title: string;
+  /** Drawn beside the title, which leaves the subtitle the row's full width. */
+  badge?: ReactNode;
   subtitle?: string;
   /** Truncates the title and the subtitle, for text that cannot wrap, such as an email. */
   numberOfLines?: number;
@@ -32,6 +34,7 @@ export interface ListRowProps {
 /** A row without horizontal padding, for a ListGroup, a Sheet or a Card. */
 export function ListRow({
   title,
+  badge,
   subtitle,
   numberOfLines,
   icon,
@@ -56,9 +59,17 @@ export function ListRow({
       {icon && <Icon name={icon} tone={tone ?? 'muted'} />}
       {leading}
       <View className="shrink grow gap-0.5">
-        <Text weight="normal" tone={tone} numberOfLines={numberOfLines ?? 2}>
-          {title}
-        </Text>
+        <View className="flex-row items-center justify-between gap-2">
+          <Text
+            weight="normal"
+            tone={tone}
+            numberOfLines={numberOfLines ?? 2}
+            className="min-w-0 shrink"
+          >
+            {title}
+          </Text>
+          {badge}
+        </View>
         {subtitle !== undefined && (
           <Text variant="caption" tone="muted" numberOfLines={numberOfLines}>
             {subtitle}

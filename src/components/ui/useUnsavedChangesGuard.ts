@@ -9,11 +9,24 @@ interface UnsavedChangesGuard {
   leaveScreen: () => void;
 }
 
+/** Returns a function that resolves to whether the user agrees to discard what they entered. */
+export function useConfirmDiscard(): () => Promise<boolean> {
+  const { t } = useTranslation('ui');
+  const requestConfirmation = useConfirm();
+  return () =>
+    requestConfirmation({
+      title: t('unsavedChanges.title'),
+      message: t('unsavedChanges.message'),
+      confirmLabel: t('unsavedChanges.discard'),
+      cancelLabel: t('unsavedChanges.keepEditing'),
+      isDestructive: true,
+    });
+}
+
 /** Asks for confirmation before the screen is removed while `hasUnsavedChanges`. */
 export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): UnsavedChangesGuard {
-  const { t } = useTranslation('ui');
   const navigation = useNavigation();
-  const requestConfirmation = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const isBypassedRef = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, ({ data: { action } }) => {
@@ -21,13 +34,7 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): UnsavedChang
       navigation.dispatch(action);
       return;
     }
-    void requestConfirmation({
-      title: t('unsavedChanges.title'),
-      message: t('unsavedChanges.message'),
-      confirmLabel: t('unsavedChanges.discard'),
-      cancelLabel: t('unsavedChanges.keepEditing'),
-      isDestructive: true,
-    }).then((isConfirmed) => {
+    void confirmDiscard().then((isConfirmed) => {
       if (isConfirmed) navigation.dispatch(action);
     });
   });
