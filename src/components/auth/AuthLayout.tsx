@@ -3,9 +3,10 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { FormSubmit } from '../../hooks/useFormSubmit';
 import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { mergeClassNames } from '../../utils/mergeClassNames';
-import { Button, FormScreen, OfflineBanner, Text, Wordmark } from '../ui';
+import { Button, FormScreen, OfflineBanner, SubmitButton, Text, Wordmark } from '../ui';
 
 interface AuthLinkProps {
   question: string;
@@ -26,12 +27,20 @@ function AuthLink({ question, label, onPress }: AuthLinkProps): ReactElement {
 
 interface AuthLayoutProps extends PropsWithChildren {
   tagline: string;
+  submitLabel: string;
+  submission: FormSubmit;
   /** Leads from Sign up to Sign in, or the reverse. */
   link: AuthLinkProps;
 }
 
 /** The large wordmark over a short form. */
-export function AuthLayout({ tagline, link, children }: AuthLayoutProps): ReactElement {
+export function AuthLayout({
+  tagline,
+  submitLabel,
+  submission,
+  link,
+  children,
+}: AuthLayoutProps): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const navigation = useNavigation();
   const isCompactHeight = useIsCompactHeight();
@@ -50,6 +59,9 @@ export function AuthLayout({ tagline, link, children }: AuthLayoutProps): ReactE
         </Text>
       </View>
       {children}
+      <View className="mt-1 gap-3">
+        <SubmitButton label={submitLabel} submission={submission} />
+      </View>
       <View className="-mt-2">
         <AuthLink {...link} />
         <AuthLink

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { resetPassword, type ResetPasswordRequest } from '../../api/generated';
 import { zResetPasswordRequest } from '../../api/generated/zod.gen';
@@ -44,28 +45,30 @@ export function ResetPasswordForm({ email }: { email: string }): ReactElement {
         title={t('reset.sentTitle')}
         description={t('reset.sentDescription', { email })}
       />
-      <FormTextField
-        control={form.control}
-        name="code"
-        label={t('reset.code')}
-        hasPasteButton
-        autoComplete="one-time-code"
-        keyboardType="number-pad"
-      />
+      <View className="gap-1">
+        <FormTextField
+          control={form.control}
+          name="code"
+          label={t('reset.code')}
+          hasPasteButton
+          autoComplete="one-time-code"
+          keyboardType="number-pad"
+        />
+        <Button
+          variant="link"
+          size="small"
+          icon="refresh"
+          label={t('reset.resendCode')}
+          isLoading={requestResetCode.isPending}
+          onPress={resendCode}
+          className="-mb-2 self-start"
+        />
+      </View>
       <NewPasswordField
         control={form.control}
         name="password"
         label={t('newPassword')}
         onSubmitEditing={submission.submitForm}
-      />
-      <Button
-        variant="link"
-        size="small"
-        icon="refresh"
-        label={t('reset.resendCode')}
-        isLoading={requestResetCode.isPending}
-        onPress={resendCode}
-        className="self-start"
       />
     </FormBody>
   );

@@ -17,10 +17,3 @@ export const NEXT_INPUT_PROPS = {
   returnKeyType: 'next',
   submitBehavior: 'submit',
 } as const satisfies TextFieldProps;
-
-/** For the email above a password field, which password managers store as the username. */
-export const USERNAME_INPUT_PROPS = {
-  ...EMAIL_INPUT_PROPS,
-  ...NEXT_INPUT_PROPS,
-  textContentType: 'username',
-} as const satisfies TextFieldProps;

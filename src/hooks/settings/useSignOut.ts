@@ -1,18 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../../components/ui';
-import { useServices } from '../../services/services';
-import { endSession, getSessionToken } from '../../stores/sessionStore';
+import { useEndSession } from '../auth/useEndSession';
 import { useUnsentMessages } from '../thread/useUnsentMessages';
 import { useIsOnline } from '../useIsOnline';
 
-/**
- * Returns a function that asks for confirmation and signs out without waiting for the server.
- * `useSessionRevocation` then ends the session there.
- */
+/** Returns a function that asks for confirmation and signs out. */
 export function useSignOut(onConfirm?: () => void): () => Promise<void> {
   const { t } = useTranslation('settings');
-  const { crashReporter, signedOutTokenStorage } = useServices();
+  const endCurrentSession = useEndSession();
   const isOnline = useIsOnline();
   const requestConfirmation = useConfirm();
   const { unsentCount, discardUnsentMessages } = useUnsentMessages();
@@ -29,14 +25,10 @@ export function useSignOut(onConfirm?: () => void): () => Promise<void> {
       confirmLabel: t('signOut.action'),
       isDestructive: unsentCount > 0,
     });
-    const token = getSessionToken();
-    if (!isConfirmed || token === null) return;
-
-    await signedOutTokenStorage
-      .writeToken(token)
-      .catch((error: unknown) => crashReporter.reportError(error));
-    onConfirm?.();
-    discardUnsentMessages();
-    endSession();
+    if (!isConfirmed) return;
+    await endCurrentSession(() => {
+      onConfirm?.();
+      discardUnsentMessages();
+    });
   };
 }

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../../api/errors';
 import { EmptyState, Screen } from '../../components/ui';
-import { useServices } from '../../services/services';
-import { endSession, useSessionStore } from '../../stores/sessionStore';
+import { useEndSession } from '../../hooks/auth/useEndSession';
+import { useSessionStore } from '../../stores/sessionStore';
 
 interface FatalErrorScreenProps {
   error: unknown;
@@ -14,15 +14,9 @@ interface FatalErrorScreenProps {
 /** Replaces the whole app after a render error, or when the current user cannot be loaded. */
 export function FatalErrorScreen({ error, onRetry }: FatalErrorScreenProps): ReactElement {
   const { t } = useTranslation();
-  const { crashReporter, signedOutTokenStorage } = useServices();
-  const token = useSessionStore((session) => session.token);
-
-  async function signOut(sessionToken: string): Promise<void> {
-    await signedOutTokenStorage
-      .writeToken(sessionToken)
-      .catch((storageError: unknown) => crashReporter.reportError(storageError));
-    endSession();
-  }
+  const hasSession = useSessionStore((session) => session.token !== null);
+  const endCurrentSession = useEndSession();
+  const signOutAction = { label: t('fatalError.signOut'), onPress: () => endCurrentSession() };
 
   return (
     <Screen testID="fatal-error-screen">
@@ -31,9 +25,7 @@ export function FatalErrorScreen({ error, onRetry }: FatalErrorScreenProps): Rea
         title={t('fatalError.title')}
         message={getErrorMessage(error)}
         action={{ label: t('actions.retry'), onPress: onRetry }}
-        secondaryAction={
-          token ? { label: t('fatalError.signOut'), onPress: () => signOut(token) } : undefined
-        }
+        secondaryAction={hasSession ? signOutAction : undefined}
       />
     </Screen>
   );

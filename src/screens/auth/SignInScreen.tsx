@@ -6,11 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { signIn, type SignInRequest } from '../../api/generated';
 import { zSignInRequest } from '../../api/generated/zod.gen';
 import { AuthLayout } from '../../components/auth/AuthLayout';
-import {
-  CURRENT_PASSWORD_INPUT_PROPS,
-  USERNAME_INPUT_PROPS,
-} from '../../components/auth/inputProps';
-import { Button, FormError, FormTextField, Notice } from '../../components/ui';
+import { CURRENT_PASSWORD_INPUT_PROPS } from '../../components/auth/inputProps';
+import { UsernameField } from '../../components/auth/UsernameField';
+import { Button, FormTextField, Notice } from '../../components/ui';
 import { useAuthenticate } from '../../hooks/auth/useAuthenticate';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import type { RootScreenProps } from '../../navigation/types';
@@ -28,7 +26,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
     defaultValues: { email: '', password: '' },
   });
   const authenticate = useAuthenticate<SignInRequest>(signIn);
-  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, authenticate);
+  const submission = useFormSubmit(form, authenticate);
   const invitationCode = usePendingInvitationStore((invitation) => invitation.code);
 
   useEffect(() => {
@@ -38,6 +36,8 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
   return (
     <AuthLayout
       tagline={t('signIn.tagline')}
+      submitLabel={t('signIn.submit')}
+      submission={submission}
       link={{
         question: t('signIn.question'),
         label: t('signUp.submit'),
@@ -47,19 +47,17 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
       {hasSessionExpired && (
         <Notice variant="neutral" icon="lock-closed-outline" title={t('signIn.sessionExpired')} />
       )}
-      <FormTextField
+      <UsernameField
         control={form.control}
         name="email"
-        label={t('email')}
         onSubmitEditing={() => form.setFocus('password')}
-        {...USERNAME_INPUT_PROPS}
       />
       <FormTextField
         control={form.control}
         name="password"
         label={t('password')}
         returnKeyType="go"
-        onSubmitEditing={submitForm}
+        onSubmitEditing={submission.submitForm}
         {...CURRENT_PASSWORD_INPUT_PROPS}
       />
       <Button
@@ -68,13 +66,6 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
         label={t('signIn.forgotPassword')}
         onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
         className="-my-2 self-end"
-      />
-      <FormError message={errorMessage} />
-      <Button
-        label={t('signIn.submit')}
-        isLoading={isSubmitting}
-        onPress={submitForm}
-        className="mt-1"
       />
     </AuthLayout>
   );

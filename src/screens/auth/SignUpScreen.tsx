@@ -6,9 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { signUp, type SignUpRequest } from '../../api/generated';
 import { zSignUpRequest } from '../../api/generated/zod.gen';
 import { AuthLayout } from '../../components/auth/AuthLayout';
-import { NEXT_INPUT_PROPS, USERNAME_INPUT_PROPS } from '../../components/auth/inputProps';
+import { NEXT_INPUT_PROPS } from '../../components/auth/inputProps';
 import { NewPasswordField } from '../../components/auth/NewPasswordField';
-import { Button, FormError, FormTextField } from '../../components/ui';
+import { UsernameField } from '../../components/auth/UsernameField';
+import { FormTextField } from '../../components/ui';
 import { useAuthenticate } from '../../hooks/auth/useAuthenticate';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import type { RootScreenProps } from '../../navigation/types';
@@ -26,11 +27,13 @@ export function SignUpScreen({ navigation }: RootScreenProps<'SignUp'>): ReactEl
     defaultValues: { businessName: '', email: '', password: '' },
   });
   const authenticate = useAuthenticate<SignUpRequest>(signUp);
-  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, authenticate);
+  const submission = useFormSubmit(form, authenticate);
 
   return (
     <AuthLayout
       tagline={t('signUp.tagline')}
+      submitLabel={t('signUp.submit')}
+      submission={submission}
       link={{
         question: t('signUp.question'),
         label: t('signIn.submit'),
@@ -47,25 +50,16 @@ export function SignUpScreen({ navigation }: RootScreenProps<'SignUp'>): ReactEl
         onSubmitEditing={() => form.setFocus('email')}
         {...NEXT_INPUT_PROPS}
       />
-      <FormTextField
+      <UsernameField
         control={form.control}
         name="email"
-        label={t('email')}
         onSubmitEditing={() => form.setFocus('password')}
-        {...USERNAME_INPUT_PROPS}
       />
       <NewPasswordField
         control={form.control}
         name="password"
         label={t('password')}
-        onSubmitEditing={submitForm}
-      />
-      <FormError message={errorMessage} />
-      <Button
-        label={t('signUp.submit')}
-        isLoading={isSubmitting}
-        onPress={submitForm}
-        className="mt-2"
+        onSubmitEditing={submission.submitForm}
       />
     </AuthLayout>
   );

@@ -1,6 +1,6 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-import { createBusiness, createCurrentUser, fakeServer, renderApp } from '../../../test';
+import { createBusiness, createCurrentUser, fakeServer, renderApp, setOnline } from '../../../test';
 
 const NEW_SESSION = { token: 'new-token', userId: 'user-1' };
 const INVITATION_PREVIEW = { businessName: 'Juniper', email: 'leo@example.com', role: 'staff' };
@@ -49,6 +49,15 @@ describe('Sign up', () => {
     await submitSignUp();
 
     expect(await screen.findByRole('alert')).toHaveTextContent(message);
+  });
+
+  it('disables Create account while offline', async () => {
+    await renderApp({ isSignedIn: false });
+    await screen.findByLabelText('Business name');
+
+    setOnline(false);
+
+    expect(screen.getByRole('button', { name: 'Create account' })).toBeDisabled();
   });
 
   it('keeps the typed values after a timeout', async () => {
