@@ -97,7 +97,7 @@ export function BehaviourSettings({
               title={t('behaviour.noCalendar')}
               subtitle={t('behaviour.noCalendarHint')}
               hasChevron
-              onPress={() => navigation.navigate('Integrations')}
+              onPress={() => navigation.navigate('CalendarSetup')}
             />
           )}
           <ListRow

@@ -53,7 +53,7 @@ export function FaqForm({ faqId, suggestionId, initialContent }: FaqFormProps): 
     resetOptions: { keepDirtyValues: true, keepDirty: true },
   });
   const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
-  const formSubmit = useFormSubmit(form, async (content) => {
+  const submission = useFormSubmit(form, async (content) => {
     await saveFaq.mutateAsync({ faqId, suggestionId, content });
     showToast(t('faqEditor.saved'));
     leaveScreen();
@@ -70,7 +70,7 @@ export function FaqForm({ faqId, suggestionId, initialContent }: FaqFormProps): 
         />
       }
     >
-      <TrainingFormBody {...formSubmit}>
+      <TrainingFormBody submission={submission}>
         <FormTextField
           control={form.control}
           name="question"

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import type { FaqSuggestion } from '../../api/generated';
 import { useDismissFaqSuggestion, useSaveFaq } from '../../hooks/assistant/useFaqMutations';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { Button, Card, Icon, showErrorToast, showToast, Text } from '../ui';
+import { Button, Card, Icon, IconButton, showErrorToast, showToast, Text } from '../ui';
 
 interface FaqSuggestionCardProps {
   suggestion: FaqSuggestion;
@@ -39,6 +39,16 @@ export function FaqSuggestionCard({
         <Text variant="caption" weight="medium" tone="accent" className="flex-1">
           {t('suggestions.label', { count: suggestionCount })}
         </Text>
+        <IconButton
+          icon="close"
+          iconSize={20}
+          tone="muted"
+          accessibilityLabel={t('suggestions.dismiss')}
+          isLoading={dismissSuggestion.isPending}
+          disabled={isDisabled}
+          onPress={() => dismissSuggestion.mutate(suggestionId, { onError: showErrorToast })}
+          className="-my-3.5 -ml-2 -mr-3.5"
+        />
       </View>
       <Text variant="bubble" weight="medium">
         {content.question}
@@ -58,14 +68,6 @@ export function FaqSuggestionCard({
           label={t('common:actions.edit')}
           disabled={isDisabled}
           onPress={() => navigation.navigate('FaqEditor', { suggestionId, ...content })}
-        />
-        <Button
-          size="small"
-          variant="ghost"
-          tone="muted"
-          label={t('suggestions.dismiss')}
-          disabled={isDisabled}
-          onPress={() => dismissSuggestion.mutate(suggestionId, { onError: showErrorToast })}
         />
       </View>
     </Card>

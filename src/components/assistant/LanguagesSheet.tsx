@@ -6,7 +6,16 @@ import { useUpdateAssistantConfig } from '../../hooks/assistant/useAssistantConf
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLanguageOptions } from '../../hooks/useLanguageOptions';
-import { Button, Chip, ChipRow, Sheet, showErrorToast, showToast } from '../ui';
+import {
+  Button,
+  Chip,
+  ChipRow,
+  OfflineBanner,
+  Sheet,
+  showErrorToast,
+  showToast,
+  type IconName,
+} from '../ui';
 
 interface LanguagesSheetProps {
   allowedLanguages: ReplyLanguage[];
@@ -23,6 +32,11 @@ export function LanguagesSheet({ allowedLanguages, onClose }: LanguagesSheetProp
 
   const defaultLanguageName = options.find(({ value }) => value === defaultLanguage)?.label;
   const areAllSelected = selectedLanguages.length === options.length;
+
+  function getChipIcon(language: ReplyLanguage): IconName {
+    if (language === defaultLanguage) return 'lock-closed';
+    return selectedLanguages.includes(language) ? 'checkmark' : 'add';
+  }
 
   function toggleLanguage(language: ReplyLanguage): void {
     if (language === defaultLanguage) {
@@ -60,13 +74,14 @@ export function LanguagesSheet({ allowedLanguages, onClose }: LanguagesSheetProp
         />
       }
     >
+      <OfflineBanner className="rounded-xl" />
       <ChipRow wraps>
         {options.map(({ value, label }) => (
           <Chip
             key={value}
             role="checkbox"
             label={label}
-            icon={value === defaultLanguage ? 'lock-closed' : undefined}
+            icon={getChipIcon(value)}
             isSelected={selectedLanguages.includes(value)}
             disabled={!isOnline}
             onPress={() => toggleLanguage(value)}

@@ -9,6 +9,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { Chip, Illustration, Text } from '../ui';
 
 const SAMPLE_FAQ_COUNT = 2;
+const MAX_SAMPLE_COUNT = 4;
 
 export function SandboxIntro({
   onSelectQuestion,
@@ -44,7 +45,7 @@ export function SandboxIntro({
         </Text>
       </View>
       <View className="max-w-full items-center">
-        {[...sampleQuestions].map((question) => (
+        {[...sampleQuestions].slice(0, MAX_SAMPLE_COUNT).map((question) => (
           <Chip
             key={question}
             label={question}

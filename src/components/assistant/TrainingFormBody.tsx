@@ -6,9 +6,9 @@ import { FormBody, OfflineBanner, SubmitButton } from '../ui';
 
 /** The fields of a training form above its Save button, which is disabled offline. */
 export function TrainingFormBody({
+  submission,
   children,
-  ...submission
-}: PropsWithChildren<FormSubmit>): ReactElement {
+}: PropsWithChildren<{ submission: FormSubmit }>): ReactElement {
   const { t } = useTranslation(['assistant', 'common']);
   return (
     <>

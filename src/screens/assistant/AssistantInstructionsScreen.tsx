@@ -40,14 +40,14 @@ function InstructionsForm({
     resetOptions: { keepDirtyValues: true, keepDirty: true },
   });
   const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
-  const formSubmit = useFormSubmit(form, async (values) => {
+  const submission = useFormSubmit(form, async (values) => {
     await updateConfig.mutateAsync(values);
     showToast(t('saved'));
     leaveScreen();
   });
 
   return (
-    <TrainingFormBody {...formSubmit}>
+    <TrainingFormBody submission={submission}>
       <FormTextField
         control={form.control}
         name="greeting"

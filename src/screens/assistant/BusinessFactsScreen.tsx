@@ -23,12 +23,8 @@ import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUpdateBusiness } from '../../hooks/useUpdateBusiness';
-import {
-  CURRENCY_CODES,
-  getCurrencyName,
-  getRegionCurrency,
-  getTypicalOpeningHours,
-} from '../../utils/businessFacts';
+import { CURRENCY_CODES, getCurrencyName, getRegionCurrency } from '../../utils/currencies';
+import { getTypicalOpeningHours } from '../../utils/typicalOpeningHours';
 import { isValidWeeklyHours } from '../../utils/weeklyHours';
 
 const formSchema = zUpdateBusinessRequest
@@ -55,11 +51,12 @@ export function BusinessFactsScreen(): ReactElement {
   });
   const { isDirty, errors } = form.formState;
   const { leaveScreen } = useUnsavedChangesGuard(isDirty);
-  const formSubmit = useFormSubmit(form, async (values) => {
+  const submission = useFormSubmit(form, async (values) => {
     await updateBusiness.mutateAsync(values);
     showToast(t('saved'));
     leaveScreen();
   });
+  const errorMessage = errors.openingHours ? t('facts.invalidHours') : submission.errorMessage;
 
   const currencyOptions = useMemo(
     () =>
@@ -72,10 +69,7 @@ export function BusinessFactsScreen(): ReactElement {
 
   return (
     <Screen header={<ScreenHeader leading="close" title={t('facts.title')} />}>
-      <TrainingFormBody
-        {...formSubmit}
-        errorMessage={errors.openingHours ? t('facts.invalidHours') : formSubmit.errorMessage}
-      >
+      <TrainingFormBody submission={{ ...submission, errorMessage }}>
         {business.openingHours === null && (
           <Notice
             icon="sparkles"

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -18,7 +19,8 @@ import { useIsOwner } from '../../hooks/useCurrentUser';
 import type { RootScreenProps } from '../../navigation/types';
 
 function SavedFaq({ faqId }: { faqId: string }): ReactElement {
-  const { t } = useTranslation('assistant');
+  const { t } = useTranslation(['assistant', 'common']);
+  const navigation = useNavigation();
   const isOwner = useIsOwner();
   const faqsQuery = useFaqs();
 
@@ -35,6 +37,7 @@ function SavedFaq({ faqId }: { faqId: string }): ReactElement {
         variant="neutral"
         title={t('faqEditor.deletedTitle')}
         message={t('faqEditor.deletedMessage')}
+        action={{ label: t('common:actions.done'), onPress: () => navigation.goBack() }}
       />
     );
     return (

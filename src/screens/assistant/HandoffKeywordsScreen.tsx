@@ -52,7 +52,7 @@ function KeywordsForm({ savedKeywords }: { savedKeywords: string[] }): ReactElem
     return result.success;
   }
 
-  const formSubmit = useFormSubmit(form, async () => {
+  const submission = useFormSubmit(form, async () => {
     if (!commitInput()) return;
     await updateConfig.mutateAsync({ handoffKeywords: form.getValues('keywords') });
     showToast(t('saved'));
@@ -60,7 +60,7 @@ function KeywordsForm({ savedKeywords }: { savedKeywords: string[] }): ReactElem
   });
 
   return (
-    <TrainingFormBody {...formSubmit}>
+    <TrainingFormBody submission={submission}>
       <Text tone="muted">{t('keywords.description')}</Text>
       <View className="gap-2">
         <Text variant="label">{t('keywords.label')}</Text>

@@ -39,6 +39,14 @@ it('says that booking needs a calendar', async () => {
   expect(await screen.findByText('No calendar yet')).toBeOnTheScreen();
 });
 
+it('opens the calendar set-up from the missing calendar', async () => {
+  await renderApp({ path: 'assistant' });
+
+  await userEvent.press(await screen.findByText('No calendar yet'));
+
+  expect(await screen.findByRole('header', { name: 'Calendar' })).toBeOnTheScreen();
+});
+
 it('is read-only offline', async () => {
   await renderApp({ path: 'assistant' });
   await screen.findByText('Formal');
@@ -46,6 +54,14 @@ it('is read-only offline', async () => {
   setOnline(false);
 
   expect(screen.getByRole('switch', { name: 'Answer customers' })).toBeDisabled();
+});
+
+it('says why it is read-only offline', async () => {
+  await renderApp({ path: 'assistant' });
+  await screen.findByText('Formal');
+
+  setOnline(false);
+
   expect(screen.getByText(/Connect to make changes/)).toBeOnTheScreen();
 });
 

@@ -49,18 +49,30 @@ it('approves a suggestion with the owner’s edits', async () => {
   );
 });
 
-it('keeps the typed answer and shows the reason when saving is refused', async () => {
-  fakeServer.stubError('PATCH /faqs/:id', 422, {
-    code: 'faq_length_limit',
-    message: 'Your FAQs are full.',
+describe('a refused save', () => {
+  async function submitRefusedAnswer(): Promise<void> {
+    fakeServer.stubError('PATCH /faqs/:id', 422, {
+      code: 'faq_length_limit',
+      message: 'Your FAQs are full.',
+    });
+    await renderApp({ path: 'faq-editor?faqId=faq-1' });
+
+    await userEvent.paste(await screen.findByLabelText('Answer'), 'On the street.');
+    await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  }
+
+  it('shows the reason', async () => {
+    await submitRefusedAnswer();
+
+    expect(await screen.findByText('Your FAQs are full.')).toBeOnTheScreen();
   });
-  await renderApp({ path: 'faq-editor?faqId=faq-1' });
 
-  await userEvent.paste(await screen.findByLabelText('Answer'), 'On the street.');
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  it('keeps the typed answer', async () => {
+    await submitRefusedAnswer();
+    await screen.findByText('Your FAQs are full.');
 
-  expect(await screen.findByText('Your FAQs are full.')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Answer')).toHaveDisplayValue('On the street.');
+    expect(screen.getByLabelText('Answer')).toHaveDisplayValue('On the street.');
+  });
 });
 
 it('updates only the unedited fields when the open FAQ changes on the server', async () => {
