@@ -73,7 +73,14 @@ function JobRow({ job }: { job: FollowUpJob }): ReactElement {
   );
 }
 
-function JobList({ state }: { state: FollowUpState }): ReactElement {
+interface ActivityListProps {
+  onOpenRules: () => void;
+}
+
+function JobList({
+  state,
+  onOpenRules,
+}: ActivityListProps & { state: FollowUpState }): ReactElement {
   const { t } = useTranslation('followUps');
   const jobsQuery = useFollowUpJobs(state);
 
@@ -89,6 +96,7 @@ function JobList({ state }: { state: FollowUpState }): ReactElement {
         icon={STATE_STYLES[state].emptyIcon}
         title={t(`states.${state}.emptyTitle`)}
         message={t(`states.${state}.emptyMessage`)}
+        action={state === 'scheduled' ? { label: t('openRules'), onPress: onOpenRules } : undefined}
       />
     );
   }
@@ -109,7 +117,7 @@ function JobList({ state }: { state: FollowUpState }): ReactElement {
   );
 }
 
-export function ActivityList(): ReactElement {
+export function ActivityList({ onOpenRules }: ActivityListProps): ReactElement {
   const { t } = useTranslation('followUps');
   const [selectedState, setSelectedState] = useState<FollowUpState>('scheduled');
 
@@ -128,7 +136,7 @@ export function ActivityList(): ReactElement {
           ))}
         </ChipRow>
       </View>
-      <JobList key={selectedState} state={selectedState} />
+      <JobList key={selectedState} state={selectedState} onOpenRules={onOpenRules} />
     </>
   );
 }

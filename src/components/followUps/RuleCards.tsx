@@ -36,7 +36,7 @@ function RuleCard({
   return (
     <View>
       <Card onPress={onPress} testID={`rule-${content.trigger}`} className="gap-3">
-        <View className="flex-row items-center gap-3 pr-14">
+        <View className="flex-row gap-3 pr-14">
           <IconTile
             icon={TRIGGER_ICONS[content.trigger]}
             variant={isEnabled ? 'accent' : 'neutral'}

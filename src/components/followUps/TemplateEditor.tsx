@@ -10,9 +10,7 @@ import { createDateFormatters } from '../../utils/dateFormatters';
 import { fillTemplate, insertVariable, type TextSelection } from '../../utils/followUpTemplate';
 import { Bubble, Chip, ChipRow, Section } from '../ui';
 import { TemplateField } from './TemplateField';
-import type { RuleContent } from './triggers';
-
-export type TemplateFieldName = 'template' | `translations.${number}.template`;
+import type { RuleContent, TemplateFieldName } from './triggers';
 
 interface TemplateEditorProps {
   control: Control<RuleContent>;

@@ -12,6 +12,8 @@ const HOURS_PER_DAY = 24;
 
 export type RuleContent = Pick<FollowUpRule, 'trigger' | 'hours' | 'template' | 'translations'>;
 
+export type TemplateFieldName = 'template' | `translations.${number}.template`;
+
 export const TRIGGERS: FollowUpTrigger[] = ['no_reply', 'reminder', 'post_visit'];
 
 export const TRIGGER_ICONS: Record<FollowUpTrigger, IconName> = {

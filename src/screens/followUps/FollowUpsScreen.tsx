@@ -42,7 +42,7 @@ export function FollowUpsScreen({ navigation }: RootScreenProps<'FollowUps'>): R
       />
       <OfflineBanner message={t('offline')} />
       {tab === 'activity' ? (
-        <ActivityList />
+        <ActivityList onOpenRules={() => setTab('rules')} />
       ) : (
         <QueryContent query={setupQuery} skeleton={<SkeletonList variant="card" rowCount={3} />}>
           {(setup) => <RuleList {...setup} />}

@@ -71,6 +71,16 @@ describe('the follow-ups screen', () => {
     expect(await screen.findByText('Needs WhatsApp’s approval')).toBeOnTheScreen();
   });
 
+  it('leads from an empty schedule to the rules', async () => {
+    fakeServer.stubResponse('GET /follow-up-jobs', { items: [], nextCursor: null });
+    await renderApp({ path: 'follow-ups' });
+    await userEvent.press(await screen.findByText('Activity'));
+
+    await userEvent.press(await screen.findByText('See your rules'));
+
+    expect(await screen.findByRole('switch', { name: 'Visit reminder' })).toBeOnTheScreen();
+  });
+
   it('explains why a follow-up failed', async () => {
     const job: FollowUpJob = {
       id: 'job-1',
