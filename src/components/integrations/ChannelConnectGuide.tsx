@@ -7,9 +7,10 @@ import { ConnectedSummary } from './guides/ConnectedSummary';
 import { InstagramGuide } from './guides/InstagramGuide';
 import { TelegramAttachGuide } from './guides/TelegramAttachGuide';
 import { TelegramTokenGuide } from './guides/TelegramTokenGuide';
+import type { WhatsAppGuideProps } from './guides/WhatsAppCredentialsForm';
 import { WhatsAppGuide } from './guides/WhatsAppGuide';
 
-interface ChannelConnectGuideProps {
+interface ChannelConnectGuideProps extends Pick<WhatsAppGuideProps, 'onDirtyChange'> {
   kind: ChannelKind;
   onDone: () => void;
 }
@@ -28,6 +29,7 @@ function GuidePages({
   kind,
   channels,
   onDone,
+  onDirtyChange,
 }: ChannelConnectGuideProps & { channels: Channel[] }): ReactElement {
   const [channelId, setChannelId] = useState(channels.find(needsAttaching)?.id);
   const channel = channels.find(({ id }) => id === channelId);
@@ -37,7 +39,9 @@ function GuidePages({
     return <ConnectedSummary channel={channel} onDone={onDone} />;
   }
   if (channel && needsAttaching(channel)) return <TelegramAttachGuide channelId={channel.id} />;
-  if (kind === 'whatsapp') return <WhatsAppGuide onSubmitted={selectChannel} />;
+  if (kind === 'whatsapp') {
+    return <WhatsAppGuide onSubmitted={selectChannel} onDirtyChange={onDirtyChange} />;
+  }
   if (kind === 'instagram') return <InstagramGuide onSubmitted={selectChannel} />;
   return (
     <TelegramTokenGuide
@@ -51,7 +55,7 @@ function GuidePages({
 }
 
 /** The body of a Screen: the steps that connect one kind of channel, ending with its link to share. */
-export function ChannelConnectGuide({ kind, onDone }: ChannelConnectGuideProps): ReactElement {
+export function ChannelConnectGuide({ kind, ...handlers }: ChannelConnectGuideProps): ReactElement {
   const query = useChannels();
   return (
     <QueryContent query={query}>
@@ -60,7 +64,7 @@ export function ChannelConnectGuide({ kind, onDone }: ChannelConnectGuideProps):
           key={kind}
           kind={kind}
           channels={channels.filter((channel) => channel.kind === kind)}
-          onDone={onDone}
+          {...handlers}
         />
       )}
     </QueryContent>

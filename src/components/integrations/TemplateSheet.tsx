@@ -8,6 +8,7 @@ import {
   useTemplates,
 } from '../../hooks/integrations/useTemplates';
 import { useIsOwner } from '../../hooks/useCurrentUser';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { fillTemplateBody } from '../../utils/fillTemplateBody';
 import {
   Badge,
@@ -49,56 +50,62 @@ function TemplateCard({ template, onSelect }: TemplateCardProps): ReactElement {
   );
 }
 
-interface TemplateSheetProps {
+interface TemplateListProps {
   channelId: string;
+  templates: MessageTemplate[];
   onSelect: (template: MessageTemplate) => void;
+}
+
+function TemplateList({ channelId, templates, onSelect }: TemplateListProps): ReactElement {
+  const { t } = useTranslation('integrations');
+  const isOwner = useIsOwner();
+  const isOnline = useIsOnline();
+  const { body: standardBody, submission } = useStandardTemplate(channelId);
+  const usableTemplates = templates.filter(({ status }) => status !== 'rejected');
+  const canSubmitStandard =
+    isOwner && !templates.some(({ name }) => name === STANDARD_TEMPLATE_NAME);
+  return (
+    <>
+      {usableTemplates.map((template) => (
+        <TemplateCard
+          key={`${template.name}/${template.language}`}
+          template={template}
+          onSelect={onSelect}
+        />
+      ))}
+      {usableTemplates.length === 0 && !canSubmitStandard && (
+        <EmptyState
+          isCompact
+          icon="chatbox-ellipses-outline"
+          variant="neutral"
+          title={t('templates.emptyTitle')}
+          message={t('templates.emptyMessage')}
+        />
+      )}
+      {canSubmitStandard && (
+        <Notice
+          icon="bulb-outline"
+          title={t('templates.standardTitle')}
+          message={standardBody}
+          action={{
+            label: t('templates.submit'),
+            isLoading: submission.isPending,
+            disabled: !isOnline,
+            onPress: () => submission.mutate(),
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+interface TemplateSheetProps extends Omit<TemplateListProps, 'templates'> {
   onClose: () => void;
 }
 
 export function TemplateSheet({ channelId, onSelect, onClose }: TemplateSheetProps): ReactElement {
   const { t } = useTranslation('integrations');
-  const isOwner = useIsOwner();
   const query = useTemplates(channelId);
-  const { body: standardBody, submission } = useStandardTemplate(channelId);
-
-  function renderTemplates(templates: MessageTemplate[]): ReactElement {
-    const usableTemplates = templates.filter(({ status }) => status !== 'rejected');
-    const canSubmitStandard =
-      isOwner && !templates.some(({ name }) => name === STANDARD_TEMPLATE_NAME);
-    return (
-      <>
-        {usableTemplates.map((template) => (
-          <TemplateCard
-            key={`${template.name}/${template.language}`}
-            template={template}
-            onSelect={onSelect}
-          />
-        ))}
-        {usableTemplates.length === 0 && !canSubmitStandard && (
-          <EmptyState
-            isCompact
-            icon="chatbox-ellipses-outline"
-            variant="neutral"
-            title={t('templates.emptyTitle')}
-            message={t('templates.emptyMessage')}
-          />
-        )}
-        {canSubmitStandard && (
-          <Notice
-            icon="bulb-outline"
-            title={t('templates.standardTitle')}
-            message={standardBody}
-            action={{
-              label: t('templates.submit'),
-              isLoading: submission.isPending,
-              onPress: () => submission.mutate(),
-            }}
-          />
-        )}
-      </>
-    );
-  }
-
   return (
     <Sheet
       isOpen
@@ -111,7 +118,9 @@ export function TemplateSheet({ channelId, onSelect, onClose }: TemplateSheetPro
         isCompact
         skeleton={<SkeletonList rowCount={2} className="p-0" />}
       >
-        {renderTemplates}
+        {(templates) => (
+          <TemplateList channelId={channelId} templates={templates} onSelect={onSelect} />
+        )}
       </QueryContent>
     </Sheet>
   );

@@ -6,7 +6,7 @@ import { useChannels } from '../../hooks/integrations/useChannels';
 import { useUpdateBusiness } from '../../hooks/useUpdateBusiness';
 import { ChannelChoiceList } from '../integrations/ChannelChoiceList';
 import { ChannelConnectGuide } from '../integrations/ChannelConnectGuide';
-import { Button, FormBody, PageHeading, showErrorToast } from '../ui';
+import { Button, FormBody, PageHeading, showErrorToast, useConfirmDiscard } from '../ui';
 import { OnboardingLayout } from './OnboardingLayout';
 
 interface ChannelStepProps {
@@ -17,6 +17,8 @@ interface ChannelStepProps {
 export function ChannelStep({ onBack, onComplete }: ChannelStepProps): ReactElement {
   const { t } = useTranslation(['onboarding', 'common']);
   const [selectedKind, setSelectedKind] = useState<ChannelKind | null>(null);
+  const [isGuideDirty, setIsGuideDirty] = useState(false);
+  const confirmDiscard = useConfirmDiscard();
   const updateBusiness = useUpdateBusiness();
   const hasConnectedChannel = useChannels().data?.some(({ status }) => status === 'connected');
 
@@ -27,10 +29,14 @@ export function ChannelStep({ onBack, onComplete }: ChannelStepProps): ReactElem
     );
   }
 
+  async function leaveGuide(onLeave: () => void): Promise<void> {
+    if (!isGuideDirty || (await confirmDiscard())) onLeave();
+  }
+
   return (
     <OnboardingLayout
       stepNumber={2}
-      onBack={selectedKind === null ? onBack : () => setSelectedKind(null)}
+      onBack={selectedKind === null ? onBack : () => void leaveGuide(() => setSelectedKind(null))}
       headerAction={
         !hasConnectedChannel && (
           <Button
@@ -38,7 +44,7 @@ export function ChannelStep({ onBack, onComplete }: ChannelStepProps): ReactElem
             size="small"
             label={t('skip')}
             disabled={updateBusiness.isPending}
-            onPress={completeStep}
+            onPress={() => leaveGuide(completeStep)}
             className="px-2.5"
           />
         )
@@ -60,7 +66,11 @@ export function ChannelStep({ onBack, onComplete }: ChannelStepProps): ReactElem
           <ChannelChoiceList onSelect={setSelectedKind} />
         </FormBody>
       ) : (
-        <ChannelConnectGuide kind={selectedKind} onDone={completeStep} />
+        <ChannelConnectGuide
+          kind={selectedKind}
+          onDone={completeStep}
+          onDirtyChange={setIsGuideDirty}
+        />
       )}
     </OnboardingLayout>
   );

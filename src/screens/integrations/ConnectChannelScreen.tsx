@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { zChannelKind } from '../../api/generated/zod.gen';
 import { ChannelConnectGuide } from '../../components/integrations/ChannelConnectGuide';
-import { Screen, ScreenHeader } from '../../components/ui';
+import { OfflineBanner, Screen, ScreenHeader } from '../../components/ui';
 import type { RootScreenProps } from '../../navigation/types';
 
 /** A deep link can carry any text as `kind`. */
@@ -14,6 +14,7 @@ export function ConnectChannelScreen({
 }: RootScreenProps<'ConnectChannel'>): ReactElement {
   return (
     <Screen header={<ScreenHeader />}>
+      <OfflineBanner />
       <ChannelConnectGuide
         kind={kindSchema.parse(route.params.kind)}
         onDone={() => navigation.goBack()}

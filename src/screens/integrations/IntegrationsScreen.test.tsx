@@ -72,7 +72,7 @@ describe('Integrations', () => {
 });
 
 describe('a connect guide', () => {
-  it('keeps a refused token and shows the reason', async () => {
+  async function submitRefusedToken(): Promise<void> {
     stubChannels([]);
     fakeServer.stubError('POST /channels', 422, {
       code: 'invalid_token',
@@ -83,8 +83,18 @@ describe('a connect guide', () => {
 
     fireEvent.changeText(await screen.findByLabelText('Code from BotFather'), '123:abc');
     await pressButton('Connect');
+  }
+
+  it('shows why a token was refused', async () => {
+    await submitRefusedToken();
 
     expect(await screen.findByText('Telegram doesn’t know this code.')).toBeOnTheScreen();
+  });
+
+  it('keeps a refused token', async () => {
+    await submitRefusedToken();
+    await screen.findByText('Telegram doesn’t know this code.');
+
     expect(screen.getByLabelText('Code from BotFather')).toHaveDisplayValue('123:abc');
   });
 

@@ -9,16 +9,16 @@ import { zSendTemplateRequest } from '../../api/generated/zod.gen';
 import { insertCachedMessageIfAbsent } from '../../api/threadCache';
 import {
   Bubble,
-  Button,
-  FormError,
-  FormScreen,
+  FormBody,
   FormTextField,
+  OfflineBanner,
+  Screen,
   ScreenHeader,
   Section,
+  SubmitButton,
   useUnsavedChangesGuard,
 } from '../../components/ui';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import type { RootScreenProps } from '../../navigation/types';
 import { fillTemplateBody } from '../../utils/fillTemplateBody';
 
@@ -27,7 +27,6 @@ const formSchema = zSendTemplateRequest.pick({ parameters: true });
 export function SendTemplateScreen({ route }: RootScreenProps<'SendTemplate'>): ReactElement {
   const { chatId, template } = route.params;
   const { t } = useTranslation(['integrations', 'common']);
-  const isOnline = useIsOnline();
   const [idempotencyKey] = useState(() => randomUUID());
   const form = useForm({
     resolver: zodResolver(formSchema),
@@ -36,7 +35,7 @@ export function SendTemplateScreen({ route }: RootScreenProps<'SendTemplate'>): 
   const parameters = useWatch({ control: form.control, name: 'parameters' });
   const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
 
-  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, async (values) => {
+  const submission = useFormSubmit(form, async (values) => {
     const body = { ...values, name: template.name, language: template.language, idempotencyKey };
     const { data: message } = await sendTemplateMessage({ path: { id: chatId }, body });
     insertCachedMessageIfAbsent(message);
@@ -44,33 +43,23 @@ export function SendTemplateScreen({ route }: RootScreenProps<'SendTemplate'>): 
   });
 
   return (
-    <FormScreen
-      header={<ScreenHeader leading="close" title={t('templates.sendTitle')} />}
-      footer={
-        <>
-          <FormError message={isOnline ? errorMessage : t('common:errors.offline')} />
-          <Button
-            label={t('templates.send')}
-            isLoading={isSubmitting}
-            disabled={!isOnline}
-            onPress={submitForm}
+    <Screen header={<ScreenHeader leading="close" title={t('templates.sendTitle')} />}>
+      <OfflineBanner message={t('common:errors.offline')} />
+      <FormBody footer={<SubmitButton label={t('templates.send')} submission={submission} />}>
+        <Section label={t('templates.preview')}>
+          <Bubble sender="staff" text={fillTemplateBody(template.body, parameters)} />
+        </Section>
+        {parameters.map((_value, index) => (
+          <FormTextField
+            key={index}
+            control={form.control}
+            name={`parameters.${index}`}
+            label={t('templates.parameterLabel', { number: index + 1 })}
+            autoCapitalize="none"
+            returnKeyType="done"
           />
-        </>
-      }
-    >
-      <Section label={t('templates.preview')}>
-        <Bubble sender="staff" text={fillTemplateBody(template.body, parameters)} />
-      </Section>
-      {parameters.map((_value, index) => (
-        <FormTextField
-          key={index}
-          control={form.control}
-          name={`parameters.${index}`}
-          label={t('templates.parameterLabel', { number: index + 1 })}
-          autoCapitalize="none"
-          returnKeyType="done"
-        />
-      ))}
-    </FormScreen>
+        ))}
+      </FormBody>
+    </Screen>
   );
 }

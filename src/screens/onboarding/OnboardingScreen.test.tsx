@@ -26,6 +26,17 @@ it('saves a time zone found by a search without accents', async () => {
   ]);
 });
 
+it.each(['Back', 'Skip'])('asks before %s discards a typed WhatsApp value', async (buttonName) => {
+  await renderStep('channel');
+  await userEvent.press(await screen.findByRole('button', { name: 'Connect WhatsApp' }));
+  await userEvent.press(await screen.findByText('Continue'));
+  fireEvent.changeText(screen.getByLabelText('App secret'), 'abc123');
+
+  await userEvent.press(screen.getByRole('button', { name: buttonName }));
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 it('previews the selected tone', async () => {
   await renderStep('tone');
 

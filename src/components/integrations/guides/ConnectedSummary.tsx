@@ -64,6 +64,7 @@ export function ConnectedSummary({
                 icon="share-outline"
                 label={t('links.share')}
                 onPress={() => shareLink(shareUrl)}
+                className="grow"
               />
               <Button
                 variant="secondary"
@@ -71,6 +72,7 @@ export function ConnectedSummary({
                 icon="copy-outline"
                 label={t('links.copy')}
                 onPress={() => copyText(shareUrl)}
+                className="grow"
               />
             </View>
           </Card>

@@ -1,5 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 
 import type { Channel, ChannelKind } from '../../../api/generated';
 import { useLinkActions } from '../../../hooks/useLinkActions';
@@ -17,6 +16,8 @@ interface GuideLayoutProps extends PropsWithChildren {
   description: string;
   action?: ButtonProps;
   errorMessage?: string;
+  /** Takes the place of the button on a page without an `action`. */
+  status?: ReactNode;
 }
 
 export function GuideLayout({
@@ -25,18 +26,18 @@ export function GuideLayout({
   description,
   action,
   errorMessage,
+  status,
   children,
 }: GuideLayoutProps): ReactElement {
-  const { t } = useTranslation();
   const isOnline = useIsOnline();
   const footer = action && (
     <>
-      <FormError message={isOnline ? errorMessage : t('errors.offline')} />
+      <FormError message={errorMessage} />
       <Button disabled={!isOnline} {...action} />
     </>
   );
   return (
-    <FormBody footer={footer}>
+    <FormBody footer={footer ?? status}>
       <PageHeading
         tile={<ChannelIcon kind={kind} size={56} />}
         title={title}

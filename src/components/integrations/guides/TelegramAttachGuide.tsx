@@ -18,6 +18,15 @@ export function TelegramAttachGuide({ channelId }: TelegramAttachGuideProps): Re
   const setupQuery = useChannelSetup(channelId);
   const { copyText } = useLinkActions();
 
+  const waitingStatus = (
+    <Card variant="neutral" className="flex-row items-center gap-3 py-2.5">
+      <Spinner tone="muted" />
+      <Text variant="secondary" tone="muted" className="flex-1">
+        {t('attach.waiting')}
+      </Text>
+    </Card>
+  );
+
   return (
     <QueryContent query={setupQuery}>
       {({ botUsername, verificationUrl }) => (
@@ -25,6 +34,7 @@ export function TelegramAttachGuide({ channelId }: TelegramAttachGuideProps): Re
           kind="telegram_business"
           title={t('attach.title')}
           description={t('attach.description')}
+          status={waitingStatus}
         >
           <GuideStep
             number={1}
@@ -62,12 +72,6 @@ export function TelegramAttachGuide({ channelId }: TelegramAttachGuideProps): Re
             title={t('attach.rights.title')}
             description={t('attach.rights.description')}
           />
-          <Card variant="neutral" className="mt-auto flex-row items-center gap-3">
-            <Spinner tone="muted" />
-            <Text variant="secondary" tone="muted" className="flex-1">
-              {t('attach.waiting')}
-            </Text>
-          </Card>
         </GuideLayout>
       )}
     </QueryContent>

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -14,7 +14,15 @@ const SYSTEM_USERS_URL = 'https://business.facebook.com/latest/settings/system_u
 const WHATSAPP_MANAGER_URL = 'https://business.facebook.com/wa/manage/home';
 const formSchema = zConnectWhatsAppRequest.omit({ kind: true });
 
-export function WhatsAppCredentialsForm({ onSubmitted }: GuideProps): ReactElement {
+export interface WhatsAppGuideProps extends GuideProps {
+  /** Reports unsaved input to a parent that can close the guide without leaving its screen. */
+  onDirtyChange?: (isDirty: boolean) => void;
+}
+
+export function WhatsAppCredentialsForm({
+  onSubmitted,
+  onDirtyChange,
+}: WhatsAppGuideProps): ReactElement {
   const { t } = useTranslation('integrations');
   const form = useForm({
     resolver: zodResolver(formSchema),
@@ -23,7 +31,14 @@ export function WhatsAppCredentialsForm({ onSubmitted }: GuideProps): ReactEleme
   const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, async (values) => {
     onSubmitted(await connectAndStoreChannel({ kind: 'whatsapp', ...values }));
   });
-  useUnsavedChangesGuard(form.formState.isDirty);
+  const { isDirty } = form.formState;
+  useUnsavedChangesGuard(isDirty);
+
+  useEffect(() => {
+    onDirtyChange?.(isDirty);
+    return () => onDirtyChange?.(false);
+  }, [isDirty, onDirtyChange]);
+
   const fieldProps = {
     control: form.control,
     hasPasteButton: true,

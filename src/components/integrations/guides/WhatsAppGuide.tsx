@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Notice } from '../../ui';
-import { GuideLayout, OpenLinkButton, type GuideProps } from './GuideLayout';
-import { WhatsAppCredentialsForm } from './WhatsAppCredentialsForm';
+import { GuideLayout, OpenLinkButton } from './GuideLayout';
+import { WhatsAppCredentialsForm, type WhatsAppGuideProps } from './WhatsAppCredentialsForm';
 
 const PRICING_URL = 'https://business.whatsapp.com/products/platform-pricing';
 
-export function WhatsAppGuide({ onSubmitted }: GuideProps): ReactElement {
+export function WhatsAppGuide(props: WhatsAppGuideProps): ReactElement {
   const { t } = useTranslation(['integrations', 'common']);
   const [hasReadConditions, setHasReadConditions] = useState(false);
-  if (hasReadConditions) return <WhatsAppCredentialsForm onSubmitted={onSubmitted} />;
+  if (hasReadConditions) return <WhatsAppCredentialsForm {...props} />;
 
   return (
     <GuideLayout
