@@ -9,6 +9,7 @@ import {
   stubMessageList,
   THREAD_CHAT,
 } from '../../../test/thread';
+import { updatePreferences } from '../../stores/preferencesStore';
 
 function getRegisteredDevices(): unknown[] {
   return fakeServer.getRequests('POST /device-tokens').map(({ body }) => body);
@@ -40,6 +41,16 @@ it('asks for permission after onboarding and registers the token', async () => {
   await waitFor(() =>
     expect(getRegisteredDevices()).toEqual([{ token: push.issuedTokens[0], platform: 'ios' }]),
   );
+});
+
+it('does not ask for permission again at a later launch', async () => {
+  const push = createFakePushService();
+  updatePreferences({ hasRequestedPushPermission: true });
+
+  await renderApp({ path: 'settings', services: { push } });
+  await screen.findByRole('button', { name: 'Turn on notifications' });
+
+  expect(push.permission).toBe('requestable');
 });
 
 it('registers a token that the platform replaced', async () => {

@@ -4,15 +4,19 @@ import { useEffect } from 'react';
 import { registerDeviceToken } from '../../api/generated';
 import type { PushToken } from '../../services/pushService';
 import { useServices } from '../../services/services';
+import { updatePreferences, usePreferencesStore } from '../../stores/preferencesStore';
 import { writeAppLog } from '../../utils/appLog';
 import { useIsInForeground } from '../useIsInForeground';
 import { useIsOnline } from '../useIsOnline';
 import { usePushPermission } from './usePushPermission';
 
-/** Asks for the push permission, and keeps the session's device token current on the server. */
+/** Asks for the push permission once per phone, and keeps the session's device token current on the server. */
 export function usePushRegistration(): void {
   const { push } = useServices();
   const { permission, requestPermission } = usePushPermission();
+  const hasRequestedPermission = usePreferencesStore(
+    (preferences) => preferences.hasRequestedPushPermission,
+  );
   const isOnline = useIsOnline();
   const isInForeground = useIsInForeground();
   const { mutate: registerToken } = useMutation({
@@ -21,9 +25,12 @@ export function usePushRegistration(): void {
     onError: (error) => writeAppLog('warn', `Push registration failed: ${error.message}`),
   });
 
+  // Android allows one more prompt after a refusal. It is kept for the button in Settings.
   useEffect(() => {
-    if (permission === 'requestable') requestPermission();
-  }, [permission, requestPermission]);
+    if (permission !== 'requestable' || hasRequestedPermission) return;
+    updatePreferences({ hasRequestedPushPermission: true });
+    requestPermission();
+  }, [permission, hasRequestedPermission, requestPermission]);
 
   // Registering on each return to the foreground also repeats an attempt that failed.
   useEffect(() => {
