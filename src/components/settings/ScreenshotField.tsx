@@ -26,10 +26,8 @@ export function ScreenshotField({ value, onChange }: ScreenshotFieldProps): Reac
   async function pickScreenshot(): Promise<void> {
     setErrorMessage(null);
     const result = await filePicker.pickFile('photoLibrary');
-    if (result.type === 'cancelled') return;
-    if (result.type === 'permissionDenied') {
-      setErrorMessage(t('report.photosDenied'));
-    } else if (result.file.sizeBytes > MAX_FILE_SIZE_BYTES) {
+    if (result.type !== 'picked') return;
+    if (result.file.sizeBytes > MAX_FILE_SIZE_BYTES) {
       setErrorMessage(
         t('report.screenshotTooLarge', {
           size: formatFileSize(result.file.sizeBytes),

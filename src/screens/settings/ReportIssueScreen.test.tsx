@@ -20,7 +20,8 @@ it('does not count surrounding spaces towards the minimum length', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent('Use at least 10 characters.');
 });
 
-it('attaches a log that names a failed request without its token or text', async () => {
+/** Returns the report's body as JSON. */
+async function submitReportAfterFailedRequest(): Promise<string> {
   fakeServer.stubResponse('POST /issues', { id: 'report-1' });
   fakeServer.stubTimeout('POST /chats/:id/messages');
   await renderScreen(<ReportIssueScreen />);
@@ -31,8 +32,18 @@ it('attaches a log that names a failed request without its token or text', async
   await submitReport(DESCRIPTION);
 
   await screen.findByText('Thanks for telling us');
-  const sentReport = JSON.stringify(fakeServer.getRequests('POST /issues')[0]?.body);
+  return JSON.stringify(fakeServer.getRequests('POST /issues')[0]?.body);
+}
+
+it('attaches a log that names a failed request', async () => {
+  const sentReport = await submitReportAfterFailedRequest();
+
   expect(sentReport).toContain('/chats/chat-1/messages');
+});
+
+it('omits the session token and message text from the log', async () => {
+  const sentReport = await submitReportAfterFailedRequest();
+
   expect(sentReport).not.toMatch(new RegExp(`Private text|${TEST_SESSION_TOKEN}`));
 });
 

@@ -58,7 +58,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
               hasChevron
               leading={<IconTile icon="time-outline" variant="success" size={44} />}
               title={t('assistant:facts.title')}
-              subtitle={business.address ?? undefined}
+              subtitle={business.address ?? t('assistant:facts.summary')}
               numberOfLines={1}
               onPress={() => navigation.navigate('BusinessFacts')}
               className="py-3"
