@@ -12,9 +12,11 @@ export function trackDeviceState(): void {
   );
 
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (status) =>
-      setFocused(status !== 'background'),
-    );
+    const subscription = AppState.addEventListener('change', (status) => {
+      setFocused(status !== 'background');
+      // iOS does not report a change of network that happened while the app was in the background.
+      if (status === 'active') void NetInfo.refresh();
+    });
     return () => subscription.remove();
   });
 }
