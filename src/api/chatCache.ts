@@ -1,5 +1,6 @@
 import type { InfiniteData, QueryKey } from '@tanstack/react-query';
 
+import { slicePages, updateCachedQueries } from './cacheUpdates';
 import type { Chat, ChatPage, ListChatsData } from './generated';
 import { queryClient } from './queryClient';
 
@@ -73,30 +74,13 @@ function applyChat(pages: ChatPage[], chat: Chat, filters: ChatFilters): ChatPag
   return filters.search ? replaceChat(pages, chat) : repositionChat(pages, chat);
 }
 
-/** A request in progress may return older data, so the update is repeated once it settles. */
-function updateQueryData<Data>(queryKey: QueryKey, updateData: (data: Data) => Data): void {
-  function applyUpdate(): void {
-    queryClient.setQueryData<Data>(queryKey, (data) =>
-      data === undefined ? undefined : updateData(data),
-    );
-  }
-
-  applyUpdate();
-  const query = queryClient.getQueryCache().find({ queryKey });
-  if (query?.state.fetchStatus === 'fetching') void query.promise?.then(applyUpdate, applyUpdate);
-}
-
 /** Writes a chat's current state into its own query and into every cached list. */
 export function storeChat(chat: Chat): void {
-  updateQueryData<Chat>(chatQueryKeys.detail(chat.id), () => chat);
-  for (const { queryKey } of queryClient
-    .getQueryCache()
-    .findAll({ queryKey: chatQueryKeys.lists })) {
-    updateQueryData<ChatPages>(queryKey, (data) => ({
-      ...data,
-      pages: applyChat(data.pages, chat, getListFilters(queryKey)),
-    }));
-  }
+  updateCachedQueries<Chat>(chatQueryKeys.detail(chat.id), () => chat);
+  updateCachedQueries<ChatPages>(chatQueryKeys.lists, (data, queryKey) => ({
+    ...data,
+    pages: applyChat(data.pages, chat, getListFilters(queryKey)),
+  }));
 }
 
 export function flattenChatPages(data: ChatPages | undefined): Chat[] {
@@ -114,10 +98,7 @@ export function findListedChat(chatId: string): Chat | undefined {
 export function trimChatList(filters: ChatFilters, pageCount: number): void {
   queryClient.setQueryData<ChatPages>(chatQueryKeys.list(filters), (data) => {
     if (!data || data.pages.length <= pageCount) return undefined;
-    return {
-      pages: data.pages.slice(0, pageCount),
-      pageParams: data.pageParams.slice(0, pageCount),
-    };
+    return slicePages(data, 0, pageCount);
   });
 }
 

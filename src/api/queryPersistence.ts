@@ -7,6 +7,7 @@ import type {
 } from '@tanstack/react-query-persist-client';
 
 import { APP_VERSION } from '../config/appVersion';
+import { slicePages } from './cacheUpdates';
 import { CACHE_MAX_AGE_MS, CURRENT_USER_QUERY_KEY } from './queryClient';
 
 // Android cannot read an AsyncStorage entry above about 2 MB.
@@ -39,11 +40,7 @@ function omitLaterPages(query: DehydratedQuery): DehydratedQuery {
   if (typeof pageCount !== 'number' || !isInfiniteData(data)) {
     return query;
   }
-  const firstPages = {
-    pages: data.pages.slice(0, pageCount),
-    pageParams: data.pageParams.slice(0, pageCount),
-  };
-  return { ...query, state: { ...query.state, data: firstPages } };
+  return { ...query, state: { ...query.state, data: slicePages(data, 0, pageCount) } };
 }
 
 /** Serializes the most recently updated queries that fit in MAX_CACHE_SIZE_BYTES. */

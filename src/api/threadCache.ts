@@ -1,5 +1,6 @@
 import type { InfiniteData } from '@tanstack/react-query';
 
+import { slicePages, updateCachedQueries } from './cacheUpdates';
 import type { Message, MessagePage } from './generated';
 import { queryClient } from './queryClient';
 
@@ -84,23 +85,8 @@ function mergeMessage(data: ThreadData, message: Message): ThreadData {
 }
 
 function updateThread(chatId: string, update: (data: ThreadData) => ThreadData): void {
-  const queryKey = getThreadQueryKey(chatId);
-  const applyUpdate = (): void => {
-    // As a prefix, queryKey also matches the query of the newest pages.
-    queryClient.setQueriesData<ThreadData>({ queryKey }, (data) => data && update(data));
-  };
-  const isFetching = (): boolean => queryClient.getQueryState(queryKey)?.fetchStatus === 'fetching';
-
-  applyUpdate();
-  // A fetch in progress will store pages that predate this update, so it is repeated afterwards.
-  if (isFetching()) {
-    const unsubscribe = queryClient.getQueryCache().subscribe(() => {
-      if (!isFetching()) {
-        unsubscribe();
-        applyUpdate();
-      }
-    });
-  }
+  // As a prefix, this key also matches the query of the newest pages.
+  updateCachedQueries(getThreadQueryKey(chatId), update);
 }
 
 /** Inserts or replaces `message` in its thread. Every other message keeps its identity. */
@@ -114,17 +100,6 @@ export function insertCachedMessageIfAbsent(message: Message): void {
     const isCached = data.pages.some((page) => page.items.some(({ id }) => id === message.id));
     return isCached ? data : mergeMessage(data, message);
   });
-}
-
-function slicePages(
-  { pages, pageParams }: ThreadData,
-  startIndex: number,
-  endIndex?: number,
-): ThreadData {
-  return {
-    pages: pages.slice(startIndex, endIndex),
-    pageParams: pageParams.slice(startIndex, endIndex),
-  };
 }
 
 /** If the window is full, drops the pages farthest from the one about to load in `direction`. */
