@@ -3,9 +3,8 @@ import axios, { AxiosError, isAxiosError } from 'axios';
 import { getInterfaceLanguage } from '../i18n';
 import { expireSession, getSessionToken } from '../stores/sessionStore';
 import { writeAppLog } from '../utils/appLog';
-import { ApiError, ConnectionError } from './errors';
+import { ConnectionError, createApiError, type ApiError } from './errors';
 import { client } from './generated/client.gen';
-import { zErrorResponse } from './generated/zod.gen';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -33,14 +32,14 @@ function convertAxiosError({ response, code }: AxiosError): ApiError | Connectio
   if (!response) {
     return new ConnectionError(code === AxiosError.ETIMEDOUT ? 'timeout' : 'network');
   }
-  return new ApiError(response.status, zErrorResponse.safeParse(response.data).data ?? null);
+  return createApiError(response.status, response.data);
 }
 
-function isSessionRejected({ response, config }: AxiosError): boolean {
-  // A late 401 for an earlier session's token must not end the current session.
-  return (
-    response?.status === 401 && config?.headers.Authorization === `Bearer ${getSessionToken()}`
-  );
+/** A late 401 for an earlier session's token must not end the current session. */
+export function expireSessionIfRejected(status: number | undefined, authorization: unknown): void {
+  if (status === 401 && authorization === `Bearer ${getSessionToken()}`) {
+    expireSession();
+  }
 }
 
 httpClient.interceptors.request.use((config) => {
@@ -53,9 +52,7 @@ httpClient.interceptors.response.use(undefined, (error: unknown) => {
   if (!isAxiosError(error) || error.code === AxiosError.ERR_CANCELED) {
     throw error;
   }
-  if (isSessionRejected(error)) {
-    expireSession();
-  }
+  expireSessionIfRejected(error.response?.status, error.config?.headers.Authorization);
   const convertedError = convertAxiosError(error);
   // The query string can hold a search term.
   const urlWithoutQuery = error.config?.url?.split('?')[0];

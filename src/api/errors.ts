@@ -1,9 +1,8 @@
 import { onlineManager } from '@tanstack/react-query';
-import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
-import { get } from 'react-hook-form';
 
 import { i18n } from '../i18n';
 import type { ErrorResponse } from './generated';
+import { zErrorResponse } from './generated/zod.gen';
 
 /** The server answered with an error status. `body` is null when a proxy wrote the response. */
 export class ApiError extends Error {
@@ -26,6 +25,10 @@ export class ConnectionError extends Error {
   }
 }
 
+export function createApiError(status: number, responseBody: unknown): ApiError {
+  return new ApiError(status, zErrorResponse.safeParse(responseBody).data ?? null);
+}
+
 export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.body?.code === code;
 }
@@ -44,30 +47,4 @@ export function getErrorMessage(error: unknown): string {
     return onlineManager.isOnline() ? i18n.t(`errors.${error.reason}`) : i18n.t('errors.offline');
   }
   return i18n.t('errors.unexpected');
-}
-
-function isFieldPath<Values extends FieldValues>(
-  values: Values,
-  path: string,
-): path is Path<Values> {
-  return get(values, path) !== undefined;
-}
-
-/**
- * Shows the response's `fieldErrors` under the matching fields of `form`.
- * Returns false when no field matched; the caller then shows `getErrorMessage(error)`.
- */
-export function applyFieldErrors<Values extends FieldValues>(
-  error: unknown,
-  form: Pick<UseFormReturn<Values>, 'getValues' | 'setError'>,
-): boolean {
-  const fieldErrors = error instanceof ApiError ? error.body?.fieldErrors : undefined;
-  let hasMatchedField = false;
-  for (const [path, message] of Object.entries(fieldErrors ?? {})) {
-    if (isFieldPath(form.getValues(), path)) {
-      form.setError(path, { type: 'server', message }, { shouldFocus: !hasMatchedField });
-      hasMatchedField = true;
-    }
-  }
-  return hasMatchedField;
 }

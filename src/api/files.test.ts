@@ -43,6 +43,18 @@ describe('uploadFile', () => {
     expect(signal.aborted).toBe(false);
   });
 
+  it('does not start with a signal that is already aborted', async () => {
+    const deviceFiles = { uploadFile: jest.fn() };
+    const controller = new AbortController();
+    controller.abort();
+
+    await uploadFile(createStubDeviceFiles(deviceFiles), LOCAL_PDF, {
+      signal: controller.signal,
+    }).catch(() => undefined);
+
+    expect(deviceFiles.uploadFile).not.toHaveBeenCalled();
+  });
+
   it('rejects with the server’s reason', async () => {
     const body = { code: 'unsupported_file_type', message: 'Not this type.' };
 

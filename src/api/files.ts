@@ -1,9 +1,13 @@
 import type { DeviceFiles, LocalFile, TransferOptions } from '../services/deviceFiles';
-import { expireSession, getSessionToken } from '../stores/sessionStore';
-import { getRequestHeaders, httpClient, REQUEST_TIMEOUT_MS } from './client';
-import { ApiError, ConnectionError } from './errors';
+import {
+  expireSessionIfRejected,
+  getRequestHeaders,
+  httpClient,
+  REQUEST_TIMEOUT_MS,
+} from './client';
+import { ConnectionError, createApiError } from './errors';
 import type { StoredFile } from './generated';
-import { zErrorResponse, zStoredFile } from './generated/zod.gen';
+import { zStoredFile } from './generated/zod.gen';
 
 type CallerOptions = Partial<Pick<TransferOptions, 'signal' | 'onProgress'>>;
 
@@ -27,7 +31,7 @@ export async function uploadFile(
   file: LocalFile,
   options?: CallerOptions,
 ): Promise<StoredFile> {
-  const token = getSessionToken();
+  const authorization = getRequestHeaders().Authorization;
   const url = httpClient.getUri({ url: '/files', params: { name: file.name } });
   const { status, body } = await runTransfer(
     (transferOptions) =>
@@ -37,10 +41,8 @@ export async function uploadFile(
   if (status === 201) {
     return zStoredFile.parse(parseJson(body));
   }
-  if (status === 401 && token === getSessionToken()) {
-    expireSession();
-  }
-  throw new ApiError(status, zErrorResponse.safeParse(parseJson(body)).data ?? null);
+  expireSessionIfRejected(status, authorization);
+  throw createApiError(status, parseJson(body));
 }
 
 /** Times out after REQUEST_TIMEOUT_MS without progress, so a slow connection can still finish. */
@@ -48,6 +50,10 @@ async function runTransfer<Result>(
   startTransfer: (options: TransferOptions) => Promise<Result>,
   { signal, onProgress }: CallerOptions = {},
 ): Promise<Result> {
+  // The abort listener below is not called for a signal that is already aborted.
+  if (signal?.aborted) {
+    throw new ConnectionError('network');
+  }
   const controller = new AbortController();
   const abortTransfer = (): void => controller.abort();
   let timer = setTimeout(abortTransfer, REQUEST_TIMEOUT_MS);

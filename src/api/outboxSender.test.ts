@@ -121,16 +121,27 @@ describe('outbox sender', () => {
     expect(getSendRequestBodies()).toEqual([]);
   });
 
-  it('uploads an attachment once although its message is repeated', async () => {
-    const uploadFile = jest.fn().mockResolvedValue(UPLOAD_RESPONSE);
-    fakeServer.stubTimeout(SEND_ROUTE);
-    addEntry('', { attachment: ATTACHMENT });
-    await startSender({ uploadFile });
+  describe('when the message of an uploaded attachment times out', () => {
+    async function sendMessageTwice(): Promise<jest.Mock> {
+      const uploadFile = jest.fn().mockResolvedValue(UPLOAD_RESPONSE);
+      fakeServer.stubTimeout(SEND_ROUTE);
+      addEntry('', { attachment: ATTACHMENT });
+      await startSender({ uploadFile });
+      await jest.advanceTimersByTimeAsync(OUTBOX_RETRY_DELAY_MS);
+      return uploadFile;
+    }
 
-    await jest.advanceTimersByTimeAsync(OUTBOX_RETRY_DELAY_MS);
+    it('repeats the message with the same fileId', async () => {
+      await sendMessageTwice();
 
-    expect(getSendRequestBodies()).toMatchObject([{ fileId: FILE_ID }, { fileId: FILE_ID }]);
-    expect(uploadFile).toHaveBeenCalledTimes(1);
+      expect(getSendRequestBodies()).toMatchObject([{ fileId: FILE_ID }, { fileId: FILE_ID }]);
+    });
+
+    it('does not upload the attachment again', async () => {
+      const uploadFile = await sendMessageTwice();
+
+      expect(uploadFile).toHaveBeenCalledTimes(1);
+    });
   });
 
   it('holds back only its own chat during an upload', async () => {

@@ -1,7 +1,8 @@
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 
-import { applyFieldErrors, getErrorMessage } from '../api/errors';
+import { getErrorMessage } from '../api/errors';
+import { applyFieldErrors } from '../api/fieldErrors';
 
 export interface FormSubmit {
   submitForm: () => void;

@@ -1,6 +1,7 @@
 import { createFormControl } from 'react-hook-form';
 
-import { ApiError, applyFieldErrors } from './errors';
+import { ApiError } from './errors';
+import { applyFieldErrors } from './fieldErrors';
 
 function createValidationError(fieldErrors: Record<string, string>): ApiError {
   return new ApiError(400, { code: 'invalid_input', message: 'Invalid', fieldErrors });
