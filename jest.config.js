@@ -22,7 +22,8 @@ function createProject(platform) {
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/test/mockNativeModules.ts',
     ],
-    setupFilesAfterEnv: ['<rootDir>/test/resetAppState.ts'],
+    // In this order, a warning that unmounting prints also fails the test.
+    setupFilesAfterEnv: ['<rootDir>/test/resetAppState.ts', '<rootDir>/test/failOnConsole.ts'],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/emptyModule.ts',
       // A worklet of the package's CommonJS build captures all of react-native. Metro also uses src.

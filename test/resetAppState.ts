@@ -1,10 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, cleanupAsync, configure } from '@testing-library/react-native';
+import { toast } from 'sonner-native';
 
 import { httpClient, setServerUrl } from '../src/api/client';
 import { queryClient } from '../src/api/queryClient';
 import { i18n } from '../src/i18n';
+import { useDraftsStore } from '../src/stores/draftsStore';
+import { useOutboxStore } from '../src/stores/outboxStore';
+import { setPendingInvitationCode } from '../src/stores/pendingInvitationStore';
 import { usePreferencesStore } from '../src/stores/preferencesStore';
 import { endSession } from '../src/stores/sessionStore';
 import { clearAppLog } from '../src/utils/appLog';
@@ -31,8 +35,13 @@ notifyManager.setNotifyFunction((notify) => (IS_REACT_ACT_ENVIRONMENT ? notify()
 afterEach(async () => {
   await cleanupAsync();
   jest.useRealTimers();
+  // Toasts are global state, so the next test's Toaster would show them.
+  toast.dismiss();
   endSession();
   usePreferencesStore.setState(usePreferencesStore.getInitialState());
+  useDraftsStore.setState(useDraftsStore.getInitialState());
+  useOutboxStore.setState(useOutboxStore.getInitialState());
+  setPendingInvitationCode(null);
   queryClient.clear();
   onlineManager.setOnline(true);
   focusManager.setFocused(true);
