@@ -14,7 +14,7 @@ import { addCalendarDays, toInstant } from '../../src/utils/calendarDates';
 import { createDateFormatters } from '../../src/utils/dateFormatters';
 import { WEEKDAYS } from '../../src/utils/weeklyHours';
 import { createAccount, type Account } from './accounts';
-import { simulatorApi } from './simulator';
+import { getSimulatorControlLines } from './simulator';
 
 /** Differs from the browser's zone, so that a time shown in the wrong zone fails a test. */
 const TIME_ZONE = 'Europe/Berlin';
@@ -77,8 +77,7 @@ export async function createCalendar(): Promise<TestCalendar> {
 export async function getFakeCredentials(
   controlId: 'booking-system' | 'crm',
 ): Promise<{ baseUrl: string; apiKey: string }> {
-  const { data: controls } = await simulatorApi.get<{ id: string; lines: string[] }[]>('/controls');
-  const lines = controls.find(({ id }) => id === controlId)?.lines ?? [];
+  const lines = await getSimulatorControlLines(controlId);
   const [baseUrl = '', apiKey = ''] = lines.map((line) => line.split(': ')[1]);
   return { baseUrl, apiKey };
 }

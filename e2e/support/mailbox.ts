@@ -1,10 +1,9 @@
 import { expect } from '@playwright/test';
 
-import { simulatorApi } from './simulator';
+import { getSimulatorControlLines } from './simulator';
 
 async function findLatestMail(recipient: string): Promise<string> {
-  const { data: controls } = await simulatorApi.get<{ id: string; lines: string[] }[]>('/controls');
-  const mails = controls.find(({ id }) => id === 'mail')?.lines ?? [];
+  const mails = await getSimulatorControlLines('mail');
   return mails.find((mail) => mail.startsWith(`To ${recipient}:`)) ?? '';
 }
 

@@ -84,6 +84,12 @@ export async function getPlatformMessages({
   return data.messages;
 }
 
+/** Returns the lines of text that the simulator shows under a control. */
+export async function getSimulatorControlLines(controlId: string): Promise<string[]> {
+  const { data: controls } = await simulatorApi.get<{ id: string; lines: string[] }[]>('/controls');
+  return controls.find(({ id }) => id === controlId)?.lines ?? [];
+}
+
 export async function setSimulatorControl(
   controlId: string,
   value: string,
