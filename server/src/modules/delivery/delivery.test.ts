@@ -2,9 +2,12 @@ import { eq } from 'drizzle-orm';
 import { expect } from 'vitest';
 import type { TestChat } from '../../../test/chats.ts';
 import { it } from '../../../test/fixtures.ts';
+import { waitForBlockedQuery } from '../../../test/locks.ts';
 import { postStaffMessage } from '../../../test/messages.ts';
+import { startDraft } from '../../../test/replies.ts';
 import type { TestServer } from '../../../test/test-server.ts';
 import { messages } from '../../db/schema/messages.ts';
+import { queueMessage } from './queue-message.ts';
 import { failOverdueSendsTask, recoverDeliveriesTask } from './recover-deliveries.ts';
 
 const PAST_TIME = new Date(0);
@@ -72,6 +75,28 @@ it('keeps an AI reply behind a message that waits for a retry', async ({
   await runRetries(server, chat);
 
   expect(chat.getSentTexts()).toEqual(['First', expect.any(String)]);
+});
+
+it('keeps an AI reply behind a notice that is committed while it is stored', async ({
+  server,
+  chat,
+}) => {
+  const draft = await startDraft(server, chat);
+
+  await server.database.transaction(async (transaction) => {
+    await queueMessage(transaction, {
+      businessId: chat.businessId,
+      chatId: chat.id,
+      sender: 'system',
+      body: 'Your visit has moved.',
+      createdAt: server.clock.now(),
+    });
+    draft.release();
+    await waitForBlockedQuery(server);
+  });
+  await server.runPendingJobs();
+
+  expect(chat.getSentTexts()).toEqual(['Your visit has moved.', expect.any(String)]);
 });
 
 it('fails a message after its sixth rate-limited attempt', async ({ server, channel, chat }) => {

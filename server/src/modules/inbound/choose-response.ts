@@ -10,6 +10,10 @@ export type InboundResponse =
   | { type: 'opt_out' }
   | { type: 'none' };
 
+export function isOptOut({ kind, text }: Pick<InboundMessage, 'kind' | 'text'>): boolean {
+  return kind === 'text' && isStopKeyword(text);
+}
+
 /** Decides who answers a customer's message. */
 export function chooseResponse(
   { kind, text }: Pick<InboundMessage, 'kind' | 'text'>,
@@ -18,7 +22,7 @@ export function chooseResponse(
   now: Date,
 ): InboundResponse {
   if (kind === 'sticker' || kind === 'story_mention') return { type: 'none' };
-  if (kind === 'text' && isStopKeyword(text)) return { type: 'opt_out' };
+  if (isOptOut({ kind, text })) return { type: 'opt_out' };
 
   const eligibility = getAiEligibility(aiState, channelStatus, now);
   if (eligibility === 'unassigned') return { type: 'notify_staff' };

@@ -1,10 +1,11 @@
-import { sql } from 'drizzle-orm';
 import { describe, expect } from 'vitest';
 import { createFakeCustomer } from '../../../dev/fakes/messengers/driver.ts';
 import { connectChannel, createChat } from '../../../test/chats.ts';
 import { it } from '../../../test/fixtures.ts';
+import { waitForBlockedQuery } from '../../../test/locks.ts';
 import { chats } from '../../db/schema/chats.ts';
 import { customers } from '../../db/schema/customers.ts';
+import { lockChat } from '../delivery/chat-state.ts';
 import { getOptOutNotice } from '../follow-ups/opt-out-notice.ts';
 import { chooseResponse } from './choose-response.ts';
 
@@ -61,22 +62,35 @@ describe('receiving a message', () => {
     expect(body).toMatchObject({ areFollowUpsEnabled: true });
   });
 
+  it('applies a stop keyword during a change that locks the customer before the chat', async ({
+    server,
+    chat,
+  }) => {
+    const { webhook } = await server.database.transaction(async (transaction) => {
+      await transaction.update(customers).set({ notes: 'Prefers mornings' });
+      const webhook = chat.postCustomerMessage('STOP');
+      await waitForBlockedQuery(server);
+      await lockChat(transaction, chat.id);
+      return { webhook };
+    });
+    await webhook;
+
+    expect(await server.database.select().from(customers)).toMatchObject([
+      { areFollowUpsEnabled: false },
+    ]);
+  });
+
   it('answers a message that arrives while a handoff is being ended', async ({
     server,
     channel,
   }) => {
     const { database } = server;
     const chat = await createChat(server, channel, { chat: { needsHuman: true } });
-    const countBlockedQueries = () =>
-      database.$count(
-        sql`pg_stat_activity`,
-        sql`datname = current_database() and wait_event_type = 'Lock'`,
-      );
 
     const { webhook } = await database.transaction(async (transaction) => {
       await transaction.update(chats).set({ needsHuman: false });
       const webhook = chat.postCustomerMessage('Are you open today?');
-      await expect.poll(countBlockedQueries).toBe(1);
+      await waitForBlockedQuery(server);
       return { webhook };
     });
     await webhook;

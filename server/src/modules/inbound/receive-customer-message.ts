@@ -8,14 +8,13 @@ import { loadNoticeContext } from '../delivery/notice-context.ts';
 import { announceQueuedMessage, queueMessage } from '../delivery/queue-message.ts';
 import { downloadMediaJob } from '../files/download-media.ts';
 import { getOptOutNotice } from '../follow-ups/opt-out-notice.ts';
-import { setFollowUpsEnabled } from '../follow-ups/opt-out.ts';
 import { announceHandoff, recordHandoff, type Handoff } from '../handoffs/hand-off-chat.ts';
 import { notifyMembers } from '../notifications/notify-members.ts';
 import { startReply, type ReplyDependencies } from '../replies/reply-to-chat.ts';
-import { chooseResponse, type InboundResponse } from './choose-response.ts';
+import { chooseResponse, isOptOut, type InboundResponse } from './choose-response.ts';
 import { findOrCreateChat, getInboundChat, type InboundChat } from './find-or-create-chat.ts';
 import { storeCustomerMessage } from './store-customer-message.ts';
-import { updateSender } from './update-sender.ts';
+import { applyOptOut, updateSender } from './update-sender.ts';
 
 type InboundChannel = Pick<Channel, 'id' | 'businessId' | 'status'>;
 
@@ -45,7 +44,6 @@ async function recordResponse(
       await notifyMembers(transaction, { businessId, event: 'unanswered_message', chatId });
       return {};
     case 'opt_out': {
-      await setFollowUpsEnabled(transaction, { customerId, isEnabled: false, now });
       const { language } = await loadNoticeContext(transaction, customerId);
       const body = getOptOutNotice(language);
       return {
@@ -120,6 +118,7 @@ export async function receiveCustomerMessage(
   if (chat.isHidden) return;
 
   await updateSender(dependencies, chat, message.sender);
+  if (isOptOut(message)) await applyOptOut(dependencies, chat, message);
   const { storedMessage, isForAi, handoff, optOutNotice } = await commitMessage(
     dependencies,
     channel,
@@ -130,13 +129,6 @@ export async function receiveCustomerMessage(
 
   publishMessageEvent(dependencies.events, 'message.created', storedMessage);
   if (handoff) announceHandoff(dependencies, handoff);
-  if (optOutNotice) {
-    announceQueuedMessage(dependencies, optOutNotice);
-    dependencies.events.publish({
-      type: 'resource.changed',
-      businessId: chat.businessId,
-      resource: 'customers',
-    });
-  }
+  if (optOutNotice) announceQueuedMessage(dependencies, optOutNotice);
   if (isForAi) startReply(dependencies, chat);
 }

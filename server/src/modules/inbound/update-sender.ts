@@ -1,10 +1,12 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { InboundMessage } from '../../adapters/messengers/messenger.ts';
 import { chats } from '../../db/schema/chats.ts';
 import { customers } from '../../db/schema/customers.ts';
+import { messages } from '../../db/schema/messages.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { announceCustomerLink, linkCustomerByPhone } from '../booking/link-customers.ts';
 import { enqueueCrmSync } from '../crm/enqueue-crm-sync.ts';
+import { setFollowUpsEnabled } from '../follow-ups/opt-out.ts';
 import type { InboundChat } from './find-or-create-chat.ts';
 
 type SenderDependencies = Pick<Dependencies, 'database' | 'clock' | 'events' | 'messengers'>;
@@ -36,4 +38,22 @@ export async function updateSender(
     await dependencies.database.update(chats).set({ handle }).where(eq(chats.id, chat.id));
   }
   if (phone !== null && !chat.isPhoneVerified) await saveVerifiedPhone(dependencies, chat, phone);
+}
+
+/**
+ * Switches the sender's follow-ups off, unless the message is a repeated delivery. Call it without
+ * the chat's lock, which a visit change takes after the follow-up jobs that this cancels.
+ */
+export async function applyOptOut(
+  { database, clock, events }: SenderDependencies,
+  { id: chatId, businessId, customerId }: InboundChat,
+  { externalMessageId }: InboundMessage,
+): Promise<void> {
+  const storedCount = await database.$count(
+    messages,
+    and(eq(messages.chatId, chatId), eq(messages.externalMessageId, externalMessageId)),
+  );
+  if (storedCount > 0) return;
+  await setFollowUpsEnabled(database, { customerId, isEnabled: false, now: clock.now() });
+  events.publish({ type: 'resource.changed', businessId, resource: 'customers' });
 }

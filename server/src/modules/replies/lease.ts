@@ -47,7 +47,7 @@ export const isAwaitingLease = and(
  * Makes `condition` a filter on the chat that is found by its id. The planner otherwise prefers
  * chats_reply_deadline_index, which is empty in its statistics but long during a burst.
  */
-export function excludeFromIndexScan(condition: SQL | undefined): SQL {
+export function toRowFilter(condition: SQL | undefined): SQL {
   return sql`(${condition}) is true`;
 }
 
@@ -69,7 +69,7 @@ const getClaimQuery = definePreparedQuery((database) =>
         eq(chats.id, sql.placeholder('chatId')),
         eq(customers.id, chats.customerId),
         eq(channels.id, chats.channelId),
-        excludeFromIndexScan(isAwaitingLease),
+        toRowFilter(isAwaitingLease),
       ),
     )
     .returning({

@@ -73,14 +73,15 @@ async function sendReply(
   const storedReply = await storeReply(dependencies, lease, reply);
   if (!storedReply) return discardDraft(dependencies, lease);
 
-  const { message, isClaimed, replyDurationMs, isAnotherReplyOwed, hasNoReplyRule } = storedReply;
-  startDelivery(dependencies, message.chatId, isClaimed ? message : undefined);
-  publishMessageEvent(dependencies.events, 'message.created', message);
+  const { id: chatId, businessId } = lease.chat;
+  const { id, claimedMessage, replyDurationMs, isAnotherReplyOwed, hasNoReplyRule } = storedReply;
+  startDelivery(dependencies, chatId, claimedMessage);
+  publishMessageEvent(dependencies.events, 'message.created', { id, chatId, businessId });
   dependencies.metrics.replySeconds.observe(replyDurationMs / 1000);
   if (hasNoReplyRule && !isAnotherReplyOwed) {
     await restartNoReplyJobs(dependencies.database, {
-      businessId: message.businessId,
-      chatId: message.chatId,
+      businessId,
+      chatId,
       now: dependencies.clock.now(),
     });
   }

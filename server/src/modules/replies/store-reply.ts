@@ -12,7 +12,7 @@ import {
   recipientColumns,
   type ClaimedMessage,
 } from '../delivery/send-state.ts';
-import { excludeFromIndexScan, isLeaseHeld, type Lease } from './lease.ts';
+import { toRowFilter, isLeaseHeld, type Lease } from './lease.ts';
 
 export interface Reply {
   text: string;
@@ -25,9 +25,9 @@ export interface Reply {
 }
 
 interface StoredReply {
-  message: ClaimedMessage;
-  /** False if the reply has to wait behind an earlier pending message. */
-  isClaimed: boolean;
+  id: string;
+  /** Undefined if the reply may have to wait behind an earlier pending message. */
+  claimedMessage: ClaimedMessage | undefined;
   replyDurationMs: number;
   /** The customer wrote again while this reply was drafted. */
   isAnotherReplyOwed: boolean;
@@ -47,7 +47,7 @@ function isDraftValid(
     .where(and(eq(assistantConfigs.businessId, chats.businessId), assistantConfigs.isEnabled));
   return and(
     isLeaseHeld(chatId, token),
-    excludeFromIndexScan(gt(chats.replyDeadline, sql`now()`)),
+    toRowFilter(gt(chats.replyDeadline, sql`now()`)),
     not(chats.isHidden),
     exists(enabledAssistant),
   );
@@ -63,6 +63,15 @@ export async function isDraftCurrent(database: Database, { chat, token }: Lease)
   );
 }
 
+/**
+ * For a chat that the statement locks. If it had to wait for a change of the chat, its snapshot
+ * may lack a pending message, and the version of the locked row differs from the snapshot's.
+ */
+function isNextToSend(database: Database): SQL {
+  const snapshotVersion = sql`(select snapshot.xmin from ${chats} as snapshot where snapshot.id = ${chats}.id)`;
+  return sql`${chats}.xmin = ${snapshotVersion} and not ${hasPendingMessage(database, chats.id)}`;
+}
+
 const getStoreReplyQuery = definePreparedQuery((database) => {
   const { placeholder } = sql;
   const lockedChat = database.$with('locked_chat').as(
@@ -71,7 +80,7 @@ const getStoreReplyQuery = definePreparedQuery((database) => {
         id: chats.id,
         businessId: chats.businessId,
         replyDeadline: chats.replyDeadline,
-        isClaimed: not(hasPendingMessage(database, chats.id)).as('is_claimed'),
+        isClaimed: isNextToSend(database).as('is_claimed'),
       })
       .from(chats)
       .where(
@@ -148,17 +157,18 @@ export async function storeReply(
   if (!row) return undefined;
 
   const { replyDurationMs, isAnotherReplyOwed, hasNoReplyRule, ...sendValues } = row;
+  const message: ClaimedMessage = {
+    chatId: chat.id,
+    businessId: chat.businessId,
+    sender: 'ai',
+    body: reply.text,
+    fileId: null,
+    template: null,
+    ...sendValues,
+  };
   return {
-    message: {
-      chatId: chat.id,
-      businessId: chat.businessId,
-      sender: 'ai',
-      body: reply.text,
-      fileId: null,
-      template: null,
-      ...sendValues,
-    },
-    isClaimed: row.sendAttemptCount > 0,
+    id: message.id,
+    claimedMessage: message.sendAttemptCount > 0 ? message : undefined,
     replyDurationMs,
     isAnotherReplyOwed,
     hasNoReplyRule,
