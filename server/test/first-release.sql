@@ -17,6 +17,15 @@ from chats, (values
   ('staff', 'pending', 'See you tomorrow!')
 ) as thread (sender, status, body);
 
+insert into integrations (business_id, kind, provider, status)
+select id, 'crm', 'espocrm', 'connected' from businesses;
+
+insert into crm_contact_syncs (customer_id, integration_id, pending_change_count)
+select customers.id, integrations.id, 0 from customers, integrations;
+
+-- A booking system's client who was imported after the CRM was connected.
+insert into customers (business_id, name, booking_client_id) select id, 'Bea', '7' from businesses;
+
 insert into users (business_id, role, email, password_hash, name)
 select id, 'owner', 'nora@example.com', '', 'Nora' from businesses;
 

@@ -97,3 +97,27 @@ it('keeps a year-old session of the first release valid', async () => {
     userName: 'Nora',
   });
 });
+
+it('enqueues the CRM sync of a client that the first release imported', async () => {
+  const { databaseUrl, client } = await createFirstReleaseDatabase();
+
+  await migrateDatabase(databaseUrl);
+
+  const { rows } = await client.query(
+    `select name from crm_contact_syncs join customers on customers.id = customer_id
+    where pending_change_count > 0`,
+  );
+  expect(rows).toEqual([{ name: 'Bea' }]);
+});
+
+it('enqueues no sync for a CRM that was disconnected in the first release', async () => {
+  const { databaseUrl, client } = await createFirstReleaseDatabase();
+  await client.query(`update integrations set status = 'disconnected'`);
+
+  await migrateDatabase(databaseUrl);
+
+  const { rows } = await client.query(
+    'select * from crm_contact_syncs where pending_change_count > 0',
+  );
+  expect(rows).toEqual([]);
+});

@@ -1,4 +1,5 @@
 import { createHmac, randomUUID } from 'node:crypto';
+import { getUnixTime } from 'date-fns/getUnixTime';
 import { Router, type Request } from 'express';
 import { z } from 'zod';
 import {
@@ -52,9 +53,14 @@ export function getFakeAppScopedUserId(accountId: string): string {
 /** The `signed_request` field of Meta's deauthorization and data deletion callbacks. */
 export function createFakeSignedRequest(
   userId: string,
+  issuedAt: Date | undefined,
   appSecret = FAKE_INSTAGRAM_APP.secret,
 ): string {
-  const fields = { algorithm: 'HMAC-SHA256', issued_at: 1_799_928_000, user_id: userId };
+  const fields = {
+    algorithm: 'HMAC-SHA256',
+    issued_at: issuedAt && getUnixTime(issuedAt),
+    user_id: userId,
+  };
   const payload = Buffer.from(JSON.stringify(fields)).toString('base64url');
   return `${createHmac('sha256', appSecret).update(payload).digest('base64url')}.${payload}`;
 }

@@ -51,6 +51,11 @@ export interface ChannelState {
   shareUrl?: string | null;
 }
 
+export interface HealthCheckConnection extends ChannelConnection {
+  /** The stored value. While it is null, Instagram's health check fetches it. */
+  appScopedUserId: string | null;
+}
+
 /** What the owner still has to do inside the messenger while a channel is `connecting`. */
 export interface ChannelSetup {
   botUsername: string;
@@ -130,7 +135,7 @@ export interface ChannelAdapter extends Messenger {
   /** Removes the webhook, unless another service has replaced it. */
   deactivate(connection: ChannelConnection): Promise<void>;
   /** Tests the credentials, renews them if they are due, and repairs a lost webhook. */
-  checkHealth(connection: ChannelConnection, now: Date): Promise<ChannelState>;
+  checkHealth(connection: HealthCheckConnection, now: Date): Promise<ChannelState>;
   verifyWebhook(connection: ChannelConnection, request: WebhookRequest): boolean;
   /** Accepts any JSON value, and skips the items that are malformed or belong to another account. */
   readWebhook(connection: ChannelConnection, payload: unknown, now: Date): Promise<WebhookEvent[]>;

@@ -51,6 +51,8 @@ export const channels = pgTable(
     lastError: text({ enum: CHANNEL_ERROR_CODES }),
     lastErrorAt: createTimestampColumn(),
     nextCheckAt: createTimestampColumn(),
+    /** The time of the latest connect. Null if the first release made it. */
+    connectedAt: createTimestampColumn(),
     createdAt: createTimestampColumn().notNull().defaultNow(),
   },
   (table) => [

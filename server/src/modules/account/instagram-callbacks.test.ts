@@ -1,6 +1,7 @@
-import { addDays } from 'date-fns';
+import { addMilliseconds, addMinutes } from 'date-fns';
 import { describe, expect } from 'vitest';
 import {
+  createFakeLoginCode,
   createFakeSignedRequest,
   getFakeAppScopedUserId,
 } from '../../../dev/fakes/messengers/instagram-api.ts';
@@ -9,14 +10,16 @@ import { connectCalendar } from '../../../test/booking.ts';
 import { createChatOnNewChannel, loadOnlyChannel } from '../../../test/channels.ts';
 import { createChat, type TestChat } from '../../../test/chats.ts';
 import { it as baseIt } from '../../../test/fixtures.ts';
-import { createApiClient } from '../../../test/members.ts';
-import type { TestServer } from '../../../test/test-server.ts';
-import { channels, secrets } from '../../db/schema/channels.ts';
+import { createApiClient, createOwner } from '../../../test/members.ts';
+import { TEST_START_TIME, type TestServer } from '../../../test/test-server.ts';
+import { channels, secrets, type Channel } from '../../db/schema/channels.ts';
 import { chats } from '../../db/schema/chats.ts';
 import { customers } from '../../db/schema/customers.ts';
 import { files } from '../../db/schema/files.ts';
 import { messages } from '../../db/schema/messages.ts';
+import { connectChannel } from '../channels/connect-channel.ts';
 import { scheduleChannelChecksTask } from '../channels/health-checks.ts';
+import { startInstagramLogin } from '../channels/instagram-login.ts';
 
 const it = baseIt.extend<{ instagramChat: TestChat }>({
   instagramChat: async ({ server, owner }, use) =>
@@ -24,7 +27,26 @@ const it = baseIt.extend<{ instagramChat: TestChat }>({
 });
 
 function signForAccount({ channel }: TestChat, appSecret?: string): string {
-  return createFakeSignedRequest(getFakeAppScopedUserId(channel.externalAccountId), appSecret);
+  return createFakeSignedRequest(
+    getFakeAppScopedUserId(channel.externalAccountId),
+    TEST_START_TIME,
+    appSecret,
+  );
+}
+
+async function reconnectAccount(
+  { dependencies }: TestServer,
+  businessId: string,
+  { channel }: TestChat,
+): Promise<Channel> {
+  const { authorizationUrl } = await startInstagramLogin(dependencies, businessId, {
+    returnUrl: 'foyer://instagram-login',
+  });
+  return connectChannel(dependencies, businessId, {
+    kind: 'instagram',
+    code: createFakeLoginCode(channel.externalAccountId),
+    state: new URL(authorizationUrl).searchParams.get('state') ?? '',
+  });
 }
 
 async function postCallback(
@@ -52,7 +74,13 @@ describe.for(['deauthorize', 'data-deletion'] as const)('%s', (name) => {
   });
 
   it('accepts an unknown account', async ({ server }) => {
-    expect((await postCallback(server, name, createFakeSignedRequest('1'))).status).toBe(200);
+    const response = await postCallback(
+      server,
+      name,
+      createFakeSignedRequest('1', TEST_START_TIME),
+    );
+
+    expect(response.status).toBe(200);
   });
 });
 
@@ -93,24 +121,87 @@ describe('data deletion', () => {
   });
 
   it('also finds the account by its own id', async ({ server, instagramChat }) => {
-    const signedRequest = createFakeSignedRequest(instagramChat.channel.externalAccountId);
+    const signedRequest = createFakeSignedRequest(
+      instagramChat.channel.externalAccountId,
+      TEST_START_TIME,
+    );
 
     await postCallback(server, 'data-deletion', signedRequest);
 
     expect(await server.database.$count(chats)).toBe(0);
   });
 
-  it('finds a channel from the first release once its token was refreshed', async ({
+  it('finds a channel from the first release after its next health check', async ({
     server,
     instagramChat,
   }) => {
-    await server.database.update(channels).set({ appScopedUserId: null });
-    server.clock.setTime(addDays(server.clock.now(), 7));
+    await server.database.update(channels).set({ appScopedUserId: null, connectedAt: null });
+    server.clock.setTime(addMinutes(server.clock.now(), 15));
     await server.runPeriodicTasks([scheduleChannelChecksTask]);
 
     await postCallback(server, 'data-deletion', signForAccount(instagramChat));
 
     expect(await server.database.$count(chats)).toBe(0);
+  });
+
+  it('keeps the chats of a business that connected the account after the first delivery', async ({
+    server,
+    instagramChat,
+  }) => {
+    await postCallback(server, 'data-deletion', signForAccount(instagramChat));
+    server.clock.setTime(addMinutes(TEST_START_TIME, 1));
+    const { businessId } = await createOwner(server);
+    const { id } = await createChat(
+      server,
+      await reconnectAccount(server, businessId, instagramChat),
+    );
+
+    await postCallback(server, 'data-deletion', signForAccount(instagramChat));
+
+    expect(await server.database.select().from(chats)).toMatchObject([{ id }]);
+  });
+
+  it('keeps a channel that was reconnected after the request', async ({
+    server,
+    owner,
+    instagramChat,
+  }) => {
+    server.clock.setTime(addMinutes(TEST_START_TIME, 1));
+    await reconnectAccount(server, owner.businessId, instagramChat);
+
+    await postCallback(server, 'data-deletion', signForAccount(instagramChat));
+
+    expect(await loadOnlyChannel(server)).toMatchObject({ status: 'connected' });
+  });
+
+  it('deletes a channel that was connected in the second of the request', async ({
+    server,
+    owner,
+    instagramChat,
+  }) => {
+    server.clock.setTime(addMilliseconds(TEST_START_TIME, 500));
+    await reconnectAccount(server, owner.businessId, instagramChat);
+
+    await postCallback(server, 'data-deletion', signForAccount(instagramChat));
+
+    expect(await server.database.$count(channels)).toBe(0);
+  });
+
+  it('deletes the channel for a request without issued_at', async ({ server, instagramChat }) => {
+    const signedRequest = createFakeSignedRequest(
+      instagramChat.channel.externalAccountId,
+      undefined,
+    );
+
+    await postCallback(server, 'data-deletion', signedRequest);
+
+    expect(await server.database.$count(channels)).toBe(0);
+  });
+
+  it('logs a warning if no channel matches', async ({ server }) => {
+    await postCallback(server, 'data-deletion', createFakeSignedRequest('1', TEST_START_TIME));
+
+    expect(server.logLines).toContainEqual(expect.stringContaining('matches no channel'));
   });
 
   it('keeps a customer’s chat on another channel', async ({ server, channel, instagramChat }) => {

@@ -1,7 +1,9 @@
 import { randomBytes } from 'node:crypto';
+import { startOfSecond } from 'date-fns/startOfSecond';
 import { and, eq, or } from 'drizzle-orm';
 import express, { Router, type Request } from 'express';
 import { z } from 'zod';
+import type { SignedRequest } from '../../adapters/messengers/meta/signed-request.ts';
 import { channels, type Channel } from '../../db/schema/channels.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { createUnauthorizedError } from '../../http/api-error.ts';
@@ -23,15 +25,16 @@ const DELETION_STATUS_TEXT: LocalizedText = {
 
 const callbackSchema = z.object({ signed_request: z.string() }).catch({ signed_request: '' });
 
-/** Includes disconnected channels, whose chats remain. Throws a 401 unless Meta signed the request. */
-async function listRequestedChannels(
-  { database, messengers }: Dependencies,
-  request: Request,
-): Promise<Channel[]> {
-  const { signed_request: signedRequest } = callbackSchema.parse(request.body);
-  const userId = messengers.instagram.readSignedUserId(signedRequest);
-  if (userId === undefined) throw createUnauthorizedError();
+/** Throws a 401 unless Meta signed the request. */
+function verifyCallback({ messengers }: Dependencies, request: Request): SignedRequest {
+  const body = callbackSchema.parse(request.body);
+  const signedRequest = messengers.instagram.readSignedRequest(body.signed_request);
+  if (!signedRequest) throw createUnauthorizedError();
+  return signedRequest;
+}
 
+/** Includes disconnected channels, whose chats remain. */
+function listAccountChannels({ database }: Dependencies, userId: string): Promise<Channel[]> {
   // Meta's documentation names the app-scoped id but describes Facebook accounts only, so the
   // Instagram account's own id is accepted too.
   const hasUserId = or(
@@ -44,26 +47,54 @@ async function listRequestedChannels(
     .where(and(eq(channels.platform, 'instagram'), hasUserId));
 }
 
+/** A request can arrive late or twice, and does not cover a connection that was made after it. */
+function isConnectedAfterRequest({ connectedAt }: Channel, { issuedAt }: SignedRequest): boolean {
+  return connectedAt !== null && issuedAt !== undefined && startOfSecond(connectedAt) > issuedAt;
+}
+
+/** Returns the confirmation code. */
+async function deleteRequestedData(
+  dependencies: Dependencies,
+  signedRequest: SignedRequest,
+): Promise<string> {
+  const { logger } = dependencies;
+  const accountChannels = await listAccountChannels(dependencies, signedRequest.userId);
+  const requestedChannels = accountChannels.filter(
+    (channel) => !isConnectedAfterRequest(channel, signedRequest),
+  );
+  for (const channel of requestedChannels) await deleteChannelData(dependencies, channel);
+
+  const confirmationCode = randomBytes(8).toString('hex');
+  if (requestedChannels.length === 0) {
+    const newerChannelIds = accountChannels.map(({ id }) => id);
+    logger.warn(
+      { confirmationCode, ...signedRequest, newerChannelIds },
+      'Instagram data deletion request matches no channel',
+    );
+  } else {
+    const channelIds = requestedChannels.map(({ id }) => id);
+    logger.info({ confirmationCode, channelIds }, 'Instagram data deleted');
+  }
+  return confirmationCode;
+}
+
 /** Meta calls these when an owner removes Foyer in Instagram, and when she asks it to delete her data. */
 export function createInstagramCallbackRouter(dependencies: Dependencies): Router {
-  const { database, settings, logger } = dependencies;
+  const { database, settings } = dependencies;
   const readForm = express.urlencoded();
 
   return Router()
     .post('/webhooks/instagram/deauthorize', readForm, async (request, response) => {
+      const { userId } = verifyCallback(dependencies, request);
       // The check asks Instagram, so a late callback cannot break a channel that was reconnected.
-      for (const { id } of await listRequestedChannels(dependencies, request)) {
+      for (const { id } of await listAccountChannels(dependencies, userId)) {
         await enqueueJob(database, checkChannelJob, { channelId: id });
       }
       response.end();
     })
     .post(DATA_DELETION_PATH, readForm, async (request, response) => {
-      const requestedChannels = await listRequestedChannels(dependencies, request);
-      for (const channel of requestedChannels) await deleteChannelData(dependencies, channel);
-
-      const confirmationCode = randomBytes(8).toString('hex');
-      const channelIds = requestedChannels.map(({ id }) => id);
-      logger.info({ confirmationCode, channelIds }, 'Instagram data deleted');
+      const signedRequest = verifyCallback(dependencies, request);
+      const confirmationCode = await deleteRequestedData(dependencies, signedRequest);
       response.json({
         url: `${settings.publicUrl}${DATA_DELETION_PATH}?code=${confirmationCode}`,
         confirmation_code: confirmationCode,

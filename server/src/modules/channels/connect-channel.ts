@@ -50,6 +50,7 @@ async function saveChannel(
         lastError: null,
         lastErrorAt: null,
         nextCheckAt: getNextCheckTime(clock.now()),
+        connectedAt: clock.now(),
       } as const;
       const rows = await transaction
         .insert(channels)

@@ -24,11 +24,11 @@ const SEND_ONLY_ERRORS = new Set<ChannelErrorCode | null>([
 ]);
 
 async function fetchChannelState(
-  { adapter, connection }: ActiveChannel,
+  { adapter, channel: { appScopedUserId }, connection }: ActiveChannel,
   now: Date,
 ): Promise<ChannelState> {
   try {
-    return await adapter.checkHealth(connection, now);
+    return await adapter.checkHealth({ ...connection, appScopedUserId }, now);
   } catch (error) {
     if (error instanceof MessengerError) {
       return { status: 'error', errorCode: error.channelErrorCode ?? 'unreachable' };

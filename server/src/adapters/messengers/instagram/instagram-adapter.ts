@@ -12,7 +12,7 @@ import {
   type GraphRequest,
 } from '../meta/graph-api.ts';
 import { downloadMetaMedia } from '../meta/media-download.ts';
-import { readSignedUserId } from '../meta/signed-request.ts';
+import { readSignedRequest, type SignedRequest } from '../meta/signed-request.ts';
 import { optionalNameSchema, toLenientSchema } from '../payload.ts';
 import { createUploadRequest } from '../platform-request.ts';
 import { classifyInstagramError } from './instagram-errors.ts';
@@ -64,7 +64,7 @@ export interface InstagramAdapter extends ChannelAdapter {
   verifyAppWebhook(request: WebhookRequest): boolean;
   readAccountIds(payload: unknown): string[];
   /** Returns undefined unless Meta signed this deauthorization or data deletion request. */
-  readSignedUserId(signedRequest: string): string | undefined;
+  readSignedRequest(signedRequest: string): SignedRequest | undefined;
 }
 
 function getAttachmentType({ mimeType }: OutboundFile): string {
@@ -159,22 +159,18 @@ export function createInstagramAdapter(settings: InstagramSettings): InstagramAd
     async checkHealth(connection, now) {
       // Meta unsubscribes an account after an hour of failed deliveries.
       await subscribeAccount(connection);
-      if (
-        differenceInDays(now, getCredential(connection, 'tokenIssuedAt')) < TOKEN_REFRESH_AGE_DAYS
-      ) {
-        return { status: 'connected' };
-      }
+      const tokenAgeDays = differenceInDays(now, getCredential(connection, 'tokenIssuedAt'));
+      const isRefreshDue = tokenAgeDays >= TOKEN_REFRESH_AGE_DAYS;
+      if (!isRefreshDue && connection.appScopedUserId !== null) return { status: 'connected' };
+
       const accessToken = getCredential(connection, 'accessToken');
       // The username can change, and a channel from the first release has no appScopedUserId.
       const { appScopedUserId, accountName, shareUrl } = await fetchAccount(callGraph, accessToken);
       const query = { grant_type: 'ig_refresh_token', access_token: accessToken };
-      return {
-        status: 'connected',
-        appScopedUserId,
-        accountName,
-        shareUrl,
-        credentials: await fetchLongLivedToken(apiUrl, 'refresh_access_token', query, now),
-      };
+      const credentials = isRefreshDue
+        ? await fetchLongLivedToken(apiUrl, 'refresh_access_token', query, now)
+        : undefined;
+      return { status: 'connected', appScopedUserId, accountName, shareUrl, credentials };
     },
 
     verifyHandshake: (verifyToken) =>
@@ -182,7 +178,7 @@ export function createInstagramAdapter(settings: InstagramSettings): InstagramAd
     verifyAppWebhook,
     verifyWebhook: (_connection, request) => verifyAppWebhook(request),
     readAccountIds: readInstagramAccountIds,
-    readSignedUserId: (signedRequest) => readSignedUserId(signedRequest, settings.signingSecrets),
+    readSignedRequest: (signedRequest) => readSignedRequest(signedRequest, settings.signingSecrets),
     readWebhook: (connection, payload, now) =>
       Promise.resolve(readInstagramWebhook(connection.externalAccountId, payload, now)),
 
