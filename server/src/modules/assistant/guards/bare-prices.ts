@@ -18,9 +18,16 @@ const BARE_PRICE_PATTERN = new RegExp(
   'gimu',
 );
 
+const SENTENCE_SEPARATOR_PATTERN = /(?<=[.!?])\s|\n/;
+/** In a sentence with one of these, a number can be a duration, as in "it's 30, maybe 45 minutes". */
+const DURATION_PATTERN = /\b(?:min|minut\w+|hours?|stunden?|horas?)\b/i;
+
 /** Returns the prices without a currency or a word for "price", as in "that's 40", in en, de, es and pt. */
 export function findBarePrices(text: string): Amount[] {
-  return [...text.matchAll(BARE_PRICE_PATTERN)]
+  return text
+    .split(SENTENCE_SEPARATOR_PATTERN)
+    .filter((sentence) => !DURATION_PATTERN.test(sentence))
+    .flatMap((sentence) => [...sentence.matchAll(BARE_PRICE_PATTERN)])
     .map(({ groups = {} }) => Number(groups.number?.replace(',', '.')))
     .filter((value) => value >= MIN_BARE_PRICE)
     .map((value) => ({ value, unitSymbol: undefined, isPrice: true }));

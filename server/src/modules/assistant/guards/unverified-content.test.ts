@@ -34,6 +34,8 @@ describe('prices and percentages', () => {
     ['Temos 2 livres.', ''],
     ['That’s 45.', 'Haircut: $45'],
     ['It’s 40 minutes.', ''],
+    ['It’s 30, maybe 45 minutes.', ''],
+    ['A cut takes half an hour, with colour it is 90.', ''],
     ['So that’s 12, then.', ''],
     ['That’s 4155550100, right?', ''],
     ['Un 10 por ciento menos.', 'Students: 10% off'],
@@ -68,6 +70,7 @@ describe('prices and percentages', () => {
     ['Son cuarenta y cinco euros.', '', 'cinco euros'],
     ['Das macht fünfundvierzig Euro.', '', 'fünfundvierzig euro'],
     ['That’s 40.', 'Haircut: $45', '40'],
+    ['It takes an hour. That’s 40.', 'Haircut: $45', '40'],
     ['Das macht 39,50.', 'Haircut: $45', '39.5'],
     ['Cobramos 25 por la barba.', 'Haircut: $45', '25'],
     ['Take 20 per cent off.', 'Fringe trim: $20', '20%'],
@@ -95,6 +98,32 @@ describe('offers', () => {
     ['Parking is free.', 'Парковка бесплатная.'],
     ['The consultation is free.', 'price 0 USD'],
     ['Children pay half price.', 'Kinder: 50 % Rabatt'],
+    ['Kids pay half price.', 'Kids pay half.'],
+    ['Kids pay half price.', 'Kids: 1/2 price'],
+    ['Para reservar, pague um sinal de R$ 20.', 'Sinal de R$ 20 para reservar.'],
+    ['Estamos na Rua Nossa Senhora de Graça.', ''],
+    ['The 3 pm class is free, shall I book it?', ''],
+    ['Nora has a free haircut opening.', ''],
+    ['Please see our calendar for free dates.', ''],
+    ['The consultation is free.', 'Consultation: 0'],
+    ['The consultation is free.', 'Consultation 0 EUR'],
+    ['The consultation is free.', 'Beratung: 0,00 €'],
+    ['Die Beratung ist kostenlos.', 'Die Beratung kostet bei uns nichts.'],
+    ['Parking is free.', 'You do not pay for parking.'],
+    ['Parking is free.', 'Parking is free on Saturday.'],
+    ['Parking is free.', 'Is parking free on Saturday?'],
+    ['Children come for free.', 'Children are free on Sunday.'],
+    ['Der Eintritt ist kostenlos.', 'Eintritt frei'],
+    ['The wash is at no extra charge.', 'Every haircut comes with a wash.'],
+    ['The wash is free.', 'Our services include a wash.'],
+    ['The wash is free.', 'A wash is included. Prices include VAT.'],
+    ['The trim is free.', 'Trim: free\nAppointments by phone'],
+    ['The first visit is free.', 'Your first appointment is free.'],
+    ['You can cancel free of charge up to 24 hours before.', 'Late cancellations cost $20.'],
+    ['If you reschedule early, there is no charge.', 'Under 24 hours’ notice costs $20.'],
+    ['Sie können vorher kostenlos stornieren.', 'Bei späten Absagen berechnen wir 20 €.'],
+    ['Puedes cancelar sin coste el día antes.', 'Las cancelaciones tardías se cobran.'],
+    ['Você pode cancelar sem custo até a véspera.', 'Cancelamentos tardios são cobrados.'],
   ])('accepts "%s" given "%s"', ([reply, source]) => {
     expect(findUnverifiedContent(reply, [source])).toEqual([]);
   });
@@ -107,9 +136,28 @@ describe('offers', () => {
     ['A avaliação é grátis.', '', 'gratis'],
     ['Children pay half price.', 'Haircut: $50', 'half price'],
     ['Children pay half price.', 'Free parking.', 'half price'],
+    ['Children pay half price.', 'A cut takes half an hour.', 'half price'],
     ['Hoy hay 2x1.', '', '2x1'],
+    ['Leve dois, pague um.', 'Pague um sinal para reservar.', 'pague um'],
+    ['We can do it for free tomorrow.', '', 'for free'],
+    ['You can cancel free of charge.', 'Haircut: $45', 'free of charge'],
+    ['You can cancel. The haircut is free.', 'Late cancellations cost $20.', 'haircut is free'],
   ])('rejects "%s" given "%s"', ([reply, source, unverified]) => {
     expect(findUnverifiedContent(reply, [source])).toEqual([unverified]);
+  });
+
+  it.for([
+    'Prices include VAT.',
+    'Alle Preise inklusive 19 % MwSt.',
+    'IVA incluido',
+    'Services include cuts and colour.',
+    'Are you free on Friday?',
+    'Nora is free tomorrow.',
+    'Um 15 Uhr ist noch frei.',
+    'Our products are silicone-free.',
+    'Haircut: 45.00 €',
+  ])('finds no free offer in the source "%s"', (source) => {
+    expect(findUnverifiedContent('The haircut is free.', [source])).toEqual(['haircut is free']);
   });
 });
 
