@@ -192,7 +192,7 @@ test('thread/send-failed', async ({ page, openApp, t }) => {
   await captureScreen(page, 'thread/send-failed');
 
   await setSimulatorControl('channel-token', 'revoked', chat.channel.id);
-  await expect(page.getByText(t('thread:composer.channelUnavailable'))).toBeVisible();
+  await expect(page.getByText(t('thread:composer.cannotSend'))).toBeVisible();
   await captureScreen(page, 'thread/channel-unavailable');
 
   await setOffline(page, true);

@@ -33,7 +33,7 @@ export function BookableCatalog({
       <EmptyState
         icon="calendar"
         title={t('noCalendar.noServicesTitle')}
-        message={t('noCalendar.noServicesMessage')}
+        message={isOwner ? t('noCalendar.noServicesMessage') : t('noCalendar.staffMessage')}
         action={isOwner ? action : undefined}
       />
     );

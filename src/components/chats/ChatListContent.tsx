@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 
 import type { ChatFilters } from '../../api/chatCache';
-import { getErrorMessage } from '../../api/errors';
 import { hasActiveFilter, type ChatListState } from '../../hooks/chats/useChatList';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
@@ -38,7 +37,6 @@ export function ChatListContent({
             variant="neutral"
             icon="cloud-offline-outline"
             title={t('outdated')}
-            message={getErrorMessage(list.error)}
             action={{ label: t('common:actions.retry'), onPress: list.refetch }}
           />
         )}

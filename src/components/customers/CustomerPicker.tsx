@@ -51,7 +51,7 @@ export function CustomerPicker({
   allowCreate = false,
   excludedCustomerId,
 }: CustomerPickerProps): ReactElement {
-  const { t } = useTranslation('customers');
+  const { t } = useTranslation(['customers', 'ui']);
   const [search, setSearch] = useState('');
   const [isCreating, setIsCreating] = useState(false);
   const query = useCustomerList(search);
@@ -107,6 +107,7 @@ export function CustomerPicker({
                 icon="people"
                 variant="neutral"
                 title={search ? t('picker.noResults', { search }) : t('picker.empty')}
+                message={search ? t('ui:noResults.message') : t('picker.emptyHint')}
               />
             }
             ListFooterComponent={query.isFetchingNextPage ? <Spinner className="py-4" /> : null}

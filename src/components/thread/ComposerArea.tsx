@@ -12,8 +12,8 @@ import { Banner } from '../ui';
 import { MessageComposer } from './MessageComposer';
 import { ReplyHint } from './ReplyHint';
 
-function ChannelUnavailableNotice(): ReactElement {
-  const { t } = useTranslation('thread');
+function ChannelUnavailableNotice({ channel }: Pick<Chat, 'channel'>): ReactElement {
+  const { t } = useTranslation(['thread', 'integrations']);
   const navigation = useNavigation();
   const isOwner = useIsOwner();
   const action = {
@@ -24,7 +24,10 @@ function ChannelUnavailableNotice(): ReactElement {
     <Banner
       variant="danger"
       icon="unlink-outline"
-      title={t('composer.channelUnavailable')}
+      title={t('composer.channelUnavailable', {
+        channel: t(`integrations:kinds.${channel.kind}.platform`),
+      })}
+      message={isOwner ? t('composer.cannotSend') : t('composer.askOwner')}
       action={isOwner ? action : undefined}
       className="rounded-2xl"
     />
@@ -60,7 +63,7 @@ export function ComposerArea({
 
   return (
     <View className="gap-2 px-4 pb-2 pt-1">
-      {!isConnected && <ChannelUnavailableNotice />}
+      {!isConnected && <ChannelUnavailableNotice channel={chat.channel} />}
       {hasReplied && willAiReply && !isHintDismissed && (
         <ReplyHint onPause={onPausePress} onDismiss={() => setIsHintDismissed(true)} />
       )}

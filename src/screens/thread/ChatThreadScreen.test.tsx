@@ -1,13 +1,20 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
-import { createCurrentUser, createStubDeviceFiles, fakeServer, setOnline } from '../../../test';
+import {
+  createCurrentUser,
+  createStubDeviceFiles,
+  fakeServer,
+  renderApp,
+  setOnline,
+} from '../../../test';
 import {
   createMessage,
   LOCAL_PDF,
   pressButton,
   renderThread,
   selectMenuOption,
+  stubMessageList,
   THREAD_CHAT,
   typeMessage,
 } from '../../../test/thread';
@@ -248,6 +255,19 @@ describe('composer', () => {
     await pressButton('Draft a reply with AI');
 
     expect(await screen.findByDisplayValue('We open at 9.')).toBeOnTheScreen();
+  });
+
+  it('refers staff to the owner while the channel is not connected', async () => {
+    const channel = { ...THREAD_CHAT.channel, status: 'error' };
+    fakeServer.stubResponse('GET /chats/:id', { ...THREAD_CHAT, channel });
+    stubMessageList([]);
+
+    await renderApp({
+      path: `chats/${THREAD_CHAT.id}`,
+      currentUser: createCurrentUser({ role: 'staff' }),
+    });
+
+    expect(await screen.findByText(/^Ask the owner to reconnect/)).toBeOnTheScreen();
   });
 
   it('names the limit of a text that is too long', async () => {
