@@ -10,6 +10,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { SCREEN_MARGIN } from '../../theme';
 import { normalizeSearchText } from '../../utils/normalizeSearchText';
 import { FlashListCell } from '../lists/FlashListCell';
+import { DISABLED_RECYCLE_POOL_SIZE } from '../lists/recyclePool';
 import { EmptyState, SearchField, SectionLabel, type ButtonProps } from '../ui';
 import { FaqCard } from './FaqCard';
 import { FaqSuggestionCard } from './FaqSuggestionCard';
@@ -92,6 +93,7 @@ export function FaqList({
         data={visibleFaqs}
         keyExtractor={({ id }) => id}
         CellRendererComponent={FlashListCell}
+        maxItemsInRecyclePool={DISABLED_RECYCLE_POOL_SIZE}
         renderItem={({ item }) => (
           <FaqCard
             faq={item}

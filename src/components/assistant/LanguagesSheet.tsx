@@ -75,6 +75,14 @@ export function LanguagesSheet({ allowedLanguages, onClose }: LanguagesSheetProp
       }
     >
       <OfflineBanner className="rounded-xl" />
+      <Button
+        variant="link"
+        size="small"
+        label={t(areAllSelected ? 'languages.selectDefault' : 'languages.selectAll')}
+        disabled={!isOnline}
+        onPress={toggleAllLanguages}
+        className="-my-2 self-start"
+      />
       <ChipRow wraps>
         {options.map(({ value, label }) => (
           <Chip
@@ -88,14 +96,6 @@ export function LanguagesSheet({ allowedLanguages, onClose }: LanguagesSheetProp
           />
         ))}
       </ChipRow>
-      <Button
-        variant="link"
-        size="small"
-        label={t(areAllSelected ? 'languages.selectDefault' : 'languages.selectAll')}
-        disabled={!isOnline}
-        onPress={toggleAllLanguages}
-        className="self-start"
-      />
     </Sheet>
   );
 }

@@ -8,6 +8,7 @@ import type { FollowUpJob, FollowUpState } from '../../api/generated';
 import { useBusinessFormatters } from '../../hooks/booking/useBusinessTime';
 import { useFollowUpJobs } from '../../hooks/followUps/useFollowUpJobs';
 import { FlashListCell } from '../lists/FlashListCell';
+import { DISABLED_RECYCLE_POOL_SIZE } from '../lists/recyclePool';
 import {
   Chip,
   ChipRow,
@@ -15,6 +16,7 @@ import {
   Icon,
   IconTile,
   QueryContent,
+  SkeletonList,
   Spinner,
   Text,
   Touchable,
@@ -101,13 +103,14 @@ function JobList({
     );
   }
   return (
-    <QueryContent query={jobsQuery}>
+    <QueryContent query={jobsQuery} skeleton={<SkeletonList variant="row" className="py-1" />}>
       {(jobs) => (
         <FlashList
           data={jobs}
           keyExtractor={(job) => job.id}
           renderItem={({ item }) => <JobRow job={item} />}
           CellRendererComponent={FlashListCell}
+          maxItemsInRecyclePool={DISABLED_RECYCLE_POOL_SIZE}
           onEndReached={loadNextPage}
           maintainVisibleContentPosition={{ disabled: true }}
           ListFooterComponent={jobsQuery.isFetchingNextPage ? <Spinner className="py-4" /> : null}

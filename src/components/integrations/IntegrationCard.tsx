@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { ConnectionStatus } from '../../api/generated';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { mergeClassNames } from '../../utils/mergeClassNames';
 import {
   Badge,
   Button,
@@ -74,7 +75,9 @@ export function IntegrationCard({
       <View className="flex-row items-center gap-3">
         {tile}
         <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1.5">
-          <View className="shrink grow basis-32">
+          <View
+            className={mergeClassNames('shrink grow', status === 'error' ? 'basis-40' : 'basis-32')}
+          >
             <Text variant="bodyStrong">{title}</Text>
             <Text variant="caption" tone="muted" numberOfLines={2}>
               {subtitle}

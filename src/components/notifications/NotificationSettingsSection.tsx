@@ -20,10 +20,9 @@ import {
   Section,
   showErrorToast,
   showToast,
-  Skeleton,
-  SkeletonGroup,
   SwitchRow,
 } from '../ui';
+import { PreferencesSkeleton } from './PreferencesSkeleton';
 
 type PreferenceName = keyof NotificationPreferences;
 
@@ -104,12 +103,7 @@ export function NotificationSettingsSection(): ReactElement {
   const isOwner = useIsOwner();
   const query = useNotificationSettings();
   const preferenceNames = PREFERENCE_NAMES.filter((name) => isOwner || name !== 'channelErrors');
-
-  const skeleton = (
-    <SkeletonGroup>
-      <Skeleton className="h-80 rounded-xl" />
-    </SkeletonGroup>
-  );
+  const skeleton = <PreferencesSkeleton rowCount={preferenceNames.length} />;
 
   return (
     <Section label={t('title')}>

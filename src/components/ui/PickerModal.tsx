@@ -31,20 +31,26 @@ export interface PickerProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-/** Returns the matches, led by labels that start with `searchText` or, without one, by the selection. */
+/**
+ * Returns the matches, led by labels that start with `searchText` or, without one, by the selection.
+ * Options that match only by their hidden keywords come last.
+ */
 function searchOptions<Value extends string>(
   options: readonly PickerOption<Value>[],
   searchText: string,
   selectedValue: Value | null,
 ): PickerOption<Value>[] {
   const searchTerm = normalizeSearchText(searchText);
-  const matches = options.filter(({ label, description, keywords }) =>
-    normalizeSearchText([label, description, keywords].join(' ')).includes(searchTerm),
+  const hasSearchTerm = (...texts: (string | undefined)[]): boolean =>
+    normalizeSearchText(texts.join(' ')).includes(searchTerm);
+  const visibleMatches = options.filter(({ label, description }) =>
+    hasSearchTerm(label, description),
   );
-  const leadingMatches = matches.filter(({ label, value }) =>
+  const keywordMatches = options.filter(({ keywords }) => hasSearchTerm(keywords));
+  const leadingMatches = visibleMatches.filter(({ label, value }) =>
     searchTerm === '' ? value === selectedValue : normalizeSearchText(label).startsWith(searchTerm),
   );
-  return [...new Set([...leadingMatches, ...matches])];
+  return [...new Set([...leadingMatches, ...visibleMatches, ...keywordMatches])];
 }
 
 function SearchableOptions<Value extends string>({

@@ -64,7 +64,7 @@ export function useActionMenu(): (options: ActionMenuOptions) => void {
             borderTopLeftRadius: SHEET_RADIUS,
             borderTopRightRadius: SHEET_RADIUS,
             paddingHorizontal: 4,
-            paddingTop: title === undefined ? 12 : 0,
+            paddingTop: title === undefined && message === undefined ? 12 : 0,
             paddingBottom: insets.bottom + 8,
           },
         },

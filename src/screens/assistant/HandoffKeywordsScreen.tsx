@@ -6,10 +6,10 @@ import { View } from 'react-native';
 import { zAssistantConfig } from '../../api/generated/zod.gen';
 import { TrainingFormBody } from '../../components/assistant/TrainingFormBody';
 import {
-  Button,
   Chip,
   ChipRow,
   FormTextField,
+  IconButton,
   QueryContent,
   Screen,
   ScreenHeader,
@@ -64,7 +64,7 @@ function KeywordsForm({ savedKeywords }: { savedKeywords: string[] }): ReactElem
       <Text tone="muted">{t('keywords.description')}</Text>
       <View className="gap-2">
         <Text variant="label">{t('keywords.label')}</Text>
-        <View className="flex-row items-start gap-2">
+        <View className="flex-row items-start gap-1">
           <FormTextField
             control={form.control}
             name="inputText"
@@ -77,11 +77,13 @@ function KeywordsForm({ savedKeywords }: { savedKeywords: string[] }): ReactElem
             onSubmitEditing={commitInput}
             className="flex-1"
           />
-          <Button
+          <IconButton
+            icon="add"
             variant="inverse"
-            label={t('common:actions.add')}
+            accessibilityLabel={t('common:actions.add')}
             disabled={!isOnline}
             onPress={commitInput}
+            className="h-12"
           />
         </View>
       </View>
