@@ -171,3 +171,60 @@ defineScene('assistant/off-banner', async ({ page, openApp, t }) => {
   await openApp(account);
   await expect(page.getByText(t('assistant:status.offTitle'))).toBeVisible();
 });
+
+defineScene('assistant/behaviour-loading', async ({ page, openApp, t }) => {
+  await stallRequests(page, '/assistant');
+  await openApp(await signInAs('owner'), '/assistant');
+  await expect(page.getByRole('tab', { name: t('assistant:tabs.test') })).toBeVisible();
+});
+
+test('assistant behaviour states', async ({ page, openApp, t }) => {
+  await openApp(await createAccount(), '/assistant');
+  await page.getByText(t('onboarding:tone.friendly.sampleReply')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'assistant/behaviour-tone');
+
+  await page.getByRole('button', { name: t('assistant:keywords.title') }).click();
+  await page.getByRole('textbox').fill('Haarverlängerung'.repeat(10));
+  await page.getByRole('button', { name: t('common:actions.add'), exact: true }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'assistant/keywords-invalid');
+
+  await page.getByRole('button', { name: t('ui:close'), exact: true }).click();
+  await page.getByRole('button', { name: t('ui:unsavedChanges.discard') }).click();
+  await page.getByRole('button', { name: t('assistant:instructions.title') }).click();
+  await page.getByLabel(t('assistant:instructions.label')).fill('Привет! مرحبا 👋 '.repeat(240));
+  await page.getByRole('button', { name: t('common:actions.save') }).click();
+  await page.getByRole('alert').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'assistant/instructions-invalid');
+});
+
+defineScene('assistant/currency', async ({ page, openApp, t }) => {
+  await openApp(await createAccount(), '/business-facts');
+  await page.getByRole('button', { name: t('assistant:facts.currency') }).click();
+  await expect(page.getByLabel(t('ui:search'))).toBeInViewport();
+});
+
+test('assistant FAQ editor states', async ({ page, openApp, t }) => {
+  const saveButton = page.getByRole('button', { name: t('common:actions.save') });
+  await openApp(await createAccount(), '/faq-editor?question=Do+you+do+perms%3F');
+  await page.getByRole('textbox', { name: t('assistant:faqEditor.answer') }).fill('Yes, from $90.');
+  await failRequests(page, '/faqs');
+  await saveButton.click();
+  await expect(page.getByTestId('form-error')).toBeVisible();
+  await captureScreen(page, 'assistant/faq-editor-error');
+
+  await stallRequests(page, '/faqs');
+  await saveButton.click();
+  await captureScreen(page, 'assistant/faq-editor-saving');
+});
+
+test('assistant staff states', async ({ page, openApp, t }) => {
+  await openApp(await signInAs('staff'), '/assistant');
+  await expect(page.getByPlaceholder(t('assistant:faqs.search'))).toBeVisible();
+  await captureScreen(page, 'assistant/faqs-staff');
+
+  await page.getByRole('tab', { name: t('assistant:tabs.test') }).click();
+  await setOffline(page, true);
+  await expect(page.getByText(t('assistant:offline'))).toBeVisible();
+  await captureScreen(page, 'assistant/test-offline');
+});

@@ -1,7 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-import { createInvitation } from '../../src/api/generated';
-import { captureScreen, createAccount, expect, test } from '../support';
+import { createInvitation, signOut } from '../../src/api/generated';
+import {
+  captureScreen,
+  createAccount,
+  defineScene,
+  expect,
+  setOffline,
+  stallRequests,
+  test,
+} from '../support';
 
 test('sign-up', async ({ page, openApp, t }) => {
   await openApp(null);
@@ -64,4 +72,34 @@ test('an invitation while signed in', async ({ page, openApp, t }) => {
   await openApp(await createAccount(), `/invitation?code=${data.invitation.code}`);
   await expect(page.getByText(t('auth:switchAccount.submit'))).toBeVisible();
   await captureScreen(page, 'auth/invitation-signed-in');
+});
+
+test('sign-in states', async ({ page, openApp, t }) => {
+  const account = await createAccount();
+  await signOut({ client: account.client });
+  await openApp(account);
+  await expect(page.getByText(t('auth:signIn.sessionExpired'))).toBeVisible();
+  await captureScreen(page, 'auth/session-expired');
+
+  await openApp(null, '/sign-in');
+  await page.getByLabel(t('auth:email')).fill(account.email);
+  await page.getByLabel(t('auth:password'), { exact: true }).fill(account.password);
+  await setOffline(page, true);
+  await expect(page.getByText(t('common:errors.offline'))).toBeVisible();
+  await captureScreen(page, 'auth/sign-in-offline');
+
+  await setOffline(page, false);
+  await stallRequests(page, '/auth/signin');
+  await page.getByRole('button', { name: t('auth:signIn.submit') }).click();
+  await captureScreen(page, 'auth/sign-in-saving');
+});
+
+defineScene('auth/reset-code-invalid', async ({ page, openApp, t }) => {
+  await openApp(null, '/forgot-password');
+  await page.getByLabel(t('auth:email')).last().fill(`${randomUUID()}@example.com`);
+  await page.getByRole('button', { name: t('auth:reset.sendCode') }).click();
+  await page.getByLabel(t('auth:reset.code')).fill('12345678');
+  await page.getByLabel(t('auth:newPassword')).fill('another-password');
+  await page.getByRole('button', { name: t('auth:reset.submit') }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
 });

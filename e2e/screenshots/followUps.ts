@@ -86,3 +86,30 @@ defineScene('followUps/error', async ({ page, openApp, t }) => {
   await openApp(await signInAs('owner'), '/follow-ups');
   await expect(page.getByText(t('common:errors.unexpected'))).toBeVisible();
 });
+
+defineScene('followUps/activity-error', async ({ page, openApp, t }) => {
+  await stallRequests(page, '/follow-up-jobs');
+  await openApp(await signInAs('owner'), '/follow-ups');
+  await page.getByText(t('followUps:quietHours.description')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'followUps/quiet-hours');
+
+  await page.getByRole('tab', { name: t('followUps:tabs.activity') }).click();
+  await captureScreen(page, 'followUps/activity-loading');
+
+  await failRequests(page, '/follow-up-jobs');
+  await page.getByRole('radio', { name: t('followUps:states.sent.name') }).click();
+  await expect(page.getByText(t('ui:errorTitle'))).toBeVisible();
+});
+
+defineScene('followUps/editor-offline', async ({ page, openApp, t }) => {
+  await openApp(await createAccount(), '/follow-up-editor');
+  await page.getByRole('textbox', { name: t('followUps:editor.hours') }).fill('999');
+  await captureScreen(page, 'followUps/editor-hours-invalid');
+
+  await page.getByRole('textbox', { name: t('followUps:editor.hours') }).fill('719');
+  await page
+    .getByRole('textbox', { name: t('followUps:editor.message'), exact: true })
+    .fill('Здравствуйте, {customer}! مرحبا 🌸 '.repeat(4));
+  await setOffline(page, true);
+  await expect(page.getByText(t('followUps:offline'))).toBeVisible();
+});

@@ -168,3 +168,30 @@ defineScene('integrations/send-template', async ({ page, openApp, t }) => {
   await page.getByRole('button', { name: 'sorry to keep you waiting' }).click();
   await page.getByLabel(t('integrations:templates.parameterLabel', { number: 1 })).fill('Priya');
 });
+
+defineScene('integrations/telegram-bot-saving', async ({ page, openApp, t }) => {
+  const connectButton = page.getByRole('button', {
+    name: t('integrations:actions.connect'),
+    exact: true,
+  });
+  await openApp(await createAccount(), '/integrations/connect/telegram_bot');
+  await page.getByLabel(t('integrations:telegram.token.label')).fill(createBotToken());
+  await failRequests(page, '/channels');
+  await connectButton.click();
+  await expect(page.getByTestId('form-error')).toBeVisible();
+  await captureScreen(page, 'integrations/telegram-bot-error');
+
+  await stallRequests(page, '/channels');
+  await connectButton.click();
+});
+
+defineScene('integrations/templates-error', async ({ page, openApp, t }) => {
+  const account = await createAccount();
+  const channel = await connectWhatsApp(account);
+  await sendCustomerMessage({ channelId: channel.id, name: 'Priya Nair' }, { kind: 'sticker' });
+  await advanceBrowserPastMessagingWindow(page);
+  await failRequests(page, '/channels/:id/templates');
+  await openApp(account, `/chats/${(await getChatByName(account, 'Priya Nair')).id}`);
+  await page.getByRole('button', { name: t('integrations:closedWindow.chooseTemplate') }).click();
+  await expect(page.getByRole('button', { name: t('common:actions.retry') })).toBeInViewport();
+});

@@ -1,6 +1,12 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Page } from '@playwright/test';
+
+import { acceptInvitation, createInvitation } from '../../src/api/generated';
 import {
   captureScreen,
   createAccount,
+  createApiClient,
   defineScene,
   expect,
   failRequests,
@@ -9,10 +15,13 @@ import {
   stallRequests,
   test,
 } from '../support';
+import type { Fixtures } from '../support/fixtures';
+
+async function closeSheet({ page, t }: { page: Page; t: Fixtures['t'] }): Promise<void> {
+  await page.getByRole('button', { name: t('ui:close') }).click({ position: { x: 20, y: 20 } });
+}
 
 test('team', async ({ page, openApp, t }) => {
-  const closeSheet = (): Promise<void> =>
-    page.getByRole('button', { name: t('ui:close') }).click({ position: { x: 20, y: 20 } });
   await openApp(await signInAs('owner'), '/team');
   await expect(page.getByText('maya@juniper.example')).toBeVisible();
   await captureScreen(page, 'team/default');
@@ -21,7 +30,7 @@ test('team', async ({ page, openApp, t }) => {
   await expect(page.getByText(t('team:revoke.action'))).toBeInViewport();
   await captureScreen(page, 'team/invitation');
 
-  await closeSheet();
+  await closeSheet({ page, t });
   await page.getByText('ines@juniper.example').click();
   await expect(page.getByText(t('team:remove.action'))).toBeInViewport();
   await captureScreen(page, 'team/member');
@@ -30,7 +39,7 @@ test('team', async ({ page, openApp, t }) => {
   await captureScreen(page, 'team/remove');
 
   await page.getByText(t('common:actions.cancel')).click();
-  await closeSheet();
+  await closeSheet({ page, t });
   await setOffline(page, true);
   await page.getByText('nora@juniper.example').click();
   await expect(page.getByText(t('team:lastOwner.title'))).toBeInViewport();
@@ -61,4 +70,51 @@ defineScene('team/error', async ({ page, openApp, t }) => {
   await failRequests(page, '/team');
   await openApp(await createAccount(), '/team');
   await expect(page.getByText(t('ui:errorTitle'))).toBeVisible();
+});
+
+test('team states', async ({ page, openApp, t }) => {
+  const owner = await createAccount();
+  const { data } = await createInvitation({
+    client: owner.client,
+    body: {
+      email: `alexandra.rozhdestvenskaya.${randomUUID().slice(0, 4)}@example.com`,
+      role: 'staff',
+    },
+  });
+  await acceptInvitation({
+    client: createApiClient(),
+    body: {
+      code: data.invitation.code,
+      name: 'Александра Рождественская',
+      password: 'test-password',
+    },
+  });
+  await createInvitation({
+    client: owner.client,
+    body: { email: 'maximiliane.mueller-luedenscheidt@haarstudio.example', role: 'owner' },
+  });
+  await openApp(owner, '/team');
+  await expect(page.getByText('Александра')).toBeVisible();
+  await setOffline(page, true);
+  await expect(page.getByText(t('ui:offline.banner'))).toBeVisible();
+  await captureScreen(page, 'team/extreme-offline');
+
+  await setOffline(page, false);
+  await page.getByText('Александра').click();
+  await page.getByRole('radio', { name: t('team:roleDescriptions.owner') }).click();
+  await captureScreen(page, 'team/change-role');
+
+  await page.getByText(t('common:actions.cancel'), { exact: true }).click();
+  await closeSheet({ page, t });
+  await page.getByText('maximiliane').click();
+  await page.getByText(t('team:revoke.action')).click();
+  await captureScreen(page, 'team/revoke');
+});
+
+defineScene('team/invite-invalid', async ({ page, openApp, t }) => {
+  await openApp(await createAccount(), '/team');
+  await page.getByRole('button', { name: t('team:invite.title') }).click();
+  await page.getByLabel(t('team:invite.email')).fill('leo');
+  await page.getByRole('button', { name: t('team:invite.submit') }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
 });
