@@ -1,4 +1,4 @@
-import { expect, test as base } from '@playwright/test';
+import { expect, test as base, type ConsoleMessage } from '@playwright/test';
 import { createInstance, type TFunction } from 'i18next';
 
 import { SERVER_URL_STORAGE_KEY, TOKEN_STORAGE_KEY } from '../../dev/storageKeys';
@@ -6,8 +6,16 @@ import { resources } from '../../src/i18n/resources';
 import type { Account } from './accounts';
 import { APP_URL, SERVER_URL } from './environment';
 
-// Chromium logs these itself for every refused or interrupted request.
-const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
+/** Errors and warnings that the browser or a library's web version prints, and a phone does not. */
+const THIRD_PARTY_MESSAGE_PREFIXES = [
+  // Chromium logs every refused or interrupted request.
+  'Failed to load resource',
+  'WebSocket connection to',
+  // sonner-native animates a toast with worklets, which Reanimated cannot run in a browser.
+  "[Reanimated] Couldn't load entering/exiting animation",
+  // @expo/react-native-action-sheet asks for the native driver, which react-native-web lacks.
+  'Animated: `useNativeDriver` is not supported',
+];
 
 const BLANK_PAGE_PATH = '/blank';
 
@@ -16,8 +24,15 @@ export interface Fixtures {
   openApp: (account: Pick<Account, 'token'> | null, path?: string) => Promise<void>;
   /** Translates a key such as `common:actions.save` into the browser's language. */
   t: TFunction<(keyof typeof resources.en)[]>;
-  /** The test fails if this is not empty at its end. */
-  consoleErrors: string[];
+  /** Uncaught errors and console errors and warnings. The test fails if there is any at its end. */
+  unexpectedMessages: string[];
+}
+
+function isUnexpectedMessage(message: ConsoleMessage): boolean {
+  return (
+    ['error', 'warning'].includes(message.type()) &&
+    !THIRD_PARTY_MESSAGE_PREFIXES.some((prefix) => message.text().startsWith(prefix))
+  );
 }
 
 export const test = base.extend<Fixtures>({
@@ -63,17 +78,17 @@ export const test = base.extend<Fixtures>({
     await use(i18n.t);
   },
 
-  consoleErrors: [
+  unexpectedMessages: [
     async ({ page }, use) => {
-      const errors: string[] = [];
-      page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+      const messages: string[] = [];
+      page.on('pageerror', (error) => messages.push(error.stack ?? error.message));
       page.on('console', (message) => {
-        if (message.type() === 'error' && !NETWORK_LOG_PATTERN.test(message.text())) {
-          errors.push(message.text());
+        if (isUnexpectedMessage(message)) {
+          messages.push(message.text());
         }
       });
-      await use(errors);
-      expect(errors).toEqual([]);
+      await use(messages);
+      expect(messages, 'errors and warnings in the browser console').toEqual([]);
     },
     { auto: true },
   ],

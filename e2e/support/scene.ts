@@ -21,7 +21,7 @@ async function writeStableScreenshot(page: Page, path: string): Promise<void> {
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
-    // This rule asks for a tabindex that only Safari needs. The app ships native scroll views.
+    // This rule asks for a tabindex on a scrolling <div>, for Safari. A phone has native scroll views.
     .disableRules(['scrollable-region-focusable'])
     .setLegacyMode()
     .analyze();
