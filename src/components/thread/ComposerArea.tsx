@@ -54,7 +54,7 @@ export function ComposerArea({
   const isConnected = chat.channel.status === 'connected';
   const isWindowClosed =
     chat.messagingWindowClosesAt !== null && new Date(chat.messagingWindowClosesAt) <= now;
-  const willAiReply = isConnected && aiStatus === 'on';
+  const willAiReply = aiStatus === 'on';
 
   function handleSend(): void {
     setHasReplied(true);

@@ -17,6 +17,7 @@ const AI_STATUS_STYLES = {
   paused: { icon: 'pause', tone: 'muted', className: 'bg-surface' },
   waiting: { icon: 'hand-left', tone: 'muted', className: 'bg-surface' },
   off: { icon: 'power', tone: 'muted', className: 'bg-surface' },
+  unavailable: { icon: 'power', tone: 'muted', className: 'bg-surface' },
 } as const;
 
 interface AiToggleProps {

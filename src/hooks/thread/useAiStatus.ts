@@ -3,13 +3,17 @@ import { isAiPaused } from '../../utils/chatPause';
 import { useAssistantConfig } from '../assistant/useAssistantConfig';
 import { useNow } from '../useNow';
 
-/** `off` applies to the whole business, `paused` to one chat, and `waiting` to a handoff. */
-export type AiStatus = 'on' | 'paused' | 'waiting' | 'off';
+/**
+ * `off` applies to the whole business, `paused` to one chat, `waiting` to a handoff, and
+ * `unavailable` to a chat that is hidden or whose channel is not connected.
+ */
+export type AiStatus = 'on' | 'paused' | 'waiting' | 'off' | 'unavailable';
 
 export function useAiStatus(chat: Chat): AiStatus {
   const { data: config } = useAssistantConfig();
   const now = useNow();
   if (isAiPaused(chat, now)) return 'paused';
   if (config?.isEnabled === false) return 'off';
-  return chat.needsHuman ? 'waiting' : 'on';
+  if (chat.needsHuman) return 'waiting';
+  return chat.isHidden || chat.channel.status !== 'connected' ? 'unavailable' : 'on';
 }

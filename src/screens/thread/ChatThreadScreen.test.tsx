@@ -184,6 +184,18 @@ describe('AI controls', () => {
     expect(screen.getByRole('button', { name: 'AI waiting' })).toBeOnTheScreen();
   });
 
+  it('shows the AI as inactive in a hidden chat', async () => {
+    await renderThread({ chat: { isHidden: true } });
+
+    expect(screen.getByRole('button', { name: 'AI inactive' })).toBeOnTheScreen();
+  });
+
+  it('shows the AI as inactive while the channel is disconnected', async () => {
+    await renderThread({ chat: { channel: { ...THREAD_CHAT.channel, status: 'disconnected' } } });
+
+    expect(screen.getByRole('button', { name: 'AI inactive' })).toBeOnTheScreen();
+  });
+
   it('names a pause under the customer’s name', async () => {
     await renderThread({ chat: { aiPausedUntil: INDEFINITE_PAUSE_END } });
 
