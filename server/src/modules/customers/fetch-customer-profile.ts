@@ -1,6 +1,6 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import { z } from 'zod';
-import { MessengerError } from '../../adapters/messengers/messenger.ts';
+import { isRefusal } from '../../adapters/messengers/credentials.ts';
 import { chats, type Chat } from '../../db/schema/chats.ts';
 import { customers } from '../../db/schema/customers.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -68,11 +68,7 @@ export const fetchCustomerProfileJob = defineJob({
     try {
       await copyProfile(dependencies, chat, channel);
     } catch (error) {
-      const isRefusal =
-        error instanceof MessengerError &&
-        error.kind !== 'transient' &&
-        error.kind !== 'unknown_outcome';
-      if (!isRefusal) throw error;
+      if (!isRefusal(error)) throw error;
       dependencies.logger.info(
         { chatId, kind: error.kind },
         'messenger refused the profile request',
