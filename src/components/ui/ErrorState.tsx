@@ -13,7 +13,7 @@ interface ErrorStateProps {
   isCompact?: boolean;
 }
 
-/** Replaces content that failed to load. */
+/** Replaces content that failed to load. The compact form leaves the primary button to its screen. */
 export function ErrorState({
   error,
   onRetry,
@@ -28,7 +28,12 @@ export function ErrorState({
       variant="danger"
       title={title ?? t('errorTitle')}
       message={getErrorMessage(error)}
-      action={{ label: t('common:actions.retry'), onPress: onRetry, isLoading: isRetrying }}
+      action={{
+        label: t('common:actions.retry'),
+        onPress: onRetry,
+        isLoading: isRetrying,
+        variant: isCompact ? 'secondary' : 'primary',
+      }}
       isCompact={isCompact}
     />
   );
