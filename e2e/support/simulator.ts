@@ -26,7 +26,7 @@ interface PlatformMessage extends Record<string, unknown> {
   text: string;
 }
 
-export const simulatorApi = axios.create({ baseURL: `${SERVER_URL}/simulator/api` });
+const simulatorApi = axios.create({ baseURL: `${SERVER_URL}/simulator/api` });
 
 /** The fake Telegram accepts any token of this shape. */
 export function createBotToken(): string {
