@@ -1,9 +1,8 @@
-import { desc, inArray, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
 import { chats } from '../../db/schema/chats.ts';
 import { messages } from '../../db/schema/messages.ts';
 import type { SearchExcerpt } from './schemas.ts';
-import { isOwnMatchingMessage } from './search-chats.ts';
 
 /** Short enough that the match stays visible on one line of a phone. */
 const MAX_LEADING_LENGTH = 12;
@@ -63,7 +62,8 @@ export async function loadExcerpts(
   const latestMatch = database
     .select({ body: messages.body })
     .from(messages)
-    .where(isOwnMatchingMessage(term))
+    // With LIKE, the planner expects no match and sorts the whole chat instead of stopping early.
+    .where(and(eq(messages.chatId, chats.id), sql`strpos(${messages.searchText}, ${term}) > 0`))
     .orderBy(desc(messages.sequence))
     .limit(1)
     .as('latest_match');

@@ -8,7 +8,7 @@ import { TEST_START_TIME, type TestServer } from '../../../test/test-server.ts';
 import { chats } from '../../db/schema/chats.ts';
 import { messages } from '../../db/schema/messages.ts';
 import { mergeSearchKeysTask } from './periodic-tasks.ts';
-import { MAX_SCAN_BATCH_COUNT, SCAN_BATCH_SIZE } from './search-chats.ts';
+import { MAX_SCAN_CHAT_COUNT, MIN_SAMPLE_MATCH_COUNT, SAMPLE_CHAT_COUNT } from './search-chats.ts';
 
 const OLD_CHAT = { lastMessageAt: subDays(TEST_START_TIME, 400) };
 
@@ -16,10 +16,10 @@ const OLD_CHAT = { lastMessageAt: subDays(TEST_START_TIME, 400) };
 async function fillRecentChats(
   { database }: TestServer,
   { businessId, customerId, channel }: TestChat,
-  batchCount = 1,
+  chatCount = SAMPLE_CHAT_COUNT,
 ): Promise<void> {
   await database.insert(chats).values(
-    Array.from({ length: SCAN_BATCH_SIZE * batchCount }, (_, index) => ({
+    Array.from({ length: chatCount }, (_, index) => ({
       businessId,
       customerId,
       channelId: channel.id,
@@ -131,13 +131,13 @@ describe('chat search', () => {
     ]);
   });
 
-  it('finds a two-character word beyond every scan batch', async ({
+  it('finds a two-character word beyond the chats that a scan reads', async ({
     server,
     owner,
     channel,
     chat,
   }) => {
-    await fillRecentChats(server, chat, MAX_SCAN_BATCH_COUNT);
+    await fillRecentChats(server, chat, MAX_SCAN_CHAT_COUNT);
     const oldChat = await createChat(server, channel, { chat: OLD_CHAT });
     await insertCustomerMessage(server, oldChat, '明日の予約をお願いします');
 
@@ -214,6 +214,24 @@ describe('chat search', () => {
     expect(await listAllIds(owner, '/chats', { search: 'umbrella' })).toEqual([oldChat.id]);
   });
 
+  it('continues a scan with the older matches from the index', async ({
+    server,
+    owner,
+    channel,
+    chat,
+  }) => {
+    await fillRecentChats(server, chat, MAX_SCAN_CHAT_COUNT);
+    for (let index = 0; index < MIN_SAMPLE_MATCH_COUNT; index++) {
+      await insertCustomerMessage(server, await createChat(server, channel), 'Bring an umbrella');
+    }
+    const oldChat = await createChat(server, channel, { chat: OLD_CHAT });
+    await insertCustomerMessage(server, oldChat, 'I left my umbrella');
+
+    const ids = await listAllIds(owner, '/chats', { search: 'umbrella' });
+
+    expect(ids.slice(MIN_SAMPLE_MATCH_COUNT)).toEqual([oldChat.id]);
+  });
+
   it('finds a two-letter name beyond the recent chats', async ({
     server,
     owner,
@@ -226,7 +244,7 @@ describe('chat search', () => {
     expect(await listAllIds(owner, '/chats', { search: 'wu' })).toEqual([oldChat.id]);
   });
 
-  it('pages through matches in several scan batches without a gap or a repeat', async ({
+  it('pages through matches beyond the sample without a gap or a repeat', async ({
     server,
     owner,
     channel,
@@ -238,7 +256,7 @@ describe('chat search', () => {
 
     const ids = await listAllIds(owner, '/chats', { search: 'becker', limit: 70 });
 
-    expect(ids).toHaveLength(SCAN_BATCH_SIZE + 1);
+    expect(ids).toHaveLength(SAMPLE_CHAT_COUNT + 1);
     expect(new Set(ids).size).toBe(ids.length);
   });
 

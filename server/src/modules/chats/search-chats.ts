@@ -1,5 +1,6 @@
 import {
   and,
+  desc,
   eq,
   isNotNull,
   isNull,
@@ -16,11 +17,11 @@ import { containsText, matchesCustomer } from '../customers/search-term.ts';
 import { isAtLeastAsRecentAs, isOlderThan, selectChatKeys, type Condition } from './chat-keys.ts';
 import type { ChatKey, ChatPosition } from './cursor.ts';
 
-export const SCAN_BATCH_SIZE = 100;
-export const MAX_SCAN_BATCH_COUNT = 10;
-
-/** Below this many matches per batch, the index fills a page sooner than further batches. */
-const MIN_BATCH_MATCH_COUNT = 3;
+export const SAMPLE_CHAT_COUNT = 100;
+const SAMPLE_MESSAGE_COUNT = 20;
+/** With fewer matching chats in the sample, the index fills a page sooner than a scan. */
+export const MIN_SAMPLE_MATCH_COUNT = 4;
+export const MAX_SCAN_CHAT_COUNT = 1500;
 
 interface ChatSearch {
   businessId: string;
@@ -31,8 +32,10 @@ interface ChatSearch {
   limit: number;
 }
 
-/** Two conditions on `chats` that select the same rows by different query plans. */
+/** Conditions on `chats`. byScan and byIndex select the same rows by different query plans. */
 interface MatchConditions {
+  /** Approximates byScan, at a cost that does not grow with a chat's length. */
+  bySample: Condition;
   /** Reads the rows of one chat at a time. Fast if many chats match. */
   byScan: Condition;
   /** Collects every match of the business from a search index. Fast if few chats match. */
@@ -46,10 +49,6 @@ function excludeFromIndex(column: SQLWrapper): SQL {
 
 function matchesMessage(term: string): Condition {
   return and(isSearchable(messages), containsText(messages.searchText, term));
-}
-
-export function isOwnMatchingMessage(term: string): Condition {
-  return and(eq(messages.chatId, chats.id), matchesMessage(term));
 }
 
 function createMatchConditions(
@@ -72,7 +71,19 @@ function createMatchConditions(
   const ownMessage = database
     .select({ id: messages.id })
     .from(messages)
-    .where(isOwnMatchingMessage(term))
+    .where(and(eq(messages.chatId, chats.id), matchesMessage(term)))
+    .limit(1);
+  const latestMessages = database
+    .select({ searchText: messages.searchText })
+    .from(messages)
+    .where(eq(messages.chatId, chats.id))
+    .orderBy(desc(messages.sequence))
+    .limit(SAMPLE_MESSAGE_COUNT)
+    .as('latest_messages');
+  const ownLatestMessage = database
+    .select({ searchText: latestMessages.searchText })
+    .from(latestMessages)
+    .where(containsText(latestMessages.searchText, term))
     .limit(1);
   const allMessages = database
     .select({ chatId: messages.chatId })
@@ -88,10 +99,12 @@ function createMatchConditions(
   // Unlike EXISTS and IN, scalar and array subqueries cannot be rewritten into another plan.
   return {
     customer: {
+      bySample: isNotNull(ownCustomer),
       byScan: isNotNull(ownCustomer),
       byIndex: sql`${chats.customerId} = any(array${allCustomers})`,
     },
     message: {
+      bySample: isNotNull(ownLatestMessage),
       byScan: and(isNotNull(ownMessage), isNull(ownCustomer)),
       byIndex: and(
         sql`${chats.id} = any(array${allMessages})`,
@@ -101,34 +114,29 @@ function createMatchConditions(
   };
 }
 
-/** Scans recent chats in batches for as long as matches are frequent, and then uses the index. */
+/** Scans the recent chats if a sample of them has many matches, and otherwise uses the index. */
 async function findMatchingChats(
   database: Database,
   scope: Condition[],
-  { byScan, byIndex }: MatchConditions,
+  { bySample, byScan, byIndex }: MatchConditions,
   limit: number,
 ): Promise<ChatKey[]> {
-  const keys: ChatKey[] = [];
-  let unscannedScope = scope;
+  const selectKeys = (conditions: Condition[], keyCount: number): Promise<ChatKey[]> =>
+    selectChatKeys(database, [...scope, ...conditions], keyCount);
 
-  for (let batchNumber = 1; batchNumber <= MAX_SCAN_BATCH_COUNT; batchNumber++) {
-    const [batchEnd] = await selectChatKeys(database, unscannedScope, 1, SCAN_BATCH_SIZE - 1);
-    const batchKeys = await selectChatKeys(
-      database,
-      [...unscannedScope, batchEnd && isAtLeastAsRecentAs(batchEnd), byScan],
-      limit - keys.length,
-    );
-    keys.push(...batchKeys);
-    if (!batchEnd || keys.length === limit) return keys;
+  const [sampleEnd] = await selectChatKeys(database, scope, 1, SAMPLE_CHAT_COUNT - 1);
+  if (!sampleEnd) return selectKeys([byScan], limit);
 
-    unscannedScope = [...scope, isOlderThan(batchEnd)];
-    if (keys.length / batchNumber < MIN_BATCH_MATCH_COUNT) break;
-  }
+  const sampleKeys = await selectKeys(
+    [isAtLeastAsRecentAs(sampleEnd), bySample],
+    MIN_SAMPLE_MATCH_COUNT,
+  );
+  if (sampleKeys.length < MIN_SAMPLE_MATCH_COUNT) return selectKeys([byIndex], limit);
 
-  return [
-    ...keys,
-    ...(await selectChatKeys(database, [...unscannedScope, byIndex], limit - keys.length)),
-  ];
+  const [scanEnd] = await selectChatKeys(database, scope, 1, MAX_SCAN_CHAT_COUNT - 1);
+  const keys = await selectKeys([scanEnd && isAtLeastAsRecentAs(scanEnd), byScan], limit);
+  if (!scanEnd || keys.length === limit) return keys;
+  return [...keys, ...(await selectKeys([isOlderThan(scanEnd), byIndex], limit - keys.length))];
 }
 
 /** Returns the chats that match by name or phone, then those that match only by message text. */
