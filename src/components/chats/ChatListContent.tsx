@@ -7,6 +7,7 @@ import type { ChatFilters } from '../../api/chatCache';
 import { hasActiveFilter, type ChatListState } from '../../hooks/chats/useChatList';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { ListErrorBoundary } from '../lists/ListErrorBoundary';
 import { Banner, EmptyState, ErrorState, SkeletonList } from '../ui';
 import { ChatList } from './ChatList';
 import { NoChatsState } from './NoChatsState';
@@ -41,12 +42,9 @@ export function ChatListContent({
           />
         )}
         {/* The key returns the list to its top when the filters change. */}
-        <ChatList
-          key={hashKey([filters])}
-          list={list}
-          isFiltered={isFiltered}
-          refreshControl={refreshControl}
-        />
+        <ListErrorBoundary key={hashKey([filters])}>
+          <ChatList list={list} isFiltered={isFiltered} refreshControl={refreshControl} />
+        </ListErrorBoundary>
       </>
     );
   }

@@ -5,6 +5,7 @@ import { restoreNewestPages } from '../../api/threadCache';
 import { useOutboxEntries } from '../../hooks/thread/useOutboxEntries';
 import { useThreadMessages } from '../../hooks/thread/useThreadMessages';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { ListErrorBoundary } from '../lists/ListErrorBoundary';
 import { Banner, EmptyState, QueryContent } from '../ui';
 import { AudioPlaybackProvider } from './AudioPlaybackProvider';
 import { MessageList, type MessageListHandle } from './MessageList';
@@ -68,15 +69,16 @@ export const ThreadMessages = memo(function ThreadMessages({
           }}
         />
       )}
-      <MessageList
-        key={listKey}
-        ref={listRef}
-        chatId={chatId}
-        rows={rows}
-        query={query}
-        deleteWindowHours={deleteWindowHours}
-        onRestoreNewestPages={showNewestPages}
-      />
+      <ListErrorBoundary key={listKey}>
+        <MessageList
+          ref={listRef}
+          chatId={chatId}
+          rows={rows}
+          query={query}
+          deleteWindowHours={deleteWindowHours}
+          onRestoreNewestPages={showNewestPages}
+        />
+      </ListErrorBoundary>
     </AudioPlaybackProvider>
   );
 });
