@@ -1,5 +1,5 @@
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { getErrorMessage } from '../api/errors';
 import { applyFieldErrors } from '../api/fieldErrors';
@@ -22,7 +22,6 @@ export function useFormSubmit<Values extends FieldValues, Output>(
     form.setError('root', { message });
     // On a small phone, the message does not fit between the focused field and the keyboard.
     Keyboard.dismiss();
-    AccessibilityInfo.announceForAccessibility(message);
   }
 
   async function submitValues(values: Output): Promise<void> {

@@ -26,6 +26,7 @@ function PendingExchange({ question, error, onRetry }: PendingExchangeProps): Re
       <Bubble sender="customer" text={question} />
       {error ? (
         <Notice
+          isAnnounced
           variant="danger"
           icon="alert-circle"
           title={getErrorMessage(error)}

@@ -26,6 +26,7 @@ function HandoffNotice({
   };
   return (
     <Notice
+      isAnnounced
       variant="danger"
       icon="hand-left"
       title={t('test.handoff')}

@@ -11,6 +11,7 @@ export function BookingError({ error }: { error: Error }): ReactElement {
     <View className="border-t border-border px-4 py-3">
       {hasErrorCode(error, 'slot_unavailable') ? (
         <Notice
+          isAnnounced
           icon="time-outline"
           title={t('form.slotTakenTitle')}
           message={t('form.slotTakenMessage')}

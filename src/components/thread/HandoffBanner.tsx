@@ -16,6 +16,8 @@ export function HandoffBanner({ chat }: { chat: Chat }): ReactElement {
   const isOnline = useIsOnline();
   const { mutate: updateChat, isPending } = useUpdateChat(chat.id);
   const waitMinutes = Math.max(1, differenceInMinutes(now, chat.handedOffAt ?? chat.lastMessageAt));
+  const reason =
+    chat.handoffReason === null ? undefined : t(`handoff.reasons.${chat.handoffReason}`);
 
   function handBackToAi(): void {
     updateChat({ needsHuman: false }, { onError: showErrorToast });
@@ -26,7 +28,8 @@ export function HandoffBanner({ chat }: { chat: Chat }): ReactElement {
       variant="danger"
       icon="hand-left"
       title={t('handoff.title', { duration: formatDuration(waitMinutes) })}
-      message={chat.handoffReason === null ? undefined : t(`handoff.reasons.${chat.handoffReason}`)}
+      message={reason}
+      announcement={reason ?? t('header.ai.waiting')}
       action={{
         label: t('handoff.handBack'),
         isLoading: isPending,

@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { View } from 'react-native';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { mergeClassNames } from '../../utils/mergeClassNames';
 import { Button, type ButtonProps } from './Button';
@@ -7,35 +7,33 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TINTS, type Tint } from './tints';
 
-interface StatusViewProps {
+interface MessageProps {
+  title: string;
+  message?: string;
+  icon?: IconName;
+  action?: ButtonProps;
   variant?: Tint;
   className?: string;
   testID?: string;
 }
 
-/** A tinted container whose changes a screen reader announces. */
-function StatusView({
-  variant = 'accent',
-  className,
-  ...viewProps
-}: PropsWithChildren<StatusViewProps>): ReactElement {
-  return (
-    <View
-      aria-live="polite"
-      className={mergeClassNames(TINTS[variant].className, className)}
-      {...viewProps}
-    />
-  );
+function joinLines(title: string, message: string | undefined): string {
+  return message === undefined ? title : `${title}\n${message}`;
 }
 
-interface BannerProps extends StatusViewProps {
-  title: string;
-  message?: string;
-  icon?: IconName;
-  action?: ButtonProps;
+/** Has a screen reader speak `text` on mount and on change. `aria-live` has no effect on iOS. */
+function useAnnouncement(text: string | null): void {
+  useEffect(() => {
+    if (text !== null) AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
 }
 
-/** A full-width strip under a header, with its action at the end. */
+interface BannerProps extends MessageProps {
+  /** Is announced in place of `title` and `message`, for a text that changes with the time. */
+  announcement?: string;
+}
+
+/** A full-width strip under a header, with its action at the end. A screen reader announces it. */
 export function Banner({
   title,
   message,
@@ -44,14 +42,19 @@ export function Banner({
   variant = 'accent',
   className,
   testID,
+  announcement = joinLines(title, message),
 }: BannerProps): ReactElement {
-  const { tone } = TINTS[variant];
+  useAnnouncement(announcement);
+  const { tone, className: tintClassName } = TINTS[variant];
   const isNeutral = variant === 'neutral';
   return (
-    <StatusView
-      variant={variant}
+    <View
       testID={testID}
-      className={mergeClassNames('min-h-11 flex-row items-center gap-3 px-4 py-2.5', className)}
+      className={mergeClassNames(
+        'min-h-11 flex-row items-center gap-3 px-4 py-2.5',
+        tintClassName,
+        className,
+      )}
     >
       {icon && <Icon name={icon} size={20} tone={tone} />}
       <View className="flex-1 gap-0.5">
@@ -73,8 +76,13 @@ export function Banner({
           {...action}
         />
       )}
-    </StatusView>
+    </View>
   );
+}
+
+interface NoticeProps extends MessageProps {
+  /** Has a screen reader announce a notice that reports an event, such as a failure. */
+  isAnnounced?: boolean;
 }
 
 /** A tinted card within a screen's content, with its action underneath. */
@@ -83,16 +91,23 @@ export function Notice({
   message,
   icon,
   action,
+  variant = 'accent',
   className,
+  testID,
+  isAnnounced = false,
   children,
-  ...statusProps
-}: PropsWithChildren<BannerProps>): ReactElement {
-  const isDanger = statusProps.variant === 'danger';
+}: PropsWithChildren<NoticeProps>): ReactElement {
+  useAnnouncement(isAnnounced ? joinLines(title, message) : null);
+  const isDanger = variant === 'danger';
   const titleTone = isDanger ? 'danger' : 'default';
   return (
-    <StatusView
-      className={mergeClassNames('gap-2 rounded-xl px-4 py-3.5', className)}
-      {...statusProps}
+    <View
+      testID={testID}
+      className={mergeClassNames(
+        'gap-2 rounded-xl px-4 py-3.5',
+        TINTS[variant].className,
+        className,
+      )}
     >
       <View className="flex-row gap-2">
         {icon && <Icon name={icon} size={19} tone={titleTone} />}
@@ -111,6 +126,6 @@ export function Notice({
           {...action}
         />
       )}
-    </StatusView>
+    </View>
   );
 }

@@ -42,6 +42,6 @@ export function ErrorState({
 /** The reason why a form was not saved. Renders nothing without a `message`. */
 export function FormError({ message }: { message: string | undefined }): ReactElement | null {
   return message === undefined ? null : (
-    <Notice variant="danger" icon="alert-circle" title={message} testID="form-error" />
+    <Notice isAnnounced variant="danger" icon="alert-circle" title={message} testID="form-error" />
   );
 }

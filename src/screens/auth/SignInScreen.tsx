@@ -45,7 +45,12 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
       }}
     >
       {hasSessionExpired && (
-        <Notice variant="neutral" icon="lock-closed-outline" title={t('signIn.sessionExpired')} />
+        <Notice
+          isAnnounced
+          variant="neutral"
+          icon="lock-closed-outline"
+          title={t('signIn.sessionExpired')}
+        />
       )}
       <UsernameField
         control={form.control}

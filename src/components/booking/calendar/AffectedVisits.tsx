@@ -25,12 +25,18 @@ export function AffectedVisits({
   function renderVisits(visits: Visit[]): ReactElement {
     if (visits.length === 0) {
       return (
-        <Notice variant="success" icon="checkmark-circle-outline" title={t('timeOff.noVisits')} />
+        <Notice
+          isAnnounced
+          variant="success"
+          icon="checkmark-circle-outline"
+          title={t('timeOff.noVisits')}
+        />
       );
     }
     return (
       <View className="gap-3.5">
         <Notice
+          isAnnounced
           icon="alert-circle-outline"
           title={t('timeOff.affected', { count: visits.length })}
           message={t('timeOff.affectedMessage')}

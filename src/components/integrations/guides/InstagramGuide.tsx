@@ -49,6 +49,7 @@ export function InstagramGuide({ onSubmitted }: GuideProps): ReactElement {
       />
       {login.data === null && (
         <Notice
+          isAnnounced
           variant="neutral"
           icon="information-circle-outline"
           title={t('instagram.cancelled')}
