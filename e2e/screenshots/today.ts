@@ -71,7 +71,7 @@ defineScene('today/cancelled-unreachable', async ({ page, openApp, t }) => {
   await page.getByRole('button', { name: t('common:actions.cancel'), exact: true }).click();
   await page.getByTestId('agenda-visit').first().click();
   const cancelButton = page.getByRole('button', { name: t('booking:visit.cancel') });
-  await expect(cancelButton).toBeInViewport();
+  await expect(page.getByText(t('booking:markAs.confirmed'))).toBeInViewport();
   await captureScreen(page, 'today/visit');
 
   await cancelButton.click();

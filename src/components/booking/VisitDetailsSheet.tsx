@@ -9,6 +9,7 @@ import { formatPhone } from '../../utils/formatPhone';
 import { Avatar, Button, Icon, Sheet, Text, Touchable } from '../ui';
 import { CancelVisitSheet } from './CancelVisitSheet';
 import { startCall } from './startCall';
+import { UndeliverableReminderNotice } from './UndeliverableReminder';
 import { VisitActions } from './VisitActions';
 import { VisitSummary } from './VisitSummary';
 
@@ -83,6 +84,16 @@ export function VisitDetailsSheet({
         }
       />
       <VisitSummary visit={visit} />
+      {visit.isReminderUndeliverable && (
+        <UndeliverableReminderNotice
+          visit={visit}
+          onAddPhone={() =>
+            closeAndNavigate(() =>
+              navigation.navigate('CustomerEditor', { customerId: customer.id }),
+            )
+          }
+        />
+      )}
       {(chatId !== null || phone !== null) && (
         <View className="flex-row gap-2.5">
           {chatId !== null && (

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { Visit } from '../../api/generated';
 import { useBusinessFormatters } from '../../hooks/booking/useBusinessTime';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { Card, FieldMessage, Text } from '../ui';
+import { Card, Text } from '../ui';
 import { VisitStatusBadge } from './VisitStatusBadge';
 
 export function VisitSummary({ visit }: { visit: Visit }): ReactElement {
@@ -36,7 +36,6 @@ export function VisitSummary({ visit }: { visit: Visit }): ReactElement {
           {t(`source.${visit.bookedBy}`)}
         </Text>
       </View>
-      {visit.isReminderUndeliverable && <FieldMessage message={t('visit.noReminder')} />}
     </Card>
   );
 }

@@ -1,37 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Visit } from '../../api/generated';
-import { startCall } from '../booking/startCall';
+import { UndeliverableReminderStrip } from '../booking/UndeliverableReminder';
 import { VisitStatusBadge } from '../booking/VisitStatusBadge';
-import { Avatar, Button, Card, Icon, Text, Touchable } from '../ui';
+import { Avatar, Card, Text, Touchable } from '../ui';
 import { AgendaRow } from './AgendaRow';
-
-function UndeliverableReminder({
-  customer: { name, phone },
-}: Pick<Visit, 'customer'>): ReactElement {
-  const { t } = useTranslation('booking');
-  return (
-    <View className="min-h-9 flex-row items-center gap-2 bg-accentSurface px-3">
-      <Icon name="notifications-off-outline" size={15} tone="accent" />
-      <Text variant="caption" tone="accent" className="flex-1 py-1.5">
-        {t('visit.noReminder')}
-      </Text>
-      {phone !== null && (
-        <Button
-          variant="link"
-          size="small"
-          icon="call"
-          label={t('visit.call')}
-          accessibilityLabel={t('visit.callCustomer', { name })}
-          onPress={() => startCall(phone)}
-          className="min-h-11"
-        />
-      )}
-    </View>
-  );
-}
 
 export function AgendaVisit({
   visit,
@@ -68,7 +42,7 @@ export function AgendaVisit({
             <VisitStatusBadge status={visit.status} />
           </View>
         </Touchable>
-        {visit.isReminderUndeliverable && <UndeliverableReminder customer={visit.customer} />}
+        {visit.isReminderUndeliverable && <UndeliverableReminderStrip visit={visit} />}
       </Card>
     </AgendaRow>
   );

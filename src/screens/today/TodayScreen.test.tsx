@@ -83,6 +83,29 @@ it('offers a call when the reminder cannot be sent', async () => {
   expect(openUrl).toHaveBeenCalledWith('tel:+14155550123');
 });
 
+it.each([
+  ['They have no chat with you.', null],
+  ['Foyer can’t reach them by message.', 'chat-1'],
+])('explains an undeliverable reminder with "%s" when chatId is %s', async (reason, chatId) => {
+  stubList('/visits', [createVisit({ isReminderUndeliverable: true, chatId })]);
+
+  await renderApp({ path: 'today' });
+
+  expect(await screen.findByText(reason)).toBeOnTheScreen();
+});
+
+it('opens the customer editor from an undeliverable reminder without a phone number', async () => {
+  const customer = { id: 'customer-2', name: 'Mia Weber', phone: null };
+  stubList('/visits', [createVisit({ isReminderUndeliverable: true, customer })]);
+  fakeServer.stubResponse('GET /customers/:id', { ...customer, notes: '', tags: [] });
+  await renderApp({ path: 'today' });
+  await userEvent.press(await screen.findByTestId('agenda-visit'));
+
+  await userEvent.press(await screen.findByText('Add a phone number'));
+
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Mia Weber');
+});
+
 it('refers staff to the owner while there is no calendar', async () => {
   stubCalendar({ provider: null, status: 'disconnected' });
 
