@@ -137,4 +137,8 @@ test('customers/picker', async ({ page, openApp, t }) => {
   await page.getByRole('button', { name: t('customers:picker.addCustomer') }).click();
   await expect(page.getByText(t('common:validation.required'))).toBeVisible();
   await captureScreen(page, 'customers/new-invalid');
+
+  await page.getByRole('button', { name: t('ui:close'), exact: true }).click();
+  await expect(page.getByTestId('confirm-dialog')).toBeVisible();
+  await captureScreen(page, 'customers/new-unsaved');
 });

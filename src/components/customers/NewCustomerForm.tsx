@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,14 @@ import { useCreateCustomer } from '../../hooks/customers/useCustomerMutations';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { isPhoneSearch } from '../../utils/isPhoneSearch';
-import { Button, FormBody, SectionLabel, SubmitButton } from '../ui';
+import {
+  Button,
+  FormBody,
+  SectionLabel,
+  SubmitButton,
+  useConfirmDiscard,
+  useUnsavedChangesGuard,
+} from '../ui';
 import { ContactFields } from './ContactFields';
 
 interface NewCustomerFormProps {
@@ -35,7 +43,16 @@ export function NewCustomerForm({
   const submission = useFormSubmit(form, async (values) =>
     onCreated(await createCustomer.mutateAsync(values)),
   );
-  useHardwareBack(onCancel);
+  const { isDirty } = form.formState;
+  const confirmDiscard = useConfirmDiscard();
+  const isFocused = useIsFocused();
+
+  async function cancelForm(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) onCancel();
+  }
+
+  useUnsavedChangesGuard(isDirty);
+  useHardwareBack(() => void cancelForm(), isFocused);
 
   return (
     <FormBody footer={<SubmitButton label={t('picker.addCustomer')} submission={submission} />}>
@@ -47,7 +64,7 @@ export function NewCustomerForm({
             variant="link"
             size="small"
             label={t('common:actions.cancel')}
-            onPress={onCancel}
+            onPress={cancelForm}
           />
         }
       />

@@ -1,20 +1,17 @@
 import { screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
 
 import { renderScreen } from '../../../test';
+import { stubHardwareBack } from '../../../test/hardwareBack';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
 it('consumes the hardware back button and asks to be closed', async () => {
-  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  const { pressBack } = stubHardwareBack();
   const onClose = jest.fn();
   await renderScreen(<Sheet isOpen onClose={onClose} title="Options" />);
   await screen.findByText('Options');
 
-  // BackHandler calls the newest listener first, until one returns true.
-  const isConsumed = addBackListener.mock.calls
-    .toReversed()
-    .some(([, listener]) => listener({ type: 'hardwareBackPress', timeStamp: 0 }));
+  const isConsumed = await pressBack();
 
   expect(isConsumed).toBe(true);
   expect(onClose).toHaveBeenCalledTimes(1);

@@ -40,6 +40,7 @@ export function LinkCustomerScreen({
       title: t('link.confirmTitle', names),
       message: t('link.confirmMessage', names),
       confirmLabel: t('link.confirm'),
+      isDestructive: true,
     });
     if (isConfirmed) {
       linkCustomer.mutate(target.id, { onSuccess: showMergedProfile, onError: showErrorToast });
