@@ -36,7 +36,7 @@ interface PauseSheetProps {
 }
 
 export function PauseSheet({ chat, aiStatus, isOpen, onClose }: PauseSheetProps): ReactElement {
-  const { t } = useTranslation('thread');
+  const { t } = useTranslation(['thread', 'common']);
   const { formatTime } = useFormatters();
   const now = useNow();
   const isOnline = useIsOnline();
@@ -55,17 +55,29 @@ export function PauseSheet({ chat, aiStatus, isOpen, onClose }: PauseSheetProps)
     updateChat(getChatChanges(option), { onSuccess: onClose, onError: showErrorToast });
   }
 
-  const descriptionValues = {
+  const description = t(`pause.description.${aiStatus}`, {
     name: getFirstName(chat.customer.name),
     until: chat.aiPausedUntil === null ? '' : describePauseEnd(chat.aiPausedUntil),
-  };
+  });
+
+  if (aiStatus === 'unavailable') {
+    return (
+      <Sheet
+        isOpen={isOpen}
+        onClose={onClose}
+        title={t('pause.unavailableTitle')}
+        description={description}
+        footer={<Button variant="secondary" label={t('common:actions.close')} onPress={onClose} />}
+      />
+    );
+  }
 
   return (
     <Sheet
       isOpen={isOpen}
       onClose={onClose}
       title={t(aiStatus === 'paused' ? 'pause.pausedTitle' : 'pause.title')}
-      description={t(`pause.description.${aiStatus}`, descriptionValues)}
+      description={description}
     >
       <OfflineBanner message={t('pause.offline')} className="rounded-xl" />
       {aiStatus === 'paused' && (

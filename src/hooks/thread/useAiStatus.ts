@@ -12,8 +12,8 @@ export type AiStatus = 'on' | 'paused' | 'waiting' | 'off' | 'unavailable';
 export function useAiStatus(chat: Chat): AiStatus {
   const { data: config } = useAssistantConfig();
   const now = useNow();
+  if (chat.isHidden || chat.channel.status !== 'connected') return 'unavailable';
   if (isAiPaused(chat, now)) return 'paused';
   if (config?.isEnabled === false) return 'off';
-  if (chat.needsHuman) return 'waiting';
-  return chat.isHidden || chat.channel.status !== 'connected' ? 'unavailable' : 'on';
+  return chat.needsHuman ? 'waiting' : 'on';
 }

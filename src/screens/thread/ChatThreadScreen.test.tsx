@@ -196,6 +196,21 @@ describe('AI controls', () => {
     expect(screen.getByRole('button', { name: 'AI inactive' })).toBeOnTheScreen();
   });
 
+  it('shows the AI as inactive in a hidden chat that is also paused', async () => {
+    await renderThread({ chat: { isHidden: true, aiPausedUntil: INDEFINITE_PAUSE_END } });
+
+    expect(screen.getByRole('button', { name: 'AI inactive' })).toBeOnTheScreen();
+  });
+
+  it('offers no pause while the AI is inactive', async () => {
+    await renderThread({ chat: { isHidden: true } });
+
+    await pressButton('AI inactive');
+
+    expect(await screen.findByText('AI is inactive in this chat')).toBeOnTheScreen();
+    expect(screen.queryByText('30 minutes')).toBeNull();
+  });
+
   it('names a pause under the customer’s name', async () => {
     await renderThread({ chat: { aiPausedUntil: INDEFINITE_PAUSE_END } });
 
