@@ -8,8 +8,8 @@ import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { Chip, Illustration, Text } from '../ui';
 
-const SAMPLE_FAQ_COUNT = 2;
-const MAX_SAMPLE_COUNT = 4;
+/** The number of samples that come from the opening hours and the FAQs. */
+const MAX_ANSWERABLE_SAMPLE_COUNT = 2;
 
 export function SandboxIntro({
   onSelectQuestion,
@@ -23,9 +23,12 @@ export function SandboxIntro({
   const isCompactHeight = useIsCompactHeight();
 
   // The first sample is always one that the assistant can answer with what it has been told.
-  const sampleQuestions = new Set([
+  const answerableQuestions = new Set([
     ...(business.openingHours ? [t('test.samples.hours')] : []),
-    ...faqs.slice(0, SAMPLE_FAQ_COUNT).map(({ question }) => question),
+    ...faqs.map(({ question }) => question),
+  ]);
+  const sampleQuestions = new Set([
+    ...[...answerableQuestions].slice(0, MAX_ANSWERABLE_SAMPLE_COUNT),
     t('test.samples.person'),
     t('test.samples.booking'),
   ]);
@@ -45,7 +48,7 @@ export function SandboxIntro({
         </Text>
       </View>
       <View className="max-w-full items-center">
-        {[...sampleQuestions].slice(0, MAX_SAMPLE_COUNT).map((question) => (
+        {[...sampleQuestions].map((question) => (
           <Chip
             key={question}
             label={question}
