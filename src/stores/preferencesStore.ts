@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
@@ -14,6 +15,14 @@ interface Preferences {
   isStatisticsExpanded: boolean | null;
 }
 
+const version0Schema = z.looseObject({ isStatisticsExpanded: z.boolean().nullish() });
+
+/** Version 0 stored `isStatisticsExpanded: true` as the default, so only `false` is a choice. */
+function migrateFromVersion0(storedState: unknown): object {
+  const { isStatisticsExpanded, ...preferences } = version0Schema.parse(storedState);
+  return { ...preferences, isStatisticsExpanded: isStatisticsExpanded === false ? false : null };
+}
+
 /** Settings of this phone. They outlive a session. */
 export const usePreferencesStore = create<Preferences>()(
   persist(
@@ -27,6 +36,8 @@ export const usePreferencesStore = create<Preferences>()(
     {
       name: 'foyer.preferences',
       storage: createJSONStorage(() => AsyncStorage),
+      version: 1,
+      migrate: migrateFromVersion0,
       // Startup awaits rehydrate(), so that the first frame has the stored theme and language.
       skipHydration: true,
     },
