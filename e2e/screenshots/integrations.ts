@@ -10,6 +10,7 @@ import {
   expect,
   failRequests,
   getChatByName,
+  matchServerPath,
   sendCustomerMessage,
   setOffline,
   setSimulatorControl,
@@ -79,6 +80,14 @@ defineScene('integrations/instagram', async ({ page, openApp, t }) => {
 
   await card.getByRole('button').click();
   await expect(page.getByText(t('integrations:instagram.action'))).toBeVisible();
+});
+
+defineScene('integrations/instagram-unavailable', async ({ page, openApp }) => {
+  await page.route(matchServerPath('/channels'), (route) =>
+    route.fulfill({ json: { items: [], nextCursor: null, unavailableKinds: ['instagram'] } }),
+  );
+  await openApp(await createAccount(), '/integrations');
+  await page.getByTestId('channel-card-instagram').scrollIntoViewIfNeeded();
 });
 
 defineScene('integrations/telegram-bot-invalid', async ({ page, openApp, t }) => {
@@ -166,7 +175,7 @@ defineScene('integrations/send-template', async ({ page, openApp, t }) => {
   await captureScreen(page, 'integrations/templates');
 
   await page.getByRole('button', { name: 'sorry to keep you waiting' }).click();
-  await page.getByLabel(t('integrations:templates.parameterLabel', { number: 1 })).fill('Priya');
+  await page.getByLabel(t('integrations:templates.parameterLabel', { words: 'Hi' })).fill('Priya');
 });
 
 defineScene('integrations/telegram-bot-saving', async ({ page, openApp, t }) => {

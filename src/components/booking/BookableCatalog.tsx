@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useBookingSettings, useCatalog } from '../../hooks/booking/useCalendar';
 import { useIsOwner } from '../../hooks/useCurrentUser';
-import { getServiceSpecialists, type Catalog } from '../../utils/catalog';
+import { getBookableServices, type Catalog } from '../../utils/catalog';
 import { EmptyState, QueryContent } from '../ui';
 import { NoCalendarState } from './NoCalendarState';
 
@@ -20,11 +20,9 @@ export function BookableCatalog({
   const settingsQuery = useBookingSettings();
   const catalogQuery = useCatalog();
 
-  function renderCatalog({ services, specialists }: Catalog): ReactNode {
-    const bookableServices = services.filter(
-      ({ id }) => getServiceSpecialists(specialists, id).length > 0,
-    );
-    if (bookableServices.length > 0) return children({ services: bookableServices, specialists });
+  function renderCatalog(catalog: Catalog): ReactNode {
+    const services = getBookableServices(catalog);
+    if (services.length > 0) return children({ ...catalog, services });
     const action = {
       label: t('noCalendar.setUp'),
       onPress: (): void => navigation.navigate('CalendarSetup'),

@@ -1,4 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { fakeServer, renderApp, setOnline } from '../../../test';
 import { createVisit, getFutureDate, NORA, stubCalendar, stubList } from '../../../test/booking';
@@ -58,6 +59,16 @@ describe('when the chosen slot is unavailable', () => {
     await userEvent.press(screen.getByText('Confirm booking'));
 
     expect(await screen.findByText('That time was just taken')).toBeOnTheScreen();
+  });
+
+  it('tells a screen reader that the time was taken', async () => {
+    const announceSpy = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+    await userEvent.press(screen.getByText('Confirm booking'));
+
+    await waitFor(() =>
+      expect(announceSpy).toHaveBeenCalledWith(expect.stringContaining('That time was just taken')),
+    );
   });
 });
 
@@ -139,4 +150,30 @@ it('cannot add a customer while offline', async () => {
   setOnline(false);
 
   expect(screen.getByLabelText('Add customer')).toBeDisabled();
+});
+
+it('asks who the visit is for when a service can be booked', async () => {
+  stubList('/customers', []);
+
+  await renderApp({ path: 'booking' });
+
+  expect(await screen.findByText('Who is it for?')).toBeOnTheScreen();
+});
+
+it('has a general title while there is no calendar', async () => {
+  stubCalendar({ provider: null, status: 'disconnected' });
+
+  await renderApp({ path: 'booking' });
+  await screen.findByText('No calendar yet');
+
+  expect(screen.getByRole('header', { name: 'Book a visit' })).toBeOnTheScreen();
+});
+
+it('has a general title while there is no service', async () => {
+  stubList('/services', []);
+
+  await renderApp({ path: 'booking' });
+  await screen.findByText('Nothing to book yet');
+
+  expect(screen.getByRole('header', { name: 'Book a visit' })).toBeOnTheScreen();
 });

@@ -7,10 +7,12 @@ import { MoveVisitForm } from '../../components/booking/MoveVisitForm';
 import { NewVisitForm } from '../../components/booking/NewVisitForm';
 import { CustomerPicker } from '../../components/customers/CustomerPicker';
 import { OfflineBanner, QueryContent, Screen, ScreenHeader } from '../../components/ui';
+import { useBookingSettings, useCatalog } from '../../hooks/booking/useCalendar';
 import { useVisit } from '../../hooks/booking/useVisits';
 import { useCustomer } from '../../hooks/customers/useCustomer';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import type { RootScreenProps } from '../../navigation/types';
+import { getBookableServices } from '../../utils/catalog';
 import { getFirstName } from '../../utils/getFirstName';
 
 interface DateProps {
@@ -36,6 +38,20 @@ function BookingLayout({ title, onBack, children }: BookingLayoutProps): ReactEl
       <OfflineBanner />
       {children}
     </Screen>
+  );
+}
+
+function CustomerStep({ onSelect }: { onSelect: (customerId: string) => void }): ReactElement {
+  const { t } = useTranslation('booking');
+  const { data: settings } = useBookingSettings();
+  const { data: catalog } = useCatalog();
+  const canBook = settings?.provider && catalog && getBookableServices(catalog).length > 0;
+  return (
+    <BookingLayout title={t(canBook ? 'form.chooseCustomer' : 'form.newTitle')}>
+      <BookableCatalog>
+        {() => <CustomerPicker allowCreate onSelect={({ id }) => onSelect(id)} />}
+      </BookableCatalog>
+    </BookingLayout>
   );
 }
 
@@ -82,7 +98,6 @@ function MoveVisit({ visitId, ...dateProps }: DateProps & { visitId: string }): 
 }
 
 export function BookingScreen({ navigation, route }: RootScreenProps<'Booking'>): ReactElement {
-  const { t } = useTranslation('booking');
   const { customerId, visitId, date } = route.params ?? {};
   const [pickedCustomerId, setPickedCustomerId] = useState<string | null>(null);
   const dateProps: DateProps = {
@@ -101,11 +116,5 @@ export function BookingScreen({ navigation, route }: RootScreenProps<'Booking'>)
       />
     );
   }
-  return (
-    <BookingLayout title={t('form.chooseCustomer')}>
-      <BookableCatalog>
-        {() => <CustomerPicker allowCreate onSelect={({ id }) => setPickedCustomerId(id)} />}
-      </BookableCatalog>
-    </BookingLayout>
-  );
+  return <CustomerStep onSelect={setPickedCustomerId} />;
 }

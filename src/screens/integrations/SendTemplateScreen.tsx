@@ -21,6 +21,7 @@ import {
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import type { RootScreenProps } from '../../navigation/types';
 import { fillTemplateBody } from '../../utils/fillTemplateBody';
+import { getWordsBeforePlaceholder } from '../../utils/getWordsBeforePlaceholder';
 
 const formSchema = zSendTemplateRequest.pick({ parameters: true });
 
@@ -42,6 +43,13 @@ export function SendTemplateScreen({ route }: RootScreenProps<'SendTemplate'>): 
     leaveScreen();
   });
 
+  function getParameterLabel(position: number): string {
+    const words = getWordsBeforePlaceholder(template.body, position);
+    return words === null
+      ? t('templates.numberedParameterLabel', { number: position })
+      : t('templates.parameterLabel', { words });
+  }
+
   return (
     <Screen header={<ScreenHeader leading="close" title={t('templates.sendTitle')} />}>
       <OfflineBanner message={t('common:errors.offline')} />
@@ -54,7 +62,7 @@ export function SendTemplateScreen({ route }: RootScreenProps<'SendTemplate'>): 
             key={index}
             control={form.control}
             name={`parameters.${index}`}
-            label={t('templates.parameterLabel', { number: index + 1 })}
+            label={getParameterLabel(index + 1)}
             autoCapitalize="none"
             returnKeyType="done"
           />
