@@ -5,7 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useIsOwner } from '../../hooks/useCurrentUser';
 import { EmptyState } from '../ui';
 
-type NoCalendarStateProps = Pick<ComponentProps<typeof EmptyState>, 'isCompact' | 'refreshControl'>;
+type NoCalendarStateProps = Pick<
+  ComponentProps<typeof EmptyState>,
+  'isCompact' | 'header' | 'refreshControl'
+>;
 
 export function NoCalendarState(props: NoCalendarStateProps): ReactElement {
   const { t } = useTranslation('booking');

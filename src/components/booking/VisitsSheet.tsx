@@ -65,7 +65,7 @@ function CustomerVisits({
     <QueryContent
       query={query}
       isCompact
-      skeleton={<SkeletonList variant="row" rowCount={3} className="p-0" />}
+      skeleton={<SkeletonList variant="tileRow" rowCount={3} className="p-0" />}
     >
       {renderVisits}
     </QueryContent>

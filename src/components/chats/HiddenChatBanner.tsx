@@ -16,6 +16,7 @@ export function HiddenChatBanner({ chatId }: { chatId: string }): ReactElement {
       icon="eye-off"
       title={t('hidden.title')}
       message={t('hidden.message')}
+      className="border-b border-border"
       action={{
         label: t('hidden.restore'),
         isLoading: updateChat.isPending,

@@ -103,7 +103,10 @@ function JobList({
     );
   }
   return (
-    <QueryContent query={jobsQuery} skeleton={<SkeletonList variant="row" className="py-1" />}>
+    <QueryContent
+      query={jobsQuery}
+      skeleton={<SkeletonList variant="tileRow" className="py-1.5" />}
+    >
       {(jobs) => (
         <FlashList
           data={jobs}

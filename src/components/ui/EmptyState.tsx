@@ -21,6 +21,8 @@ interface EmptyStateProps {
   secondaryAction?: ButtonProps;
   /** A smaller form that does not fill or scroll, for a sheet or one section of a screen. */
   isCompact?: boolean;
+  /** Scrolls above the full-size form. */
+  header?: ReactElement;
   refreshControl?: ScrollViewProps['refreshControl'];
 }
 
@@ -33,6 +35,7 @@ export function EmptyState({
   action,
   secondaryAction,
   isCompact = false,
+  header,
   refreshControl,
 }: EmptyStateProps): ReactElement {
   const isCompactHeight = useIsCompactHeight();
@@ -74,13 +77,18 @@ export function EmptyState({
     <ScrollView
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
-      contentContainerClassName={mergeClassNames(
-        'grow items-center justify-center',
-        isCompactHeight ? 'gap-4 px-6 py-4' : 'gap-6 px-10 py-6',
-      )}
+      contentContainerClassName="grow"
     >
-      {illustration ?? <Illustration icon={icon} variant={variant} />}
-      {content}
+      {header}
+      <View
+        className={mergeClassNames(
+          'grow items-center justify-center',
+          isCompactHeight ? 'gap-4 px-6 py-4' : 'gap-6 px-10 py-6',
+        )}
+      >
+        {illustration ?? <Illustration icon={icon} variant={variant} />}
+        {content}
+      </View>
     </ScrollView>
   );
 }

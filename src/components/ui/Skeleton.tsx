@@ -41,9 +41,18 @@ export function SkeletonGroup({
   );
 }
 
+const LIST_VARIANTS = {
+  row: { rowClassName: 'py-1.5', leadingClassName: 'h-[50px] w-[50px] rounded-full' },
+  tileRow: { rowClassName: 'gap-3 py-1', leadingClassName: 'h-11 w-11 rounded-xl' },
+  card: {
+    rowClassName: 'rounded-xl border border-border px-4 py-3.5',
+    leadingClassName: 'h-10 w-10 rounded-xl',
+  },
+};
+
 interface SkeletonListProps extends SkeletonProps {
-  /** `row` has a round avatar and no border; `card` has a square tile in a bordered card. */
-  variant?: 'row' | 'card';
+  /** `row` has a round avatar, `tileRow` a square tile, and `card` a square tile and a border. */
+  variant?: keyof typeof LIST_VARIANTS;
   rowCount?: number;
 }
 
@@ -52,20 +61,15 @@ export function SkeletonList({
   rowCount = 4,
   className,
 }: SkeletonListProps): ReactElement {
-  const isCard = variant === 'card';
+  const { rowClassName, leadingClassName } = LIST_VARIANTS[variant];
   return (
     <SkeletonGroup className={mergeClassNames('gap-3 p-4', className)}>
       {Array.from({ length: rowCount }, (_, index) => (
         <View
           key={index}
-          className={mergeClassNames(
-            'flex-row items-center gap-3.5',
-            isCard ? 'rounded-xl border border-border px-4 py-3.5' : 'py-1.5',
-          )}
+          className={mergeClassNames('flex-row items-center gap-3.5', rowClassName)}
         >
-          <Skeleton
-            className={isCard ? 'h-10 w-10 rounded-xl' : 'h-[50px] w-[50px] rounded-full'}
-          />
+          <Skeleton className={leadingClassName} />
           <View className="flex-1 gap-2">
             <Skeleton className={index % 2 === 0 ? 'w-2/5' : 'w-1/2'} />
             <Skeleton className={index % 2 === 0 ? 'h-3 w-4/5' : 'h-3 w-2/3'} />

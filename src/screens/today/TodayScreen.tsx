@@ -126,14 +126,12 @@ export function TodayScreen({ navigation, route }: TabScreenProps<'Today'>): Rea
   }
 
   function renderMissingCalendar(): ReactElement {
-    return (
-      <>
-        <View className="px-4 pt-2">
-          <StatisticsCard />
-        </View>
-        <NoCalendarState refreshControl={refreshControl} />
-      </>
+    const header = (
+      <View className="px-4 pt-2">
+        <StatisticsCard />
+      </View>
     );
+    return <NoCalendarState header={header} refreshControl={refreshControl} />;
   }
 
   return (
