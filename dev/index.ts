@@ -9,6 +9,7 @@ import { createExpoFilePicker } from '../src/services/expoFilePicker';
 import type { Services } from '../src/services/services';
 import { openNativeSocket } from '../src/services/socket';
 import { openBrowserSocket } from './browserSocket';
+import { denyCameraPermission, getBrowserDeniedPermissions } from './deniedPermissions';
 import { createFakeCrashReporter } from './fakes/crashReporter';
 import { createFakeDeviceFiles } from './fakes/deviceFiles';
 import { createFakePushService } from './fakes/pushService';
@@ -26,6 +27,8 @@ if (isBrowser) {
 }
 
 const deviceFiles = isBrowser ? createFakeDeviceFiles() : expoDeviceFiles;
+const deniedPermissions = isBrowser ? getBrowserDeniedPermissions() : [];
+const filePicker = createExpoFilePicker(deviceFiles);
 
 const services: Services = {
   crashReporter: createFakeCrashReporter(),
@@ -34,8 +37,8 @@ const services: Services = {
   signedOutTokenStorage: createFakeTokenStorage('foyer.dev.signedOutToken'),
   openSocket: isBrowser ? openBrowserSocket : openNativeSocket,
   deviceFiles,
-  filePicker: createExpoFilePicker(deviceFiles),
-  push: createFakePushService(),
+  filePicker: deniedPermissions.includes('camera') ? denyCameraPermission(filePicker) : filePicker,
+  push: createFakePushService(deniedPermissions.includes('push') ? 'denied' : 'requestable'),
 };
 
 registerRootComponent(() => createElement(App, { services }));

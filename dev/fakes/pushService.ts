@@ -19,7 +19,9 @@ interface FakePushService extends PushService {
   tapNotification(target: PushTarget): void;
 }
 
-export function createFakePushService(): FakePushService {
+export function createFakePushService(
+  initialPermission: PushPermission = 'requestable',
+): FakePushService {
   const issuedTokens: string[] = [];
   const tokenListeners = new Set<(token: PushToken) => void>();
   const tapListeners = new Set<(target: PushTarget) => void>();
@@ -34,7 +36,7 @@ export function createFakePushService(): FakePushService {
   }
 
   const service: FakePushService = {
-    permission: 'requestable',
+    permission: initialPermission,
     promptResult: 'granted',
     issuedTokens,
     dismissedChatIds: [],

@@ -6,6 +6,7 @@ import {
   createAccount,
   defineScene,
   expect,
+  matchServerPath,
   setOffline,
   stallRequests,
   test,
@@ -61,6 +62,22 @@ test('accepting an invitation', async ({ page, openApp, t }) => {
   await page.getByRole('button', { name: t('common:actions.continue') }).click();
   await page.getByLabel(t('auth:name')).fill('Leo');
   await captureScreen(page, 'auth/invitation-accept');
+});
+
+test('auth/invitation-expired', async ({ page, openApp, locale }) => {
+  // Moving the server's clock past the expiry would affect every later scene.
+  const message = locale?.startsWith('de')
+    ? 'Diese Einladung ist abgelaufen. Bitte um eine neue.'
+    : 'This invitation has expired. Ask for a new one.';
+  await page.route(matchServerPath('/auth/invitation/preview'), (route) =>
+    route.fulfill({
+      status: 410,
+      json: { code: 'invitation_expired', message, fieldErrors: { code: message } },
+    }),
+  );
+  await openApp(null, '/invitation?code=K7M2P-9XQ4R');
+  await expect(page.getByRole('alert')).toHaveText(message);
+  await captureScreen(page, 'auth/invitation-expired');
 });
 
 test('an invitation while signed in', async ({ page, openApp, t }) => {

@@ -4,6 +4,7 @@ import {
   defineScene,
   expect,
   failRequests,
+  matchServerPath,
   setOffline,
   signInAs,
   stallRequests,
@@ -49,6 +50,21 @@ defineScene('followUps/editor-delete', async ({ page, openApp, t }) => {
   await page.getByRole('button', { name: t('followUps:deletion.label') }).click();
   await expect(page.getByTestId('confirm-dialog')).toBeVisible();
 });
+
+for (const status of ['pending', 'rejected'] as const) {
+  defineScene(`followUps/editor-approval-${status}`, async ({ page, openApp, t }) => {
+    await page.route(matchServerPath('/follow-up-rules/:id/approval'), (route) =>
+      route.fulfill({ json: { status } }),
+    );
+    await openApp(await signInAs('owner'), '/follow-ups');
+    const ruleCard = page.getByTestId('rule-reminder');
+    await expect(ruleCard).toContainText(t(`followUps:approval.${status}.badge`));
+    await captureScreen(page, `followUps/rules-approval-${status}`);
+
+    await ruleCard.click();
+    await page.getByTestId(`approval-${status}`).scrollIntoViewIfNeeded();
+  });
+}
 
 defineScene('followUps/editor-add-language', async ({ page, openApp, t }) => {
   await openApp(await signInAs('owner'), '/follow-up-editor?trigger=no_reply');

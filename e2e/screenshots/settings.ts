@@ -117,6 +117,12 @@ test('settings states', async ({ page, openApp, t }) => {
   await captureScreen(page, 'settings/delete-account-invalid');
 });
 
+defineScene('settings/notifications-denied', async ({ page, openApp, t }) => {
+  await openApp(await signInAs('staff'), '/settings?deny=push');
+  await expect(page.getByRole('switch').first()).toBeVisible();
+  await page.getByText(t('push:permission.openSettings')).scrollIntoViewIfNeeded();
+});
+
 defineScene('settings/notifications-loading', async ({ page, openApp, t }) => {
   await stallRequests(page, '/notifications/settings');
   await openApp(await signInAs('staff'), '/settings');

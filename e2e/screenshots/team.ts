@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { acceptInvitation, createInvitation } from '../../src/api/generated';
+import { acceptInvitation, createInvitation, getTeam } from '../../src/api/generated';
 import {
   captureScreen,
   createAccount,
@@ -10,6 +10,7 @@ import {
   defineScene,
   expect,
   failRequests,
+  matchServerPath,
   setOffline,
   signInAs,
   stallRequests,
@@ -58,6 +59,22 @@ test('inviting the first member', async ({ page, openApp, t }) => {
   await page.getByRole('button', { name: t('team:invite.submit') }).click();
   await expect(page.getByText(t('team:sent.title'))).toBeVisible();
   await captureScreen(page, 'team/invite-sent');
+});
+
+test('team/invitation-expired', async ({ page, openApp, t }) => {
+  const account = await signInAs('owner');
+  const { data: team } = await getTeam({ client: account.client });
+  const invitations = team.invitations.map((invitation) => ({ ...invitation, isExpired: true }));
+  await page.route(matchServerPath('/team'), (route) =>
+    route.fulfill({ json: { ...team, invitations } }),
+  );
+  await openApp(account, '/team');
+  await expect(page.getByText('maya@juniper.example')).toBeVisible();
+  await captureScreen(page, 'team/expired');
+
+  await page.getByText('maya@juniper.example').click();
+  await expect(page.getByText(t('team:revoke.action'))).toBeInViewport();
+  await captureScreen(page, 'team/invitation-expired');
 });
 
 defineScene('team/loading', async ({ page, openApp, t }) => {

@@ -195,17 +195,34 @@ test('thread/send-failed', async ({ page, openApp, t }) => {
   await expect(page.getByText(t('thread:composer.cannotSend'))).toBeVisible();
   await captureScreen(page, 'thread/channel-unavailable');
 
+  await page.getByRole('button', { name: t('thread:header.ai.unavailable') }).click();
+  await expect(page.getByText(t('thread:pause.unavailableTitle'))).toBeInViewport();
+  await captureScreen(page, 'thread/inactive-sheet');
+});
+
+defineScene('thread/pause-sheet-offline', async ({ page, openApp, t }) => {
+  await openSeededChat(openApp, 'Sofia Alvarez');
+  await waitForMessages(page);
   await setOffline(page, true);
   await page.getByRole('button', { name: t('thread:header.ai.on') }).click();
   await expect(page.getByText(t('thread:pause.offline'))).toBeInViewport();
-  await captureScreen(page, 'thread/pause-sheet-offline');
+});
+
+defineScene('thread/camera-denied', async ({ page, openApp, t }) => {
+  const { account, chat } = await createAccountWithChat();
+  await openApp(account, `/chats/${chat.id}?deny=camera`);
+  await page.getByRole('button', { name: t('thread:attach.button') }).click();
+  await page.getByRole('button', { name: t('thread:attach.sources.camera') }).click();
+  await expect(page.getByText(t('thread:attach.cameraDeniedTitle'))).toBeVisible();
 });
 
 defineScene('thread/hidden-long-message', async ({ page, openApp, t }) => {
   const { account, chat, customer } = await createAccountWithChat();
+  await expect.poll(() => getPlatformMessages(customer)).toHaveLength(2);
   await sendCustomerMessage(customer, 'Haarverlängerungsberatung 🌸 '.repeat(135));
+  await expect.poll(() => getPlatformMessages(customer)).toHaveLength(4);
   await updateChat({ client: account.client, path: { id: chat.id }, body: { isHidden: true } });
   await openApp(account, `/chats/${chat.id}`);
   await expect(page.getByText(t('chats:hidden.title'))).toBeVisible();
-  await waitForMessages(page);
+  await expect(page.getByText('Danke für deine Nachricht')).toBeInViewport();
 });
