@@ -1,6 +1,6 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
-import { destination, pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
+import { pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
 
 /** JSON.parse and PostgreSQL's data exceptions (class 22) quote the input in their message. */
 function quotesInput(error: Error): boolean {
@@ -24,10 +24,6 @@ function serializeError(error: unknown): unknown {
   return undefined;
 }
 
-/** A synchronous write costs less than a round trip to the thread pool, and a crash loses no line. */
-export function createLogger(
-  level: LevelWithSilent,
-  stream: DestinationStream = destination({ sync: true }),
-): Logger {
-  return pino({ level, serializers: { err: serializeError } }, stream);
+export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {
+  return pino({ level, serializers: { err: serializeError } }, destination);
 }
