@@ -10,7 +10,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { SCREEN_MARGIN } from '../../theme';
 import { normalizeSearchText } from '../../utils/normalizeSearchText';
 import { FlashListCell } from '../lists/FlashListCell';
-import { DISABLED_RECYCLE_POOL_SIZE } from '../lists/recyclePool';
+import { ListErrorBoundary } from '../lists/ListErrorBoundary';
 import { EmptyState, SearchField, SectionLabel, type ButtonProps } from '../ui';
 import { FaqCard } from './FaqCard';
 import { FaqSuggestionCard } from './FaqSuggestionCard';
@@ -89,37 +89,38 @@ export function FaqList({
           className="mx-4 mb-1 mt-3"
         />
       )}
-      <FlashList
-        data={visibleFaqs}
-        keyExtractor={({ id }) => id}
-        CellRendererComponent={FlashListCell}
-        maxItemsInRecyclePool={DISABLED_RECYCLE_POOL_SIZE}
-        renderItem={({ item }) => (
-          <FaqCard
-            faq={item}
-            onPress={() => navigation.navigate('FaqEditor', { faqId: item.id })}
-          />
-        )}
-        ListHeaderComponent={
-          <View className="gap-3 pb-3 pt-2">
-            {suggestion && !isSearching && (
-              <FaqSuggestionCard suggestion={suggestion} suggestionCount={suggestions.length} />
-            )}
-            {visibleFaqs.length > 0 && (
-              <SectionLabel
-                label={t('faqs.count', { count: visibleFaqs.length })}
-                className="pt-2"
-              />
-            )}
-          </View>
-        }
-        ListEmptyComponent={<NoFaqsState searchText={searchText.trim()} />}
-        ListFooterComponent={hasStarters ? <StarterQuestions /> : null}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN }}
-      />
+      <ListErrorBoundary>
+        <FlashList
+          data={visibleFaqs}
+          keyExtractor={({ id }) => id}
+          CellRendererComponent={FlashListCell}
+          renderItem={({ item }) => (
+            <FaqCard
+              faq={item}
+              onPress={() => navigation.navigate('FaqEditor', { faqId: item.id })}
+            />
+          )}
+          ListHeaderComponent={
+            <View className="gap-3 pb-3 pt-2">
+              {suggestion && !isSearching && (
+                <FaqSuggestionCard suggestion={suggestion} suggestionCount={suggestions.length} />
+              )}
+              {visibleFaqs.length > 0 && (
+                <SectionLabel
+                  label={t('faqs.count', { count: visibleFaqs.length })}
+                  className="pt-2"
+                />
+              )}
+            </View>
+          }
+          ListEmptyComponent={<NoFaqsState searchText={searchText.trim()} />}
+          ListFooterComponent={hasStarters ? <StarterQuestions /> : null}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN }}
+        />
+      </ListErrorBoundary>
     </>
   );
 }

@@ -6,7 +6,6 @@ import type { RefreshControlProps } from 'react-native';
 import type { Chat } from '../../api/generated';
 import type { ChatListState } from '../../hooks/chats/useChatList';
 import { FlashListCell } from '../lists/FlashListCell';
-import { DISABLED_RECYCLE_POOL_SIZE } from '../lists/recyclePool';
 import { Spinner } from '../ui';
 import { ChatRow } from './ChatRow';
 
@@ -19,12 +18,10 @@ function getChatKey({ id }: Chat): string {
 
 interface ChatListProps {
   list: ChatListState;
-  /** A filtered list loses a row whenever a chat stops matching. */
-  isFiltered: boolean;
   refreshControl: ReactElement<RefreshControlProps>;
 }
 
-export function ChatList({ list, isFiltered, refreshControl }: ChatListProps): ReactElement {
+export function ChatList({ list, refreshControl }: ChatListProps): ReactElement {
   const navigation = useNavigation();
   const listRef = useRef<FlashListRef<Chat>>(null);
   useScrollToTop(listRef);
@@ -46,7 +43,6 @@ export function ChatList({ list, isFiltered, refreshControl }: ChatListProps): R
       keyExtractor={getChatKey}
       renderItem={renderChat}
       CellRendererComponent={FlashListCell}
-      maxItemsInRecyclePool={isFiltered ? DISABLED_RECYCLE_POOL_SIZE : undefined}
       maintainVisibleContentPosition={CONTENT_POSITION}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -43,7 +43,7 @@ export function ChatListContent({
         )}
         {/* The key returns the list to its top when the filters change. */}
         <ListErrorBoundary key={hashKey([filters])}>
-          <ChatList list={list} isFiltered={isFiltered} refreshControl={refreshControl} />
+          <ChatList list={list} refreshControl={refreshControl} />
         </ListErrorBoundary>
       </>
     );

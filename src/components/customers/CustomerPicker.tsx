@@ -8,7 +8,7 @@ import { useCustomerList } from '../../hooks/customers/useCustomerList';
 import { formatPhone } from '../../utils/formatPhone';
 import { DebouncedSearchField } from '../lists/DebouncedSearchField';
 import { FlashListCell } from '../lists/FlashListCell';
-import { DISABLED_RECYCLE_POOL_SIZE } from '../lists/recyclePool';
+import { ListErrorBoundary } from '../lists/ListErrorBoundary';
 import { EmptyState, IconTile, ListRow, QueryContent, SkeletonList, Spinner } from '../ui';
 import { CustomerAvatar } from './CustomerAvatar';
 import { NewCustomerForm } from './NewCustomerForm';
@@ -89,29 +89,30 @@ export function CustomerPicker({
       )}
       <QueryContent query={query} skeleton={<SkeletonList variant="row" rowCount={6} />}>
         {(customers) => (
-          <FlashList
-            data={customers.filter(({ id }) => id !== excludedCustomerId)}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item }) => (
-              <CustomerRow customer={item} onPress={() => onSelect(item)} />
-            )}
-            CellRendererComponent={FlashListCell}
-            maxItemsInRecyclePool={DISABLED_RECYCLE_POOL_SIZE}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-            maintainVisibleContentPosition={{ disabled: true }}
-            onEndReached={loadNextPage}
-            ListEmptyComponent={
-              <EmptyState
-                isCompact
-                icon="people"
-                variant="neutral"
-                title={search ? t('picker.noResults', { search }) : t('picker.empty')}
-                message={search ? t('ui:noResults.message') : t('picker.emptyHint')}
-              />
-            }
-            ListFooterComponent={query.isFetchingNextPage ? <Spinner className="py-4" /> : null}
-          />
+          <ListErrorBoundary>
+            <FlashList
+              data={customers.filter(({ id }) => id !== excludedCustomerId)}
+              keyExtractor={({ id }) => id}
+              renderItem={({ item }) => (
+                <CustomerRow customer={item} onPress={() => onSelect(item)} />
+              )}
+              CellRendererComponent={FlashListCell}
+              keyboardShouldPersistTaps="handled"
+              keyboardDismissMode="on-drag"
+              maintainVisibleContentPosition={{ disabled: true }}
+              onEndReached={loadNextPage}
+              ListEmptyComponent={
+                <EmptyState
+                  isCompact
+                  icon="people"
+                  variant="neutral"
+                  title={search ? t('picker.noResults', { search }) : t('picker.empty')}
+                  message={search ? t('ui:noResults.message') : t('picker.emptyHint')}
+                />
+              }
+              ListFooterComponent={query.isFetchingNextPage ? <Spinner className="py-4" /> : null}
+            />
+          </ListErrorBoundary>
         )}
       </QueryContent>
     </View>

@@ -8,7 +8,7 @@ import type { FollowUpJob, FollowUpState } from '../../api/generated';
 import { useBusinessFormatters } from '../../hooks/booking/useBusinessTime';
 import { useFollowUpJobs } from '../../hooks/followUps/useFollowUpJobs';
 import { FlashListCell } from '../lists/FlashListCell';
-import { DISABLED_RECYCLE_POOL_SIZE } from '../lists/recyclePool';
+import { ListErrorBoundary } from '../lists/ListErrorBoundary';
 import {
   Chip,
   ChipRow,
@@ -108,16 +108,17 @@ function JobList({
       skeleton={<SkeletonList variant="tileRow" className="py-1.5" />}
     >
       {(jobs) => (
-        <FlashList
-          data={jobs}
-          keyExtractor={(job) => job.id}
-          renderItem={({ item }) => <JobRow job={item} />}
-          CellRendererComponent={FlashListCell}
-          maxItemsInRecyclePool={DISABLED_RECYCLE_POOL_SIZE}
-          onEndReached={loadNextPage}
-          maintainVisibleContentPosition={{ disabled: true }}
-          ListFooterComponent={jobsQuery.isFetchingNextPage ? <Spinner className="py-4" /> : null}
-        />
+        <ListErrorBoundary>
+          <FlashList
+            data={jobs}
+            keyExtractor={(job) => job.id}
+            renderItem={({ item }) => <JobRow job={item} />}
+            CellRendererComponent={FlashListCell}
+            onEndReached={loadNextPage}
+            maintainVisibleContentPosition={{ disabled: true }}
+            ListFooterComponent={jobsQuery.isFetchingNextPage ? <Spinner className="py-4" /> : null}
+          />
+        </ListErrorBoundary>
       )}
     </QueryContent>
   );

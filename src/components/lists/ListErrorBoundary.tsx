@@ -11,7 +11,11 @@ function StaleIndexFallback({ error }: FallbackProps): null {
   throw error;
 }
 
-/** Reports the FlashList error that recyclePool.ts describes, and remounts only the list. */
+/**
+ * When a FlashList loses rows, a pooled cell can keep an index beyond the new length, which throws:
+ * https://github.com/Shopify/flash-list/issues/2440. This reports the error and remounts only the
+ * list. Disabling the pool is no remedy, as a list can then return blank from another screen.
+ */
 export function ListErrorBoundary({ children }: PropsWithChildren): ReactElement {
   const { crashReporter } = useServices();
   const [remountCount, setRemountCount] = useState(0);

@@ -103,7 +103,7 @@ export function MessageList({
         data={rows}
         renderItem={renderRow}
         keyExtractor={getRowKey}
-        // No getItemType: several item types make the crash in lists/recyclePool.ts more likely.
+        // No getItemType: several item types make the error that ListErrorBoundary handles more likely.
         CellRendererComponent={FlashListCell}
         ListHeaderComponent={<OlderMessagesIndicator query={query} onLoad={loadOlderPage} />}
         maintainVisibleContentPosition={{
