@@ -6,6 +6,7 @@ import { messages, type Message } from '../../db/schema/messages.ts';
 import { lockChat, NO_HANDOFF, NO_REPLY_OWED } from './chat-state.ts';
 import { startDelivery, type DeliveryDependencies } from './deliver-messages.ts';
 import { publishMessageEvent, type MessageReference } from './message-events.ts';
+import type { ClaimedMessage } from './send-state.ts';
 
 type MessageValues = typeof messages.$inferInsert & { sender: 'staff' | 'system' };
 
@@ -56,12 +57,16 @@ export async function queueMessage(
   );
 }
 
-/** Shows a committed pending message in open apps and starts sending it. */
+/**
+ * Shows a committed pending message in open apps and starts sending it. Pass claimedMessage if the
+ * statement that stored the message also claimed it.
+ */
 export function announceQueuedMessage(
   dependencies: DeliveryDependencies,
   message: MessageReference,
+  claimedMessage?: ClaimedMessage,
 ): void {
-  startDelivery(dependencies, message.chatId);
+  startDelivery(dependencies, message.chatId, claimedMessage);
   publishMessageEvent(dependencies.events, 'message.created', message);
 }
 

@@ -3,10 +3,11 @@ import { commitAsynchronously, definePreparedQuery } from '../../db/queries.ts';
 import { customers } from '../../db/schema/customers.ts';
 import { generateReply, type GeneratedReply } from '../assistant/reply/generate-reply.ts';
 import type { StoredHistoryMessage } from '../assistant/reply/history.ts';
+import type { AssistantDependencies } from '../assistant/reply/reply-context.ts';
 import type { Lease } from './lease.ts';
 import { startTypingIndicator, type TypingDependencies } from './typing.ts';
 
-export type DraftDependencies = Parameters<typeof generateReply>[0] & TypingDependencies;
+export type DraftDependencies = AssistantDependencies & TypingDependencies;
 
 type Draft = GeneratedReply & { hasTimeToRedraft: boolean };
 

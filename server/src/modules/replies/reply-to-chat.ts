@@ -7,8 +7,7 @@ import { loadHistory } from '../assistant/reply/history.ts';
 import { performBookingAction } from '../booking/ai/perform-booking-action.ts';
 import type { BookingDependencies } from '../booking/booking-connection.ts';
 import { NO_REPLY_OWED } from '../delivery/chat-state.ts';
-import { startDelivery } from '../delivery/deliver-messages.ts';
-import { publishMessageEvent } from '../delivery/message-events.ts';
+import { announceQueuedMessage } from '../delivery/queue-message.ts';
 import { restartNoReplyJobs } from '../follow-ups/no-reply-jobs.ts';
 import { handOffChat } from '../handoffs/hand-off-chat.ts';
 import { notifyMembers } from '../notifications/notify-members.ts';
@@ -75,8 +74,7 @@ async function sendReply(
 
   const { id: chatId, businessId } = lease.chat;
   const { id, claimedMessage, replyDurationMs, isAnotherReplyOwed, hasNoReplyRule } = storedReply;
-  startDelivery(dependencies, chatId, claimedMessage);
-  publishMessageEvent(dependencies.events, 'message.created', { id, chatId, businessId });
+  announceQueuedMessage(dependencies, { id, chatId, businessId }, claimedMessage);
   dependencies.metrics.replySeconds.observe(replyDurationMs / 1000);
   if (hasNoReplyRule && !isAnotherReplyOwed) {
     await restartNoReplyJobs(dependencies.database, {
